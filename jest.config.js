@@ -1,0 +1,53 @@
+/** Dependencies published only as ES modules, which Jest must transform. */
+const ESM_PACKAGES = [
+  '@noble',
+  'brotli',
+  'dfa',
+  'fontkit',
+  'kdbush',
+  'linebreak',
+  'supercluster',
+  'unicode-properties',
+  'unicode-trie',
+  'uuid',
+];
+
+const REACT_NATIVE_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'victory',
+];
+
+function ignoreAllExcept(packageNames) {
+  return [`node_modules/(?!(.*/node_modules/)?(${packageNames.join('|')}))`];
+}
+
+module.exports = {
+  testTimeout: 30000,
+  projects: [
+    {
+      // *.test.ts: domain, server, sync and other code without React Native.
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{domain,server,src,dev}/**/*.test.ts'],
+      transform: {'\\.(ts|js|mjs)$': '@swc/jest'},
+      transformIgnorePatterns: ignoreAllExcept(ESM_PACKAGES),
+    },
+    {
+      // *.test.tsx: screens and phone adapters, under the React Native preset.
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/{__tests__,src,dev}/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: ignoreAllExcept([
+        ...ESM_PACKAGES,
+        ...REACT_NATIVE_PACKAGES,
+      ]),
+    },
+  ],
+};
