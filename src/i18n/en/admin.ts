@@ -1,0 +1,6 @@
+export const admin = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const attachments = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const auth = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const common = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

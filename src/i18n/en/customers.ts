@@ -1,0 +1,6 @@
+export const customers = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const documents = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const feasibility = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const ftth = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

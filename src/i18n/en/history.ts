@@ -1,0 +1,6 @@
+export const history = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const home = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

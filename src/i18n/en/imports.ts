@@ -1,0 +1,6 @@
+export const imports = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

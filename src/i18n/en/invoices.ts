@@ -1,0 +1,6 @@
+export const invoices = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

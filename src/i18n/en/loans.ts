@@ -1,0 +1,6 @@
+export const loans = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const map = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const more = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const notifications = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

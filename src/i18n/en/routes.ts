@@ -1,0 +1,6 @@
+export const routes = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

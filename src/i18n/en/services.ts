@@ -1,0 +1,6 @@
+export const services = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

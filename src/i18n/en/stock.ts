@@ -1,0 +1,6 @@
+export const stock = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const sync = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,6 @@
+export const tickets = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

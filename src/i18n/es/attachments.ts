@@ -1,0 +1,8 @@
+import type {attachments as english} from '../en/attachments';
+
+export const attachments: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

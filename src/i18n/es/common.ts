@@ -1,0 +1,8 @@
+import type {common as english} from '../en/common';
+
+export const common: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,8 @@
+import type {customers as english} from '../en/customers';
+
+export const customers: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

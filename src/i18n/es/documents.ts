@@ -1,0 +1,8 @@
+import type {documents as english} from '../en/documents';
+
+export const documents: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

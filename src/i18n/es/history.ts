@@ -1,0 +1,8 @@
+import type {history as english} from '../en/history';
+
+export const history: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,8 @@
+import type {more as english} from '../en/more';
+
+export const more: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

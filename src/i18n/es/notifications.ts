@@ -1,0 +1,8 @@
+import type {notifications as english} from '../en/notifications';
+
+export const notifications: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

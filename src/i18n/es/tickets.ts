@@ -1,0 +1,8 @@
+import type {tickets as english} from '../en/tickets';
+
+export const tickets: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,8 @@
+import type {admin as english} from '../en/admin';
+
+export const admin: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

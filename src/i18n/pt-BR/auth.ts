@@ -1,0 +1,8 @@
+import type {auth as english} from '../en/auth';
+
+export const auth: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

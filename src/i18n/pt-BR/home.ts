@@ -1,0 +1,8 @@
+import type {home as english} from '../en/home';
+
+export const home: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

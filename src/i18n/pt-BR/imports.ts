@@ -1,0 +1,8 @@
+import type {imports as english} from '../en/imports';
+
+export const imports: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

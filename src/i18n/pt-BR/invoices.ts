@@ -1,0 +1,8 @@
+import type {invoices as english} from '../en/invoices';
+
+export const invoices: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

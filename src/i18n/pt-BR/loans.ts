@@ -1,0 +1,8 @@
+import type {loans as english} from '../en/loans';
+
+export const loans: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,8 @@
+import type {map as english} from '../en/map';
+
+export const map: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,8 @@
+import type {stock as english} from '../en/stock';
+
+export const stock: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};

@@ -1,0 +1,8 @@
+import type {sync as english} from '../en/sync';
+
+export const sync: typeof english = {
+  problems: {},
+  writes: {},
+  fields: {},
+  values: {},
+};
