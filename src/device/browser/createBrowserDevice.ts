@@ -1,0 +1,50 @@
+import type {Device} from '../Device';
+import {createClipboard} from '../shared/createClipboard';
+import {createKeyValueStorage} from '../shared/createKeyValueStorage';
+import {createLockedStorage} from './createLockedStorage';
+import {createNotifications} from './createNotifications';
+import {DatePicker, TimePicker} from './DateTimeInput';
+import {fileStore} from './fileStore';
+import {fileTransfer} from './fileTransfer';
+import {createSignInLinks, dialNumber, openDirections} from './links';
+import {locationService} from './locationService';
+import {networkMonitor} from './networkMonitor';
+import {PdfView} from './PdfView';
+import {documentPicker, photoPicker} from './pickers';
+import {secretStore} from './secretStore';
+import {shareFile} from './shareFile';
+import {SignaturePad} from './SignaturePad';
+
+export interface BrowserSettings {
+  googleMapsApiKey: string | null;
+}
+
+export function createBrowserDevice(_settings: BrowserSettings): Device {
+  const {storage, instanceLock} = createLockedStorage(
+    createKeyValueStorage('lastspan'),
+  );
+  return {
+    secrets: secretStore,
+    storage,
+    instanceLock,
+    serverAddress: {kind: 'fixed', url: window.location.origin},
+    network: networkMonitor,
+    location: locationService,
+    photos: photoPicker,
+    files: fileStore,
+    transfer: fileTransfer,
+    documents: documentPicker,
+    clipboard: createClipboard({
+      writeText: text => navigator.clipboard.writeText(text),
+      onForeground: listener => window.addEventListener('focus', listener),
+      storage: createKeyValueStorage('lastspan-device'),
+    }),
+    signInLinks: createSignInLinks(),
+    notifications: createNotifications(),
+    views: {SignaturePad, PdfView, DatePicker, TimePicker},
+    shareFile,
+    dialNumber,
+    openDirections,
+    getPreferredLanguages: () => navigator.languages,
+  };
+}
