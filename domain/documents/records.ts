@@ -1,0 +1,76 @@
+import {z} from 'zod';
+import {allowWith, defineCollection} from '../core/defineCollection';
+import {
+  createLineSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  recordShape,
+} from '../core/fields';
+import {hasPermission, type Permission} from '../core/permissions';
+
+export const MAX_CONTRACT_LENGTH = 50000;
+
+/** A document's id is that of its invoice, contract signature or ticket. */
+export const DOCUMENT_TYPES = ['invoice', 'contract', 'visit_report'] as const;
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
+
+export const DOCUMENT_READ_PERMISSIONS: Record<DocumentType, Permission> = {
+  invoice: 'invoice.view',
+  contract: 'ticket.view',
+  visit_report: 'ticket.view',
+};
+
+/** Exactly what the customer was shown before signing. */
+export const contractTermsSchema = z.strictObject({
+  companyName: createLineSchema(),
+  companyAddress: createTextSchema(),
+  text: createTextSchema(MAX_CONTRACT_LENGTH),
+  customerName: createLineSchema(),
+  customerDocument: createLineSchema(),
+  customerAddress: createTextSchema(),
+  plan: createTextSchema(),
+  equipment: z
+    .array(
+      z.strictObject({name: createLineSchema(), serial: createLineSchema()}),
+    )
+    .max(100),
+});
+export type ContractTerms = z.output<typeof contractTermsSchema>;
+
+/** The immutable terms of a contract signature, under that attachment's id. */
+export const contractSchema = z.object({
+  ...recordShape,
+  terms: contractTermsSchema,
+});
+
+export const contractCollection = defineCollection({
+  schema: contractSchema,
+  getReadScope: allowWith('ticket.view'),
+  retention: 'server-only',
+});
+
+/** One request to e-mail a document, and its outcome. */
+export const emailRecordSchema = z.object({
+  ...recordShape,
+  documentType: z.enum(DOCUMENT_TYPES),
+  documentId: idSchema,
+  to: z.string(),
+  state: z.enum(['waiting', 'sent', 'failed']),
+  error: z.string().nullable(),
+  operatorId: idSchema,
+  requestedAt: instantSchema,
+  sentAt: instantSchema.nullable(),
+});
+export type EmailRecord = z.output<typeof emailRecordSchema>;
+
+export const emailCollection = defineCollection({
+  schema: emailRecordSchema,
+  getReadScope: actor => ({
+    field: 'documentType',
+    values: DOCUMENT_TYPES.filter(type =>
+      hasPermission(actor, DOCUMENT_READ_PERMISSIONS[type]),
+    ),
+  }),
+  filterFields: ['documentId'],
+});

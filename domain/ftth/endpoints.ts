@@ -1,0 +1,1 @@
+export const ftthEndpoints = [] as const;

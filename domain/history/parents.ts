@@ -1,0 +1,19 @@
+/** Tickets and feasibility requests as the parents of history and attachments. */
+import type {ReadScope} from '../core/defineCollection';
+import {hasPermission, type Actor} from '../core/permissions';
+
+export const PARENT_TYPES = ['ticket', 'feasibility'] as const;
+export type ParentType = (typeof PARENT_TYPES)[number];
+
+export const PARENT_COLLECTIONS = {
+  ticket: 'tickets',
+  feasibility: 'feasibilities',
+} as const;
+
+/** A child record is readable when its parent is. */
+export function getParentReadScope(actor: Actor): ReadScope<'parentType'> {
+  const values = PARENT_TYPES.filter(type =>
+    hasPermission(actor, `${type}.view`),
+  );
+  return values.length > 0 ? {field: 'parentType', values} : 'none';
+}

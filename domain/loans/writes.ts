@@ -1,0 +1,1 @@
+export const loanWrites = [] as const;

@@ -1,0 +1,1 @@
+export const stockWrites = [] as const;

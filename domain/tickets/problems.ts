@@ -1,0 +1,3 @@
+export const ticketProblems = {
+  service_of_other_customer: 'serviceId does not belong to customerId.',
+};

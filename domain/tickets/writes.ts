@@ -1,0 +1,3 @@
+import {createTicket} from './createTicket';
+
+export const ticketWrites = [createTicket] as const;
