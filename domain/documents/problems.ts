@@ -1,1 +1,3 @@
-export const documentProblems = {};
+export const documentProblems = {
+  report_needs_closed_ticket: 'Only a closed ticket has a visit report.',
+};

@@ -7,6 +7,7 @@ import {
 import {dateSchema, idSchema, instantSchema, recordShape} from '../core/fields';
 
 export const PAYMENT_METHODS = ['cash', 'transfer', 'card', 'other'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const invoiceSchema = z.object({
   ...recordShape,
@@ -34,7 +35,7 @@ export const invoiceCollection = defineCollection({
   schema: invoiceSchema,
   getReadScope: allowWith('invoice.view'),
   filterFields: ['customerId', 'paid'],
-  summaryFields: ['amount', 'dueDate', 'voided'],
+  summaryFields: ['number', 'amount', 'dueDate', 'voided'],
   machineFields: ['number'],
   retention: {field: 'finishedAt', days: RETENTION_DAYS},
 });

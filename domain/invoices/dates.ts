@@ -1,0 +1,26 @@
+/** Calendar days are `YYYY-MM-DD` strings, which compare in date order. */
+import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+
+/** A person may set a due date at most this many days in the past. */
+export const MAX_BACKDATE_DAYS = 30;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function getDateInZone(instant: string | Date, timeZone: string) {
+  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+}
+
+/** Noon of `date`, a time that every day has in every zone. */
+export function getNoonInZone(date: string, timeZone: string): string {
+  return fromZonedTime(`${date}T12:00:00`, timeZone).toISOString();
+}
+
+/** Adds `dayCount` days in UTC, where all days are equally long. */
+export function shiftDate(date: string, dayCount: number): string {
+  const shiftedTime = Date.parse(`${date}T00:00:00Z`) + dayCount * DAY_MS;
+  return new Date(shiftedTime).toISOString().slice(0, date.length);
+}
+
+export function getEarliestDueDate(today: string): string {
+  return shiftDate(today, -MAX_BACKDATE_DAYS);
+}
