@@ -35,7 +35,7 @@ export interface ShardLayout {
 }
 
 /** The fields besides `id` that a scan of `collection` can read. */
-function listSummaryFields(collection: CollectionName): string[] {
+export function listSummaryFields(collection: CollectionName): string[] {
   const {
     filterFields = [],
     summaryFields = [],

@@ -1,0 +1,108 @@
+import type {AnyRecord} from '../../../domain/core/collections';
+import {createTimeSlicer} from './createTimeSlicer';
+import type {SearchOptions} from './LocalReader';
+import {memoizeAsync} from './memoizeAsync';
+import {searchCollection} from './searchCollection';
+import type {AnySummary} from './ShardIndex';
+import type {StoredCollection} from './StoredCollection';
+import type {StoredShard} from './StoredShard';
+
+/** Queries one state of a stored collection with pending records laid over it. */
+export class CollectionView {
+  constructor(
+    private readonly collection: StoredCollection,
+    private readonly pendingRecords: ReadonlyMap<string, AnyRecord>,
+  ) {}
+
+  /** What replaces the shards' rows: the journal, then the pending records. */
+  private readonly loadOverrides = memoizeAsync(
+    async () =>
+      new Map([
+        ...(await this.collection.loadJournal()),
+        ...this.pendingRecords,
+      ]),
+  );
+
+  async get(id: string): Promise<AnyRecord | undefined> {
+    const journal = await this.collection.loadJournal();
+    if (this.pendingRecords.has(id) || journal.has(id)) {
+      return this.pendingRecords.get(id) ?? journal.get(id) ?? undefined;
+    }
+    const row = await this.findRow(id);
+    return row && (await row.shard.loadRecords([row.rowIndex]))[0];
+  }
+
+  find(field: string, value: unknown): Promise<AnyRecord[]> {
+    return this.select(
+      async shard =>
+        shard.loadRecords(
+          (await shard.loadIndex()).findRowIndexes(field, value),
+        ),
+      record => record[field] === value,
+    );
+  }
+
+  readonly list = memoizeAsync(() =>
+    this.select(shard => shard.loadAllRecords()),
+  );
+
+  readonly listSummaries = memoizeAsync(() =>
+    this.select(async shard => (await shard.loadIndex()).listSummaries()),
+  );
+
+  readonly count = memoizeAsync(async () => {
+    let count = this.collection.shards.reduce(
+      (sum, shard) => sum + shard.descriptor.rowCount,
+      0,
+    );
+    await Promise.all(
+      Array.from(await this.loadOverrides(), async ([id, record]) => {
+        const row = await this.findRow(id);
+        count += (record ? 1 : 0) - (row ? 1 : 0);
+      }),
+    );
+    return count;
+  });
+
+  async search(options: SearchOptions<AnySummary>): Promise<AnyRecord[]> {
+    return searchCollection(
+      this.collection,
+      await this.loadOverrides(),
+      options,
+    );
+  }
+
+  private async findRow(id: string) {
+    const shard = this.collection.findShard(id);
+    const rowIndex = shard ? (await shard.loadIndex()).findRowIndex(id) : -1;
+    return shard && rowIndex >= 0 ? {shard, rowIndex} : undefined;
+  }
+
+  /** Joins the rows that `selectRows` yields with the overrides that `isSelected` accepts. */
+  private async select<Row extends AnySummary>(
+    selectRows: (shard: StoredShard) => Promise<Row[]>,
+    isSelected: (record: AnyRecord) => boolean = () => true,
+  ): Promise<(Row | AnyRecord)[]> {
+    const {shards} = this.collection;
+    const [overrides] = await Promise.all([
+      this.loadOverrides(),
+      ...shards.map(shard => shard.loadIndex()),
+    ]);
+    const yieldIfDue = createTimeSlicer();
+    const selected: (Row | AnyRecord)[] = [];
+    for (const shard of shards) {
+      for (const row of await selectRows(shard)) {
+        if (!overrides.has(row.id)) {
+          selected.push(row);
+        }
+      }
+      await yieldIfDue();
+    }
+    for (const record of overrides.values()) {
+      if (record && isSelected(record)) {
+        selected.push(record);
+      }
+    }
+    return selected;
+  }
+}

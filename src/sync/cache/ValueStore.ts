@@ -1,0 +1,68 @@
+import type {KeyValueStorage} from '../../device/KeyValueStorage';
+import type {Cipher} from './cipher';
+
+export interface CacheOptions {
+  storage: KeyValueStorage;
+  /** Every storage key with this prefix belongs to the cache. */
+  keyPrefix: string;
+  cipher: Cipher;
+}
+
+export class CorruptCacheError extends Error {}
+
+/** The cache's immutable stored values, each under a sequential id. */
+export class ValueStore {
+  private readonly valuePrefix: string;
+
+  constructor(
+    private readonly options: CacheOptions,
+    public nextValueId: number,
+  ) {
+    this.valuePrefix = `${options.keyPrefix}value:`;
+  }
+
+  /** Adds `text` to `batch`, which the caller writes, and returns the new value's id. */
+  add(
+    batch: Record<string, string>,
+    text: string,
+    {isSecret = false} = {},
+  ): number {
+    const valueId = this.nextValueId++;
+    batch[this.valuePrefix + valueId] = isSecret
+      ? this.options.cipher.encrypt(text)
+      : text;
+    return valueId;
+  }
+
+  async read<Value>(
+    valueId: number,
+    parse: (text: string) => Value,
+    {isSecret = false} = {},
+  ): Promise<Value> {
+    const key = this.valuePrefix + valueId;
+    const {[key]: text} = await this.options.storage.getMany([key]);
+    if (typeof text !== 'string') {
+      throw new CorruptCacheError(`Cache value ${key} is missing`);
+    }
+    try {
+      return parse(isSecret ? this.options.cipher.decrypt(text) : text);
+    } catch (cause) {
+      throw new CorruptCacheError(`Cache value ${key} is unreadable`, {cause});
+    }
+  }
+
+  write(batch: Record<string, string>): Promise<void> {
+    return this.options.storage.setMany(batch);
+  }
+
+  async removeAllExcept(valueIds: readonly number[]): Promise<void> {
+    const {storage} = this.options;
+    const retainedKeys = new Set(valueIds.map(id => this.valuePrefix + id));
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(
+      keys.filter(
+        key => key.startsWith(this.valuePrefix) && !retainedKeys.has(key),
+      ),
+    );
+  }
+}
