@@ -11,14 +11,17 @@ export const loanSchema = z.object({
   sku: z.string(),
   /** Empty for a product without serials. */
   serial: z.string(),
+  serialKey: z.string().nullable(),
   state: z.enum(['loaned', 'returned']),
   loanedAt: instantSchema,
   returnedAt: instantSchema.nullable(),
+  /** True when the item was marked faulty on its return. */
+  faulty: z.boolean(),
 });
 export type Loan = z.output<typeof loanSchema>;
 
 export const loanCollection = defineCollection({
   schema: loanSchema,
   getReadScope: allowWith('customer.view'),
-  filterFields: ['customerId', 'serial'],
+  filterFields: ['customerId', 'serialKey'],
 });

@@ -33,7 +33,9 @@ export const productSchema = z.object({
   name: z.string(),
   sku: z.string(),
   stockGroupId: idSchema,
+  /** Everything on hand, faulty items included. */
   quantity: z.int(),
+  faultyQuantity: z.int(),
   serialized: z.boolean(),
 });
 export type Product = z.output<typeof productSchema>;
@@ -42,7 +44,7 @@ export const productCollection = defineCollection({
   schema: productSchema,
   getReadScope: getStockReadScope,
   filterFields: ['stockGroupId', 'sku'],
-  machineFields: ['quantity'],
+  machineFields: ['quantity', 'faultyQuantity'],
 });
 
 /** The stay of one serialized unit in one stock group. It never changes group. */
@@ -51,6 +53,8 @@ export const stockUnitSchema = z.object({
   productId: idSchema,
   stockGroupId: idSchema,
   serial: z.string(),
+  /** The same for every spelling of `serial`. See `toSerialKey`. */
+  serialKey: z.string(),
   faulty: z.boolean(),
   /** Null while the unit is on hand. */
   removedAt: instantSchema.nullable(),
@@ -60,10 +64,14 @@ export type StockUnit = z.output<typeof stockUnitSchema>;
 export const stockUnitCollection = defineCollection({
   schema: stockUnitSchema,
   getReadScope: getStockReadScope,
-  filterFields: ['productId', 'serial'],
+  filterFields: ['productId', 'stockGroupId', 'serialKey'],
   retention: {field: 'removedAt', days: 0},
 });
 
+/**
+ * An `in` move adds `qty` and every other type subtracts it. A transfer arrives
+ * as an `in` move with `fromGroupId`, and a return as one with `loanId`.
+ */
 export const stockMoveSchema = z.object({
   ...recordShape,
   productId: idSchema,
@@ -73,6 +81,8 @@ export const stockMoveSchema = z.object({
   toGroupId: idSchema.nullable(),
   fromGroupId: idSchema.nullable(),
   serial: z.string().nullable(),
+  serialKey: z.string().nullable(),
+  faulty: z.boolean(),
   ticketId: idSchema.nullable(),
   loanId: idSchema.nullable(),
   note: z.string(),
@@ -84,6 +94,6 @@ export type StockMove = z.output<typeof stockMoveSchema>;
 export const stockMoveCollection = defineCollection({
   schema: stockMoveSchema,
   getReadScope: getStockReadScope,
-  filterFields: ['productId', 'serial', 'ticketId'],
+  filterFields: ['productId', 'serialKey', 'ticketId'],
   retention: {field: 'at', days: RETENTION_DAYS},
 });
