@@ -1,3 +1,4 @@
+const {hermesOverride} = require('./scripts/eslintHermes');
 const {layerOverrides} = require('./scripts/eslintLayers');
 
 module.exports = {
@@ -15,6 +16,8 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
+    {files: ['__mocks__/**', 'jest.setup.js'], env: {jest: true}},
+    hermesOverride,
     ...layerOverrides,
   ],
 };

@@ -14,6 +14,7 @@ const ESM_PACKAGES = [
 
 const REACT_NATIVE_PACKAGES = [
   '@?react-native',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   '@shopify',
@@ -43,7 +44,7 @@ module.exports = {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/{__tests__,src,dev}/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
       transformIgnorePatterns: ignoreAllExcept([
         ...ESM_PACKAGES,
         ...REACT_NATIVE_PACKAGES,

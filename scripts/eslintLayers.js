@@ -1,5 +1,7 @@
 /** ESLint overrides that enforce the import boundaries between layers. */
 
+const {restrictedGlobals} = require('./eslintHermes');
+
 const TEST_FILES = ['**/__tests__/**'];
 
 const NATIVE_ONLY_PACKAGES = [
@@ -65,7 +67,12 @@ const layerOverrides = [
         ['axios', ...NATIVE_ONLY_PACKAGES],
         'Use the Device or Api interface.',
       ),
-      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest'],
+      'no-restricted-globals': [
+        'error',
+        'fetch',
+        'XMLHttpRequest',
+        ...restrictedGlobals,
+      ],
     },
   },
 ];

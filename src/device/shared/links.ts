@@ -11,11 +11,19 @@ export function encodeDestination(destination: Destination): string {
   );
 }
 
-/** Keeps the digits and a leading plus sign. Returns null when there is no digit. */
+/** Words, commas and spaced slashes introduce an extension or a second number. */
+const NUMBER_SEPARATOR = /[a-z,;]+|\s\/\s/i;
+
+/** The digits and leading plus sign of the first number, or null when there is none. */
 export function toDialString(phoneNumber: string): string | null {
-  const digits = phoneNumber.replace(/\D/g, '');
-  const prefix = /^\D*\+/.test(phoneNumber) ? '+' : '';
-  return digits ? prefix + digits : null;
+  const firstNumber = phoneNumber
+    .split(NUMBER_SEPARATOR)
+    .find(part => /\d/.test(part));
+  if (!firstNumber) {
+    return null;
+  }
+  const prefix = /^\D*\+/.test(firstNumber) ? '+' : '';
+  return prefix + firstNumber.replace(/\D/g, '');
 }
 
 /** Matches `lastspan://sign-in?token=HEX` and `/app/sign-in#token=HEX`. */

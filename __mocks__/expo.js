@@ -1,0 +1,2 @@
+// Node already has the globals that Expo's runtime installs.
+module.exports = {};
