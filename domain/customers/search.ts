@@ -9,10 +9,18 @@ export interface SearchMatcher {
 /** The fewest digits that identify a phone without its country or area code. */
 const LOCAL_NUMBER_LENGTH = 7;
 
+const FIELD_SEPARATOR = '  ';
 const PHONE_LIST_SEPARATOR = /[/,;|]/;
 
-function removeLeadingZeros(digits: string): string {
-  return digits.replace(/^0+/, '');
+/** Digits with the spaces and punctuation between them, and a leading plus sign. */
+const FORMATTED_NUMBER = /(?:\+[\s(]*)?\d(?:[\s()./\u2010-\u2015-]*\d)*/g;
+
+/** An E.164 country code. No code is the prefix of another, which fixes its length. */
+const COUNTRY_CODE =
+  /^(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
+
+function removeLeadingZeros(text: string): string {
+  return text.replace(/^0+(?=.)/, '');
 }
 
 /** Starts with the name, so that ordering by the key orders by name. */
@@ -31,49 +39,85 @@ export function buildCustomerSearchKey(customer: {
     foldIdentifier(customer.document),
     phones.join(isPhoneList ? ' ' : ''),
     foldWords(customer.address),
-  ].join('  ');
+  ].join(FIELD_SEPARATOR);
 }
 
-/** Matches keys that contain every one of `words`, in any order. */
-function createWordMatcher(words: string[]): SearchMatcher {
-  const anchor = words.reduce(
-    (longest, word) => (word.length > longest.length ? word : longest),
-    '',
-  );
-  return {anchor, matches: key => words.every(word => key.includes(word))};
+function createSubstringMatcher(anchor: string): SearchMatcher {
+  return {anchor, matches: key => key.includes(anchor)};
 }
 
-/** Matches a number whichever side has the country code or the trunk prefix. */
-function createNumberMatcher(digits: string): SearchMatcher {
+/** Matches keys that satisfy all of `matchers`. The longest anchor is the rarest. */
+function combineMatchers(matchers: SearchMatcher[]): SearchMatcher {
+  return {
+    anchor: matchers.reduce(
+      (longest, {anchor}) =>
+        anchor.length > longest.length ? anchor : longest,
+      '',
+    ),
+    matches: key => matchers.every(matcher => matcher.matches(key)),
+  };
+}
+
+/** The digits of `formattedNumber` without its country code and trunk prefix. */
+function getNationalDigits(formattedNumber: string): string {
+  const digits = foldIdentifier(formattedNumber);
+  const nationalDigits = formattedNumber.startsWith('+')
+    ? digits.replace(COUNTRY_CODE, '')
+    : digits;
+  return removeLeadingZeros(nationalDigits);
+}
+
+/** Matches a number whichever side has the country code, area code or leading zeros. */
+function createNumberMatcher(formattedNumber: string): SearchMatcher {
+  const digits = getNationalDigits(formattedNumber);
   const anchor = digits.slice(-LOCAL_NUMBER_LENGTH);
-  const significantDigits = removeLeadingZeros(digits);
+  const isShorterForm = (storedDigits: string) =>
+    storedDigits.endsWith(anchor) &&
+    digits.endsWith(removeLeadingZeros(storedDigits));
   return {
     anchor,
     matches: key =>
-      key.includes(significantDigits) ||
-      key
-        .split(' ')
-        .some(
-          word =>
-            word.endsWith(anchor) && digits.endsWith(removeLeadingZeros(word)),
-        ),
+      key.includes(digits) ||
+      (key.includes(anchor) && key.split(/\D+/).some(isShorterForm)),
   };
+}
+
+function isPhoneOrDocument(formattedNumber: string): boolean {
+  return (
+    formattedNumber.startsWith('+') ||
+    foldIdentifier(formattedNumber).length > LOCAL_NUMBER_LENGTH
+  );
 }
 
 /** Ignores case, accents, word order and punctuation. Empty text matches all. */
 export function createSearchMatcher(text: string): SearchMatcher {
-  const identifier = foldIdentifier(text);
-  if (!/^\d+$/.test(identifier)) {
-    return createWordMatcher(
-      splitWords(text.replace(/(\d)[./-](?=\d)/g, '$1')),
-    );
-  }
-  return identifier.length > LOCAL_NUMBER_LENGTH
-    ? createNumberMatcher(identifier)
-    : createWordMatcher([identifier]);
+  const numbers = (text.match(FORMATTED_NUMBER) ?? []).filter(
+    isPhoneOrDocument,
+  );
+  const otherText = text.replace(FORMATTED_NUMBER, number =>
+    isPhoneOrDocument(number) ? ' ' : foldWords(number),
+  );
+  const compactText = foldIdentifier(otherText);
+  const words = /^\d+$/.test(compactText)
+    ? [compactText]
+    : splitWords(otherText);
+  return combineMatchers([
+    ...words.map(createSubstringMatcher),
+    ...numbers.map(createNumberMatcher),
+  ]);
 }
 
 /** Matches keys that contain `text` as one identifier, such as a PPPoE user. */
 export function createIdentifierMatcher(text: string): SearchMatcher {
-  return createWordMatcher([foldIdentifier(text)]);
+  return createSubstringMatcher(foldIdentifier(text));
+}
+
+/** The same for every spelling of a document number, also without its leading zeros. */
+export function toDocumentKey(document: string): string {
+  return removeLeadingZeros(foldIdentifier(document));
+}
+
+/** Matches keys with a field that ends in `document`. Confirm with `toDocumentKey`. */
+export function createDocumentMatcher(document: string): SearchMatcher {
+  return createSubstringMatcher(toDocumentKey(document) + FIELD_SEPARATOR);
 }
