@@ -1,1 +1,4 @@
-export const customerWrites = [] as const;
+import {createCustomer} from './createCustomer';
+import {updateCustomer} from './updateCustomer';
+
+export const customerWrites = [createCustomer, updateCustomer] as const;

@@ -1,1 +1,4 @@
-export const loanWrites = [] as const;
+import {createLoan} from './createLoan';
+import {returnLoan} from './returnLoan';
+
+export const loanWrites = [createLoan, returnLoan] as const;

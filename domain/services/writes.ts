@@ -1,1 +1,4 @@
-export const serviceWrites = [] as const;
+import {createService} from './createService';
+import {updateService} from './updateService';
+
+export const serviceWrites = [createService, updateService] as const;
