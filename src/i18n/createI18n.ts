@@ -1,7 +1,7 @@
 import {createInstance, type i18n} from 'i18next';
+import type {Language} from '../../domain/admin/records';
 import {englishCatalogue} from './en/catalogue';
 import {spanishCatalogue} from './es/catalogue';
-import type {Language} from './languages';
 import {portugueseCatalogue} from './pt-BR/catalogue';
 
 declare module 'i18next' {

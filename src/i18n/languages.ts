@@ -1,6 +1,4 @@
-export const LANGUAGES = ['en', 'es', 'pt-BR'] as const;
-
-export type Language = (typeof LANGUAGES)[number];
+import {LANGUAGES, type Language} from '../../domain/admin/records';
 
 /** Each language's name in that language, so it is never translated. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -13,10 +11,12 @@ function getPrimarySubtag(locale: string): string | undefined {
   return locale.toLowerCase().split(/[-_]/)[0];
 }
 
-/** Maps a device locale such as `pt_PT` or `es-419` to a supported language. */
-export function resolveLanguage(locale: string): Language {
-  const subtag = getPrimarySubtag(locale);
-  return (
-    LANGUAGES.find(language => getPrimarySubtag(language) === subtag) ?? 'en'
+/** The first of the device's `locales`, such as `pt-PT` or `es-419`, that has a catalogue. */
+export function resolveLanguage(locales: readonly string[]): Language {
+  const matches = locales.flatMap(locale =>
+    LANGUAGES.filter(
+      language => getPrimarySubtag(language) === getPrimarySubtag(locale),
+    ),
   );
+  return matches[0] ?? 'en';
 }

@@ -1,0 +1,78 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Tone} from '../../theme/colors';
+import {createStyles} from '../../theme/createStyles';
+import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+import {Inset} from './Card';
+import {DividedList} from './DividedList';
+
+export const EMPTY_VALUE = '—';
+
+export function FactList({children}: {children: ReactNode}) {
+  const styles = useStyles();
+  return (
+    <Inset style={styles.list}>
+      <DividedList>{children}</DividedList>
+    </Inset>
+  );
+}
+
+interface FactRowProps {
+  label: string;
+  /** An absent value shows as a dash, unless there are `children`. */
+  value?: string | number | null;
+  tone?: Tone;
+  isMono?: boolean;
+  /** Makes the row a link. Do not combine it with controls in `children`. */
+  onPress?: () => void;
+  /** Follows the value: icon buttons or a status pill. */
+  children?: ReactNode;
+}
+
+export function FactRow({
+  label,
+  value,
+  tone,
+  isMono,
+  onPress,
+  children,
+}: FactRowProps) {
+  const styles = useStyles();
+  const text = String(value ?? '') || (children ? '' : EMPTY_VALUE);
+  const content = (
+    <>
+      <Text variant="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <Text
+        variant={isMono ? 'mono' : 'value'}
+        tone={onPress ? 'blue' : tone}
+        selectable={!onPress}
+        style={styles.value}>
+        {text}
+      </Text>
+      {children}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={onPress} style={[styles.row, styles.pressableRow]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const useStyles = createStyles(({sizes, spacing}) => ({
+  list: {paddingVertical: 0},
+  row: {flexDirection: 'row', alignItems: 'center', minHeight: 38},
+  pressableRow: {minHeight: sizes.touchTarget},
+  label: {
+    maxWidth: '50%',
+    paddingVertical: spacing.sm,
+    marginRight: spacing.md,
+  },
+  value: {flex: 1, paddingVertical: spacing.sm, textAlign: 'right'},
+}));

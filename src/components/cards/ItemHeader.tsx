@@ -1,0 +1,57 @@
+import type {ReactNode} from 'react';
+import {createStyles} from '../../theme/createStyles';
+import {Icon} from '../basics/Icon';
+import {IconTile, type IconTileProps} from '../basics/IconTile';
+import {Column, Row} from '../basics/layout';
+import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+import {StatusPill, type Status} from '../feedback/StatusPill';
+
+export interface ItemHeaderProps extends Omit<IconTileProps, 'size'> {
+  title: string;
+  subtitle?: string;
+  status?: Status;
+  trailing?: ReactNode;
+  /** Makes the row a button with a chevron. */
+  onPress?: () => void;
+}
+
+/** A tile, a title over a subtitle, and a status pill: how a record introduces itself. */
+export function ItemHeader({
+  title,
+  subtitle,
+  status,
+  trailing,
+  onPress,
+  icon,
+  initialsOf,
+  tone,
+}: ItemHeaderProps) {
+  const styles = useStyles();
+  const content = (
+    <Row>
+      {(icon || initialsOf !== undefined) && (
+        <IconTile icon={icon} initialsOf={initialsOf} tone={tone} />
+      )}
+      <Column fill gap="none">
+        <Text variant="itemTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {status && <StatusPill {...status} style={styles.status} />}
+      {trailing}
+      {onPress && <Icon name="chevron-right" />}
+    </Row>
+  );
+
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+const useStyles = createStyles(() => ({
+  status: {maxWidth: '40%'},
+}));

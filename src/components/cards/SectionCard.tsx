@@ -1,0 +1,60 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {createStyles} from '../../theme/createStyles';
+import {Icon, type IconName} from '../basics/Icon';
+import {Row} from '../basics/layout';
+import {Text} from '../basics/Text';
+import {Button, type ButtonProps} from '../controls/Button';
+import {Card} from './Card';
+
+interface SectionCardProps {
+  title: string;
+  icon?: IconName;
+  /** A text button at the end of the title row. */
+  action?: Omit<ButtonProps, 'variant'> | false;
+  /** Any other content for the end of the title row. */
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SectionCard({
+  title,
+  icon,
+  action,
+  trailing,
+  children,
+}: SectionCardProps) {
+  const styles = useStyles();
+
+  return (
+    <Card role="group" aria-label={title}>
+      <Row>
+        {icon && <Icon name={icon} tone="blue" />}
+        <Text
+          variant="cardTitle"
+          role="heading"
+          aria-level={2}
+          style={styles.title}>
+          {title}
+        </Text>
+        {trailing}
+        {action && (
+          <View style={styles.action}>
+            <Button {...action} variant="text" />
+          </View>
+        )}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  title: {flex: 1},
+  // Negative margins keep the 48-point target from making the title row taller.
+  action: {
+    maxWidth: '50%',
+    marginVertical: -spacing.md,
+    marginRight: -spacing.sm,
+  },
+}));

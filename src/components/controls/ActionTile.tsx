@@ -1,0 +1,57 @@
+import {ActivityIndicator} from 'react-native-paper';
+import {createStyles} from '../../theme/createStyles';
+import {Icon, type IconName} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+import {usePressHandler, type PressProps} from './usePressHandler';
+
+interface ActionTileProps extends PressProps {
+  icon: IconName;
+  label: string;
+}
+
+/** An icon over a label. Tiles share the width of a `Row` equally. */
+export function ActionTile({icon, label, ...pressProps}: ActionTileProps) {
+  const styles = useStyles();
+  const {handlePress, isBusy, isDisabled, disabledReason} =
+    usePressHandler(pressProps);
+  const tone = isDisabled ? 'slate' : 'blue';
+
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      dimsWhenDisabled={!disabledReason}
+      onPress={handlePress}
+      style={[styles.tile, isDisabled && styles.disabled]}>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden size={22} />
+      ) : (
+        <Icon name={icon} size={22} tone={tone} />
+      )}
+      <Text variant="value" tone={tone} align="center">
+        {label}
+      </Text>
+      {disabledReason && (
+        <Text variant="caption" align="center">
+          {disabledReason}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({colors, radius, spacing}) => ({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 60,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
+  },
+  disabled: {backgroundColor: colors.track},
+}));

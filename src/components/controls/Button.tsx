@@ -1,0 +1,111 @@
+import {createContext, useContext, type ReactNode} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import type {Tone} from '../../theme/colors';
+import {createStyles} from '../../theme/createStyles';
+import {useTheme} from '../../theme/useTheme';
+import {Icon, type IconName} from '../basics/Icon';
+import {Row} from '../basics/layout';
+import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+import {usePressHandler, type PressProps} from './usePressHandler';
+
+export interface ButtonProps extends PressProps {
+  label: string;
+  /** Replaces `label` for screen readers when it is ambiguous alone, as "Edit" is. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  variant?: 'filled' | 'outlined' | 'text';
+  /** Blue proceeds, green completes, red destroys. */
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}
+
+const IsInButtonRowContext = createContext(false);
+
+/** Shares one row between its buttons, and wraps when their labels do not fit. */
+export function ButtonRow({children}: {children: ReactNode}) {
+  return (
+    <Row wrap align="stretch">
+      <IsInButtonRowContext value={true}>{children}</IsInButtonRowContext>
+    </Row>
+  );
+}
+
+export function Button({
+  label,
+  accessibilityLabel,
+  icon,
+  variant = 'filled',
+  tone = 'blue',
+  style,
+  ...pressProps
+}: ButtonProps) {
+  const styles = useStyles();
+  const {tones, colors} = useTheme();
+  const isInButtonRow = useContext(IsInButtonRowContext);
+  const {handlePress, isBusy, isDisabled, disabledReason} =
+    usePressHandler(pressProps);
+  const {solid, foreground} = tones[tone];
+  const enabledColor = variant === 'filled' ? colors.onPrimary : foreground;
+  const color = isDisabled ? colors.label : enabledColor;
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={[
+        styles.button,
+        variant === 'filled' && {backgroundColor: solid},
+        variant === 'outlined' && {borderColor: foreground},
+        variant === 'text'
+          ? styles.textButton
+          : isDisabled && styles.disabledFill,
+        isInButtonRow && styles.inRow,
+        style,
+      ]}
+      dimsWhenDisabled={false}>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden size={18} color={color} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <View style={styles.labels}>
+        <Text
+          variant={variant === 'text' ? 'value' : 'button'}
+          align="center"
+          style={{color}}>
+          {label}
+        </Text>
+        {disabledReason && (
+          <Text variant="caption" align="center">
+            {disabledReason}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 3,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  textButton: {paddingHorizontal: spacing.sm, borderWidth: 0},
+  disabledFill: {backgroundColor: colors.track, borderColor: colors.track},
+  inRow: {flexGrow: 1, minWidth: '40%'},
+  labels: {flexShrink: 1},
+}));

@@ -1,0 +1,89 @@
+import {useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput, View} from 'react-native';
+import {createStyles} from '../../theme/createStyles';
+import {useTheme} from '../../theme/useTheme';
+import {Icon} from '../basics/Icon';
+import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
+import {IconButton} from './IconButton';
+
+interface SearchFieldProps {
+  value: string;
+  onChange: (text: string) => void;
+  /** Lists the searchable fields. Also the field's accessible name. */
+  placeholder: string;
+  autoFocus?: boolean;
+  onSubmit?: () => void;
+}
+
+export function SearchField({
+  value,
+  onChange,
+  placeholder,
+  autoFocus,
+  onSubmit,
+}: SearchFieldProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const isOnHeader = useContext(IsOnHeaderContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[
+        styles.field,
+        isOnHeader && styles.onHeader,
+        isFocused && styles.focused,
+      ]}>
+      <Icon name="search" color={colors.muted} />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          tone="slate"
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(
+  ({colors, isDark, radius, sizes, spacing, textInput}) => ({
+    field: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: 14,
+      borderRadius: radius.control,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      backgroundColor: isDark ? colors.inset : colors.card,
+    },
+    onHeader: {borderColor: 'transparent'},
+    focused: {borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}`},
+    input: {
+      ...textInput,
+      flex: 1,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.md,
+      color: colors.text,
+    },
+  }),
+);

@@ -1,0 +1,38 @@
+import {View} from 'react-native';
+import {ProgressBar as PaperProgressBar} from 'react-native-paper';
+import type {Tone} from '../../theme/colors';
+import {createStyles} from '../../theme/createStyles';
+import {useTheme} from '../../theme/useTheme';
+
+interface ProgressBarProps {
+  /** Read by screen readers. */
+  label: string;
+  /** From 0 to 1. The bar is indeterminate without it. */
+  fraction?: number;
+  tone?: Tone;
+}
+
+export function ProgressBar({
+  label,
+  fraction,
+  tone = 'blue',
+}: ProgressBarProps) {
+  const styles = useStyles();
+  const {tones} = useTheme();
+
+  return (
+    <View style={styles.bar}>
+      <PaperProgressBar
+        aria-label={label}
+        progress={fraction}
+        indeterminate={fraction === undefined}
+        color={tones[tone].accent}
+        style={styles.bar}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  bar: {height: 8, borderRadius: 4},
+}));

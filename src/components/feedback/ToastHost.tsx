@@ -1,0 +1,82 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import type {Tone} from '../../theme/colors';
+import {createStyles} from '../../theme/createStyles';
+import {useTheme} from '../../theme/useTheme';
+import {Icon, type IconName} from '../basics/Icon';
+import {Text} from '../basics/Text';
+
+/** Clears the tab bar and a screen's footer actions. */
+const BOTTOM_OFFSET = 88;
+
+interface ToastCardProps {
+  tone: Tone;
+  icon: IconName;
+  message?: string;
+}
+
+function ToastCard({tone, icon, message}: ToastCardProps) {
+  const styles = useStyles();
+  const {tones} = useTheme();
+
+  return (
+    <View
+      role="alert"
+      style={[styles.card, {borderLeftColor: tones[tone].accent}]}>
+      <Icon name={icon} tone={tone} />
+      <Text variant="value" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({text1, isVisible}) =>
+    isVisible && <ToastCard tone="green" icon="check-circle" message={text1} />,
+  info: ({text1, isVisible}) =>
+    isVisible && <ToastCard tone="blue" icon="info" message={text1} />,
+  error: ({text1, isVisible}) =>
+    isVisible && <ToastCard tone="red" icon="error" message={text1} />,
+};
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, radius, shadows, spacing}) => ({
+  // A toast never takes a tap meant for the control beneath it.
+  host: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: 480,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    borderLeftWidth: 4,
+    backgroundColor: colors.inset,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  message: {flexShrink: 1},
+}));

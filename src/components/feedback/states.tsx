@@ -1,0 +1,107 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import type {Tone} from '../../theme/colors';
+import {createStyles} from '../../theme/createStyles';
+import {useTheme} from '../../theme/useTheme';
+import {Icon, type IconName} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {Button, type ButtonProps} from '../controls/Button';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  tone?: Tone;
+  action?: ButtonProps | false;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+}: EmptyStateProps) {
+  const styles = useStyles();
+  const {tones} = useTheme();
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.tile,
+          tone && {backgroundColor: tones[tone].background},
+        ]}>
+        <Icon name={icon} size={40} color={tone && tones[tone].text} />
+      </View>
+      <Text variant="cardTitle" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="label" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+export function LoadingState({message}: {message?: string}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View role="status" style={styles.container}>
+      <ActivityIndicator aria-hidden size={36} />
+      <Text color="label" align="center">
+        {message ?? t('common.loading')}
+      </Text>
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry?: () => unknown;
+}
+
+export function ErrorState({title, message, onRetry}: ErrorStateProps) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="error-outline"
+      tone="red"
+      title={title ?? t('common.errorTitle')}
+      message={message}
+      action={
+        onRetry && {label: t('common.retry'), icon: 'refresh', onPress: onRetry}
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({colors, radius, spacing}) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: 40,
+  },
+  tile: {
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radius.dialog,
+    backgroundColor: colors.track,
+  },
+  message: {maxWidth: 360},
+  action: {marginTop: spacing.md},
+}));

@@ -1,0 +1,28 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
+import Toast from 'react-native-toast-message';
+import type {Failure} from '../../api/failures';
+import {describeProblem} from '../../i18n/describe';
+
+const VISIBILITY_MS = {success: 3000, info: 4000, error: 6000};
+
+function showToast(type: keyof typeof VISIBILITY_MS, message: string): void {
+  Toast.show({type, text1: message, visibilityTime: VISIBILITY_MS[type]});
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function useToast() {
+  const {t} = useTranslation();
+
+  return useMemo(
+    () => ({
+      showSuccess: (message: string) => showToast('success', message),
+      showInfo: (message: string) => showToast('info', message),
+      showError: (message: string) => showToast('error', message),
+      showProblem: (problem: Failure) =>
+        showToast('error', describeProblem(t, problem)),
+    }),
+    [t],
+  );
+}

@@ -1,0 +1,105 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, type ButtonProps} from '../controls/Button';
+import {Dialog} from '../dialogs/Dialog';
+import {Notice} from '../feedback/Notice';
+import {DetailScreen, type DetailScreenProps} from '../frames/DetailScreen';
+import {useIsDesk} from '../../navigation/LayoutProvider';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import type {FormActions} from './useAppForm';
+
+interface FormProps {
+  form: FormActions;
+  /** Overrides of the submit button, which is labelled "Save" by default. */
+  submit?: Partial<Omit<ButtonProps, 'onPress'>>;
+}
+
+export function SubmitButton({form, submit}: FormProps) {
+  const {t} = useTranslation();
+  return (
+    <Button
+      label={t('common.save')}
+      {...submit}
+      isLoading={form.isSubmitting}
+      onPress={form.submit}
+    />
+  );
+}
+
+/** The failure that belongs to no field. `FormScreen` and `FormDialog` include it. */
+export function FormError({form}: {form: FormActions}) {
+  return form.errorMessage ? (
+    <Notice tone="red" icon="error" message={form.errorMessage} />
+  ) : null;
+}
+
+export function FormScreen({
+  form,
+  submit,
+  ...screenProps
+}: FormProps & Omit<DetailScreenProps, 'actions' | 'banner'>) {
+  const {t} = useTranslation();
+  const isDesk = useIsDesk();
+  const navigation = useAppNavigation();
+
+  return (
+    <DetailScreen
+      {...screenProps}
+      banner={form.errorMessage && <FormError form={form} />}
+      actions={
+        <>
+          {isDesk && (
+            <Button
+              variant="outlined"
+              label={t('common.cancel')}
+              onPress={navigation.goBack}
+            />
+          )}
+          <SubmitButton form={form} submit={submit} />
+        </>
+      }
+    />
+  );
+}
+
+interface FormDialogProps extends FormProps {
+  title: string;
+  cancelLabel?: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Mount it, together with its form hook, only while it is open. */
+export function FormDialog({
+  form,
+  submit,
+  title,
+  cancelLabel,
+  onDismiss,
+  children,
+}: FormDialogProps) {
+  const {t} = useTranslation();
+
+  function requestDismiss() {
+    void form.confirmLeave().then(canLeave => canLeave && onDismiss());
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onDismiss={requestDismiss}
+      actions={
+        <>
+          <Button
+            variant="outlined"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={requestDismiss}
+          />
+          <SubmitButton form={form} submit={submit} />
+        </>
+      }>
+      <FormError form={form} />
+      {children}
+    </Dialog>
+  );
+}

@@ -1,0 +1,40 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useReportUnsavedChanges} from '../../navigation/unsavedChanges';
+import {useConfirm} from '../dialogs/confirmation';
+
+/**
+ * Asks before the screen is removed while `hasChanges` is set. `isSaved` is read
+ * at the moment of leaving, which can precede the render that follows a save.
+ * Returns the same question, for dialogs to ask before they close.
+ */
+export function useLeaveGuard(
+  hasChanges: boolean,
+  isSaved?: () => boolean,
+): () => Promise<boolean> {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+
+  async function confirmLeave() {
+    if (!hasChanges || isSaved?.()) {
+      return true;
+    }
+    return confirm({
+      title: t('common.unsavedChanges.title'),
+      message: t('common.unsavedChanges.message'),
+      cancelLabel: t('common.unsavedChanges.keepEditing'),
+      confirmLabel: t('common.discard'),
+      tone: 'red',
+    });
+  }
+
+  useReportUnsavedChanges(hasChanges);
+  usePreventRemove(hasChanges, async ({data}) => {
+    if (await confirmLeave()) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return confirmLeave;
+}

@@ -1,0 +1,103 @@
+import {useRef} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {toRecordKey} from '../../../domain/core/collections';
+import type {
+  AnyWrite,
+  RecordVersions,
+  WriteInput,
+} from '../../../domain/core/defineWrite';
+import {accept} from '../../../domain/core/result';
+import {useSubmitWrite} from '../../store/hooks';
+import {useAppForm, type AppForm, type AppFormOptions} from './useAppForm';
+
+type FormInput<Write extends AnyWrite> = Omit<WriteInput<Write>, 'id'> & {
+  id?: string;
+};
+
+/** A write's input before validation, when a required field may still be empty. */
+type DraftInput<Write extends AnyWrite> = {
+  [Field in keyof FormInput<Write>]: FormInput<Write>[Field] | null;
+};
+
+interface WriteFormOptions<Write extends AnyWrite, Values extends FieldValues>
+  extends Pick<
+    AppFormOptions<Values, {id: string}>,
+    'defaultValues' | 'onSaved' | 'resetsAfterSave'
+  > {
+  /** The record being edited. It supplies the input's `id` and, as of opening, the base. */
+  record?: {id: string; updatedAt: string} | null;
+  /** Bases of the other records that the write edits. Read once. */
+  otherBases?: RecordVersions;
+  /** Needed when the form's values are not the write's input as they stand. */
+  toInput?: (values: Values) => DraftInput<Write>;
+  /** Resolves to false to stop the save. */
+  confirmSave?: (values: Values) => Promise<boolean>;
+}
+
+function pickChangedFields(input: FieldValues, originalInput: FieldValues) {
+  return Object.fromEntries(
+    Object.entries(input).filter(
+      ([field, value]) =>
+        JSON.stringify(value) !== JSON.stringify(originalInput[field]),
+    ),
+  );
+}
+
+/**
+ * A form that submits `write`. A PATCH carries only the edited fields, so that
+ * reapplying it after a conflict leaves other people's edits alone.
+ */
+export function useWriteForm<
+  Write extends AnyWrite,
+  Values extends FieldValues,
+>(
+  write: Write,
+  {
+    record,
+    otherBases,
+    toInput,
+    confirmSave,
+    ...formOptions
+  }: WriteFormOptions<Write, Values>,
+): AppForm<Values> {
+  const submitWrite = useSubmitWrite();
+  const original = useRef<{values: Values; bases?: RecordVersions}>({
+    values: formOptions.defaultValues,
+    bases: record
+      ? {
+          ...otherBases,
+          [toRecordKey(write.collection, record.id)]: record.updatedAt,
+        }
+      : otherBases,
+  });
+
+  function buildInput(values: Values): FieldValues {
+    return toInput ? toInput(values) : values;
+  }
+
+  async function submitValues(values: Values) {
+    let input = buildInput(values);
+    if (record && write.route.startsWith('PATCH')) {
+      input = pickChangedFields(input, buildInput(original.current.values));
+      if (Object.keys(input).length === 0) {
+        return accept({id: record.id});
+      }
+    }
+    if (confirmSave && !(await confirmSave(values))) {
+      return undefined;
+    }
+    // `submitWrite` validates the input against the write's schema.
+    const writeInput = (
+      record ? {...input, id: record.id} : input
+    ) as WriteInput<Write>;
+    const outcome = await submitWrite(write, writeInput, {
+      bases: original.current.bases,
+    });
+    if (outcome.ok) {
+      original.current = {values};
+    }
+    return outcome;
+  }
+
+  return useAppForm({...formOptions, onSubmit: submitValues});
+}

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {displayName} from '../../../app.json';
+import {useIsOnline, useSyncStatus} from '../../store/hooks';
+import {
+  EmptyState,
+  LoadingState,
+  type EmptyStateProps,
+} from '../feedback/states';
+import {DetailScreen} from './DetailScreen';
+
+/** A whole screen that holds one message. */
+export function MessageScreen(messageProps: EmptyStateProps) {
+  return (
+    <DetailScreen title={displayName}>
+      <EmptyState {...messageProps} />
+    </DetailScreen>
+  );
+}
+
+/** Stands in for a screen whose record is not on the device, or not yet. */
+export function MissingRecordScreen({isLoading}: {isLoading?: boolean}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const {progress, isSyncing} = useSyncStatus();
+
+  if (isLoading || (isOnline && (progress !== null || isSyncing))) {
+    return (
+      <DetailScreen title={displayName}>
+        <LoadingState />
+      </DetailScreen>
+    );
+  }
+  return (
+    <MessageScreen
+      icon={isOnline ? 'search-off' : 'cloud-off'}
+      title={t('common.missingRecord.title')}
+      message={t(
+        isOnline
+          ? 'common.missingRecord.message'
+          : 'common.missingRecord.offlineMessage',
+      )}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import {FlashList} from '@shopify/flash-list';
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useIsOnline, useSyncNow, useSyncStatus} from '../../store/hooks';
+import {createStyles} from '../../theme/createStyles';
+import {Column} from '../basics/layout';
+import {Button} from '../controls/Button';
+import {
+  EmptyState,
+  LoadingState,
+  type EmptyStateProps,
+} from '../feedback/states';
+import {BottomPaddingContext} from './ScreenBody';
+
+type ListItem = string | {id: string | number};
+
+interface RecordListProps<Item extends ListItem> {
+  /** Records, or their ids. */
+  items: readonly Item[];
+  /** Rows are recycled, so they must keep no state of their own. */
+  renderItem: (item: Item) => ReactElement | null;
+  empty: EmptyStateProps;
+  /** Scrolls with the rows: filter chips, a summary card. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** An empty list also shows the spinner during the first sync. */
+  isLoading?: boolean;
+  /** Adds a "Load older" button, which needs a connection. */
+  onLoadOlder?: (() => unknown) | false;
+  onEndReached?: () => void;
+}
+
+function getItemKey(item: ListItem): string {
+  return typeof item === 'string' ? item : String(item.id);
+}
+
+function EmptyList({
+  isLoading,
+  ...emptyProps
+}: EmptyStateProps & {isLoading?: boolean}) {
+  const isOnline = useIsOnline();
+  const isFirstSync = useSyncStatus().progress !== null;
+  return isLoading || (isFirstSync && isOnline) ? (
+    <LoadingState />
+  ) : (
+    <EmptyState {...emptyProps} />
+  );
+}
+
+/** A virtualized list of cards. Pulling it down syncs. */
+export function RecordList<Item extends ListItem>({
+  items,
+  renderItem,
+  empty,
+  header,
+  footer,
+  isLoading,
+  onLoadOlder,
+  onEndReached,
+}: RecordListProps<Item>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useContext(BottomPaddingContext);
+  const syncNow = useSyncNow();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    try {
+      await syncNow();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={({item}) => (
+        <View style={styles.row}>{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={
+        <Column gap="sm" style={styles.header}>
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={<EmptyList {...empty} isLoading={isLoading} />}
+      ListFooterComponent={
+        <Column style={[styles.footer, {paddingBottom}]}>
+          {onLoadOlder && (
+            <Button
+              needsConnection
+              variant="text"
+              icon="history"
+              label={t('common.loadOlder')}
+              onPress={onLoadOlder}
+            />
+          )}
+          {footer}
+        </Column>
+      }
+      onEndReached={onEndReached}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      keyboardShouldPersistTaps="handled"
+      // Anchoring would hide a new first row, and keep the old offset after a search.
+      maintainVisibleContentPosition={{disabled: true}}
+    />
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  header: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  row: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  footer: {paddingHorizontal: spacing.lg},
+}));

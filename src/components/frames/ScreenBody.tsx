@@ -1,0 +1,76 @@
+import {createContext, useState, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {createStyles} from '../../theme/createStyles';
+import {useTheme} from '../../theme/useTheme';
+import {Column} from '../basics/layout';
+
+const TWO_COLUMN_MIN_WIDTH = 640;
+
+/** The bottom padding that keeps scrolled content clear of the home bar and floating button. */
+export const BottomPaddingContext = createContext(0);
+
+interface ScreenBodyProps {
+  scroll: boolean;
+  /** The height of whatever covers the bottom of the body. */
+  obscuredHeight: number;
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScreenBody({
+  scroll,
+  obscuredHeight,
+  aside,
+  children,
+}: ScreenBodyProps) {
+  const styles = useStyles();
+  const paddingBottom = useTheme().spacing.lg + obscuredHeight;
+  const [isWide, setIsWide] = useState(false);
+  const hasTwoColumns = isWide && Boolean(aside);
+
+  if (!scroll) {
+    return (
+      <View style={styles.body}>
+        <BottomPaddingContext value={paddingBottom}>
+          {children}
+        </BottomPaddingContext>
+      </View>
+    );
+  }
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && setIsWide(layout.width >= TWO_COLUMN_MIN_WIDTH)
+      }
+      style={styles.body}
+      contentContainerStyle={[
+        styles.content,
+        hasTwoColumns && styles.columns,
+        {paddingBottom},
+      ]}>
+      <Column
+        style={hasTwoColumns ? styles.mainColumn : !aside && styles.onlyColumn}>
+        {children}
+      </Column>
+      {aside ? (
+        <Column style={hasTwoColumns && styles.asideColumn}>{aside}</Column>
+      ) : null}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  body: {flex: 1},
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  columns: {flexDirection: 'row', alignItems: 'flex-start'},
+  onlyColumn: {flexGrow: 1},
+  mainColumn: {flex: 3},
+  asideColumn: {flex: 2},
+}));

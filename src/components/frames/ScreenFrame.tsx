@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import {createStyles} from '../../theme/createStyles';
+import {SyncBanner} from './SyncBanner';
+import {useScreenInsets} from './useScreenInsets';
+
+interface ScreenFrameProps {
+  header: ReactNode;
+  /** Lifts the desk's width limit, for maps. */
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
+export function ScreenFrame({header, isFullWidth, children}: ScreenFrameProps) {
+  const styles = useStyles();
+  const insets = useScreenInsets();
+
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View
+        style={[
+          styles.content,
+          !isFullWidth && styles.limited,
+          {paddingLeft: insets.left, paddingRight: insets.right},
+        ]}>
+        {header}
+        <SyncBanner />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({colors, sizes}) => ({
+  page: {flex: 1, backgroundColor: colors.page},
+  content: {flex: 1, width: '100%', alignSelf: 'center'},
+  limited: {maxWidth: sizes.page},
+}));

@@ -1,0 +1,134 @@
+import {useContext, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useIsDesk} from '../../navigation/LayoutProvider';
+import {HasBackButtonContext} from '../../navigation/pane';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {createStyles} from '../../theme/createStyles';
+import {Column, Row} from '../basics/layout';
+import {Text} from '../basics/Text';
+import {IconButton} from '../controls/IconButton';
+import {IsOnHeaderContext} from './IsOnHeaderContext';
+import {useScreenInsets} from './useScreenInsets';
+
+/** A longer title, such as a greeting, is set in the smaller size. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Stays on the title's row. */
+  trailing?: ReactNode;
+  /** Shown at the desk only. They move below the title when the row is too narrow. */
+  deskActions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  trailing,
+  deskActions,
+  children,
+}: ScreenHeaderProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  const insets = useScreenInsets();
+  const navigation = useAppNavigation();
+  const hasBackButton = useContext(HasBackButtonContext);
+  const hasLargeTitle =
+    isDesk || (!hasBackButton && title.length <= MAX_LARGE_TITLE_LENGTH);
+
+  const titleRow = (
+    <Row gap="sm" style={styles.titleRow}>
+      {hasBackButton && (
+        <IconButton
+          icon="arrow-back"
+          tone="slate"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+          style={styles.backButton}
+        />
+      )}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={hasLargeTitle ? 'title' : 'heading'}
+          color={isDesk ? 'text' : 'onPrimary'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="secondary"
+            color={isDesk ? 'label' : 'headerSubtitle'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </Row>
+  );
+
+  if (isDesk) {
+    return (
+      <Column style={styles.deskHeader}>
+        <Row wrap>
+          {titleRow}
+          {deskActions ? (
+            <Row wrap style={styles.deskActions}>
+              {deskActions}
+            </Row>
+          ) : null}
+        </Row>
+        {children}
+      </Column>
+    );
+  }
+  return (
+    <IsOnHeaderContext value={true}>
+      <View
+        style={[
+          styles.band,
+          !hasBackButton && styles.tabBand,
+          {paddingTop: insets.top},
+        ]}>
+        <Column
+          style={hasBackButton ? styles.detailContent : styles.tabContent}>
+          {titleRow}
+          {children}
+        </Column>
+      </View>
+    </IsOnHeaderContext>
+  );
+}
+
+const useStyles = createStyles(({colors, radius, shadows, sizes, spacing}) => ({
+  band: {
+    zIndex: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    backgroundColor: colors.header,
+    boxShadow: shadows.header,
+  },
+  tabBand: {
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+  },
+  tabContent: {paddingHorizontal: spacing.xl, paddingVertical: spacing.lg},
+  detailContent: {paddingHorizontal: spacing.lg, paddingVertical: 14},
+  deskHeader: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: 14,
+    paddingBottom: spacing.xs,
+  },
+  deskActions: {flexShrink: 1},
+  titleRow: {flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget},
+  titles: {flexGrow: 1, flexShrink: 1},
+  backButton: {marginLeft: -spacing.xs},
+}));

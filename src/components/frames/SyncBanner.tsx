@@ -1,0 +1,41 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useIsOnline, useSyncStatus} from '../../store/hooks';
+import {createStyles} from '../../theme/createStyles';
+import {Column} from '../basics/layout';
+import {Text} from '../basics/Text';
+import {Notice} from '../feedback/Notice';
+import {ProgressBar} from '../feedback/ProgressBar';
+
+/** The offline notice or the first sync's progress, on the focused screen only. */
+export function SyncBanner() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const {progress} = useSyncStatus();
+
+  if (!isFocused || (isOnline && progress === null)) {
+    return null;
+  }
+  return (
+    <Column gap="xs" style={styles.banner}>
+      {isOnline ? (
+        <>
+          <Text variant="caption">{t('sync.firstSync')}</Text>
+          <ProgressBar label={t('sync.firstSync')} fraction={progress ?? 0} />
+        </>
+      ) : (
+        <Notice
+          tone="amber"
+          icon="cloud-off"
+          message={t('sync.offlineBanner')}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  banner: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+}));

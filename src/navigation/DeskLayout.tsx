@@ -1,0 +1,106 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type Route,
+} from '@react-navigation/native';
+import {useContext, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {EmptyState} from '../components';
+import {createStyles} from '../theme/createStyles';
+import {assignPanes} from './assignPanes';
+import {HasBackButtonContext, SelectedParamsContext} from './pane';
+import {SideBar} from './SideBar';
+import {RouteTableContext} from './useCanOpen';
+import {useVisibleTabs} from './useVisibleTabs';
+
+/** Each row opened adds a stack entry for the browser's Back; only the latest stay mounted. */
+const MOUNTED_SCREEN_COUNT = 4;
+
+export interface DeskLayoutProps {
+  state: {routes: readonly Route<string>[]};
+  descriptors: Record<string, {render(): ReactElement}>;
+}
+
+/** Draws the root stack as a side bar, a list pane and a main pane. */
+export function DeskLayout({
+  state: {routes: stack},
+  descriptors,
+}: DeskLayoutProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const routes = useContext(RouteTableContext);
+  const firstTabName = useVisibleTabs()[0]?.name ?? 'More';
+  const names = stack.map(route =>
+    route.name === 'Tabs'
+      ? getFocusedRouteNameFromRoute(route) ?? firstTabName
+      : route.name,
+  );
+  const {listIndex, mainIndex} = assignPanes(routes, names);
+  const selectedParams = Object.assign(
+    {},
+    ...stack.slice((listIndex ?? stack.length) + 1).map(route => route.params),
+  );
+
+  function renderPane(route: Route<string>, index: number) {
+    const isMounted =
+      index === 0 ||
+      index === listIndex ||
+      index >= stack.length - MOUNTED_SCREEN_COUNT;
+    const isOpenedFromList =
+      listIndex !== undefined &&
+      index > listIndex &&
+      (index - 1 === listIndex || names[index - 1] === route.name);
+    const visibleStyle =
+      index === listIndex ? styles.listPane : styles.mainPane;
+
+    return (
+      isMounted && (
+        <View
+          key={route.key}
+          style={
+            index === listIndex || index === mainIndex
+              ? visibleStyle
+              : styles.hidden
+          }>
+          <HasBackButtonContext value={!isOpenedFromList}>
+            {descriptors[route.key]?.render()}
+          </HasBackButtonContext>
+        </View>
+      )
+    );
+  }
+
+  return (
+    <SafeAreaView style={styles.desk}>
+      <SideBar activeName={names[0] ?? firstTabName} />
+      <View role="main" style={styles.panes}>
+        <SelectedParamsContext value={selectedParams}>
+          {stack.map(renderPane)}
+        </SelectedParamsContext>
+        {mainIndex === undefined && (
+          <View style={styles.mainPane}>
+            <EmptyState
+              icon="touch-app"
+              title={t('common.nothingSelected.title')}
+              message={t('common.nothingSelected.message')}
+            />
+          </View>
+        )}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(({colors, sizes}) => ({
+  desk: {flex: 1, flexDirection: 'row', backgroundColor: colors.header},
+  panes: {flex: 1, flexDirection: 'row', backgroundColor: colors.page},
+  listPane: {
+    width: sizes.listPane,
+    maxWidth: '45%',
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  mainPane: {flex: 1},
+  hidden: {display: 'none'},
+}));

@@ -1,0 +1,42 @@
+import type {FallbackProps} from 'react-error-boundary';
+import {useTranslation} from 'react-i18next';
+import {MessageScreen} from '../components';
+
+export function NotFoundScreen() {
+  const {t} = useTranslation();
+  return (
+    <MessageScreen
+      icon="explore-off"
+      title={t('common.pageNotFound.title')}
+      message={t('common.pageNotFound.message')}
+    />
+  );
+}
+
+export function NoPermissionScreen() {
+  const {t} = useTranslation();
+  return (
+    <MessageScreen
+      icon="lock"
+      title={t('common.noPermission.title')}
+      message={t('common.noPermission.message')}
+    />
+  );
+}
+
+export function CrashScreen({resetErrorBoundary}: FallbackProps) {
+  const {t} = useTranslation();
+  return (
+    <MessageScreen
+      icon="error-outline"
+      tone="red"
+      title={t('common.crash.title')}
+      message={t('common.crash.message')}
+      action={{
+        label: t('common.retry'),
+        icon: 'refresh',
+        onPress: resetErrorBoundary,
+      }}
+    />
+  );
+}
