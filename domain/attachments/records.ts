@@ -14,6 +14,10 @@ export const ATTACHMENT_KINDS = [
   'signature',
   'contract_signature',
 ] as const;
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
+
+/** The limit for one ticket or feasibility request. */
+export const MAX_PHOTO_COUNT = 10;
 
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
 

@@ -1,1 +1,3 @@
-export const attachmentWrites = [] as const;
+import {addAttachment} from './addAttachment';
+
+export const attachmentWrites = [addAttachment] as const;

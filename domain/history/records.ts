@@ -10,19 +10,23 @@ export const parentStateSchema = z.enum([
   ...FEASIBILITY_STATES,
 ]);
 
+/** In display order, for entries that one write creates at the same instant. */
+export const HISTORY_KINDS = [
+  'created',
+  'missing_location',
+  'transition',
+  'assignment',
+  'edit',
+  'note',
+  'material',
+  'conversion',
+] as const;
+
 export const historyEntrySchema = z.object({
   ...recordShape,
   parentType: z.enum(PARENT_TYPES),
   parentId: idSchema,
-  kind: z.enum([
-    'created',
-    'transition',
-    'assignment',
-    'edit',
-    'note',
-    'material',
-    'conversion',
-  ]),
+  kind: z.enum(HISTORY_KINDS),
   operatorId: idSchema,
   fromState: parentStateSchema.nullable(),
   toState: parentStateSchema.nullable(),

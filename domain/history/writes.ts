@@ -1,1 +1,3 @@
-export const historyWrites = [] as const;
+import {addNote} from './addNote';
+
+export const historyWrites = [addNote] as const;

@@ -6,6 +6,7 @@ import {parentStateSchema} from '../history/records';
 
 export const NOTIFICATION_KINDS = [
   'assigned',
+  'reassigned',
   'state_changed',
   'feasibility_created',
 ] as const;

@@ -1,1 +1,3 @@
-export const notificationWrites = [] as const;
+import {markNotificationRead} from './markNotificationRead';
+
+export const notificationWrites = [markNotificationRead] as const;

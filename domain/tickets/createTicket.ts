@@ -1,19 +1,15 @@
 import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
-import {
-  createLineSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-} from '../core/fields';
-import {accept, refuse} from '../core/result';
-import {createHistoryEntry} from '../history/createHistoryEntry';
-import {TICKET_PRIORITIES} from './records';
+import {idSchema} from '../core/fields';
+import {refuse} from '../core/result';
+import {listAssignableOperators} from '../workOrders/assignment';
+import {planNewTicket} from './planNewTicket';
+import {loadOptionalService, ticketFields} from './ticketFields';
 
 export const createTicket = defineWrite({
   name: 'createTicket',
   route: 'POST /tickets',
-  summary: 'Open a ticket',
+  summary: 'Open a ticket, optionally with an assignee',
   permission: 'ticket.create',
   collection: 'tickets',
   operation: 'create',
@@ -21,44 +17,24 @@ export const createTicket = defineWrite({
   input: z.strictObject({
     id: idSchema,
     customerId: idSchema,
-    serviceId: idSchema.nullable().default(null),
-    category: createLineSchema(80).min(1),
-    description: createTextSchema().default(''),
-    priority: z.enum(TICKET_PRIORITIES).default('normal'),
-    appointmentAt: instantSchema.nullable().default(null),
+    serviceId: ticketFields.serviceId.default(null),
+    category: ticketFields.category,
+    description: ticketFields.description.default(''),
+    priority: ticketFields.priority.default('normal'),
+    appointmentAt: ticketFields.appointmentAt.default(null),
+    assigneeId: idSchema.nullable().default(null),
   }),
   async load(reader, {customerId, serviceId}) {
     return {
       customer: await reader.getRequired('customers', customerId),
-      service: serviceId
-        ? await reader.getRequired('services', serviceId)
-        : null,
+      service: await loadOptionalService(reader, serviceId),
+      assignableOperators: await listAssignableOperators(reader, 'ticket'),
     };
   },
-  decide({customer, service}, input, context) {
+  decide({customer, service, assignableOperators}, input, context) {
     if (service && service.customerId !== customer.id) {
       return refuse('service_of_other_customer', {field: 'serviceId'});
     }
-    return accept({
-      tickets: [
-        {
-          ...input,
-          number: null,
-          state: 'open',
-          assigneeId: null,
-          resolution: null,
-          createdAt: context.at,
-          finishedAt: null,
-        },
-      ],
-      history: [
-        createHistoryEntry(context, {
-          parentType: 'ticket',
-          parentId: input.id,
-          kind: 'created',
-          toState: 'open',
-        }),
-      ],
-    });
+    return planNewTicket(input, assignableOperators, context);
   },
 });

@@ -1,0 +1,110 @@
+import {z} from 'zod';
+import {defineWrite} from '../core/defineWrite';
+import {createLineSchema, idSchema, optionalEmailSchema} from '../core/fields';
+import {deriveId} from '../core/ids';
+import {accept, refuse} from '../core/result';
+import {createEmptyFtth} from '../ftth/records';
+import {createHistoryEntry} from '../history/createHistoryEntry';
+import {STANDARD_CATEGORIES} from '../tickets/categories';
+import {planNewTicket} from '../tickets/planNewTicket';
+import {ticketFields} from '../tickets/ticketFields';
+import {listAssignableOperators} from '../workOrders/assignment';
+
+/** The ids of the records that converting the request creates. */
+export function getConversionIds(feasibilityId: string) {
+  return {
+    customerId: deriveId(feasibilityId, 'customer'),
+    serviceId: deriveId(feasibilityId, 'service'),
+    ticketId: deriveId(feasibilityId, 'ticket'),
+  };
+}
+
+export const convertFeasibility = defineWrite({
+  name: 'convertFeasibility',
+  route: 'POST /feasibilities/:id/convert',
+  summary:
+    'Convert a feasible request into a customer, a pending service and an installation ticket',
+  permission: 'customer.create',
+  collection: 'feasibilities',
+  operation: 'update',
+  input: z.strictObject({
+    id: idSchema,
+    plan: createLineSchema().min(1),
+    document: createLineSchema().default(''),
+    email: optionalEmailSchema.default(''),
+    description: ticketFields.description.default(''),
+    appointmentAt: ticketFields.appointmentAt.default(null),
+    assigneeId: idSchema.nullable().default(null),
+  }),
+  async load(reader, {id}) {
+    return {
+      feasibility: await reader.getRequired('feasibilities', id),
+      assignableOperators: await listAssignableOperators(reader, 'ticket'),
+    };
+  },
+  decide({feasibility, assignableOperators}, input, context) {
+    if (feasibility.customerId) {
+      return refuse('already_converted');
+    }
+    if (feasibility.state !== 'feasible') {
+      return refuse('not_convertible');
+    }
+    const {customerId, serviceId, ticketId} = getConversionIds(feasibility.id);
+    const installation = planNewTicket(
+      {
+        id: ticketId,
+        customerId,
+        serviceId,
+        category: STANDARD_CATEGORIES.installation[context.company.language],
+        description: input.description,
+        priority: 'normal',
+        appointmentAt: input.appointmentAt,
+        assigneeId: input.assigneeId,
+      },
+      assignableOperators,
+      context,
+    );
+    if (!installation.ok) {
+      return installation;
+    }
+
+    const {name, phone, address, lat, lng} = feasibility;
+    const {document, email, plan} = input;
+    const conversionEntry = createHistoryEntry(context, {
+      parentType: 'feasibility',
+      parentId: feasibility.id,
+      kind: 'conversion',
+    });
+    return accept({
+      ...installation.value,
+      history: [conversionEntry, ...installation.value.history],
+      feasibilities: [{...feasibility, customerId}],
+      customers: [
+        {
+          id: customerId,
+          name,
+          document,
+          phone,
+          email,
+          address,
+          lat,
+          lng,
+          status: 'active',
+        },
+      ],
+      services: [
+        {
+          id: serviceId,
+          customerId,
+          plan,
+          status: 'pending',
+          pppoeUser: '',
+          pppoePass: '',
+          lat,
+          lng,
+        },
+      ],
+      ftth: [createEmptyFtth(serviceId)],
+    });
+  },
+});

@@ -1,0 +1,75 @@
+import {z} from 'zod';
+import {defineWrite, type Draft} from '../core/defineWrite';
+import {createTextSchema, idSchema} from '../core/fields';
+import {accept} from '../core/result';
+import {createHistoryEntry} from '../history/createHistoryEntry';
+import {createNotifications} from '../notifications/createNotifications';
+import {
+  listAssignableOperators,
+  listOperatorsWith,
+  planAssignment,
+} from '../workOrders/assignment';
+import {toWorkOrder} from '../workOrders/workOrder';
+import {feasibilityFields} from './feasibilityFields';
+
+export const createFeasibility = defineWrite({
+  name: 'createFeasibility',
+  route: 'POST /feasibilities',
+  summary: 'Create a feasibility request, optionally with an assignee',
+  permission: 'feasibility.create',
+  collection: 'feasibilities',
+  operation: 'create',
+  input: z.strictObject({
+    id: idSchema,
+    ...feasibilityFields,
+    phone: feasibilityFields.phone.default(''),
+    assigneeId: idSchema.nullable().default(null),
+    note: createTextSchema().default(''),
+  }),
+  async load(reader) {
+    return {
+      viewers: await listOperatorsWith(reader, ['feasibility.view']),
+      assignableOperators: await listAssignableOperators(reader, 'feasibility'),
+    };
+  },
+  decide({viewers, assignableOperators}, {note, ...fields}, context) {
+    const feasibility: Draft<'feasibilities'> = {
+      ...fields,
+      state: 'open',
+      customerId: null,
+      createdAt: context.at,
+      finishedAt: null,
+    };
+    const assignment = planAssignment(
+      {...feasibility, assigneeId: null},
+      feasibility,
+      assignableOperators,
+      context,
+    );
+    if (!assignment.ok) {
+      return assignment;
+    }
+    const creationEntry = createHistoryEntry(context, {
+      parentType: 'feasibility',
+      parentId: feasibility.id,
+      kind: 'created',
+      toState: 'open',
+      note,
+    });
+    // The assignee receives the assignment notification instead.
+    const creationNotifications = createNotifications(
+      context,
+      'feasibility_created',
+      toWorkOrder(feasibility),
+      viewers.map(viewer => viewer.id).filter(id => id !== fields.assigneeId),
+    );
+    return accept({
+      feasibilities: [feasibility],
+      history: [creationEntry, ...assignment.value.history],
+      notifications: [
+        ...creationNotifications,
+        ...assignment.value.notifications,
+      ],
+    });
+  },
+});

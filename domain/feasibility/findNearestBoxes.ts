@@ -1,0 +1,20 @@
+import type {SummaryOf} from '../core/collections';
+import {getDistanceMeters, type Coordinates} from '../core/geo';
+
+export interface NearbyBox {
+  box: SummaryOf<'map-features'>;
+  distanceMeters: number;
+}
+
+/** The `maxCount` splitter boxes closest to `position`, nearest first. */
+export function findNearestBoxes(
+  features: readonly SummaryOf<'map-features'>[],
+  position: Coordinates,
+  maxCount: number,
+): NearbyBox[] {
+  return features
+    .filter(feature => feature.kind === 'cto' && !feature.removedAt)
+    .map(box => ({box, distanceMeters: getDistanceMeters(position, box)}))
+    .sort((left, right) => left.distanceMeters - right.distanceMeters)
+    .slice(0, maxCount);
+}

@@ -1,0 +1,41 @@
+import {z} from 'zod';
+import {defineWrite} from '../core/defineWrite';
+import {idSchema} from '../core/fields';
+import {accept, refuse} from '../core/result';
+import {createHistoryEntry} from '../history/createHistoryEntry';
+import {isFinished, toWorkOrder} from '../workOrders/workOrder';
+import {loadOptionalService, ticketFields} from './ticketFields';
+
+export const updateTicket = defineWrite({
+  name: 'updateTicket',
+  route: 'PATCH /tickets/:id',
+  summary: 'Edit the details of an unfinished ticket',
+  permission: 'ticket.create',
+  collection: 'tickets',
+  operation: 'update',
+  input: z.strictObject(ticketFields).partial().extend({id: idSchema}),
+  async load(reader, {id, serviceId}) {
+    return {
+      ticket: await reader.getRequired('tickets', id),
+      service: await loadOptionalService(reader, serviceId),
+    };
+  },
+  decide({ticket, service}, input, context) {
+    if (isFinished(toWorkOrder(ticket))) {
+      return refuse('already_finished');
+    }
+    if (service && service.customerId !== ticket.customerId) {
+      return refuse('service_of_other_customer', {field: 'serviceId'});
+    }
+    return accept({
+      tickets: [{...ticket, ...input}],
+      history: [
+        createHistoryEntry(context, {
+          parentType: 'ticket',
+          parentId: ticket.id,
+          kind: 'edit',
+        }),
+      ],
+    });
+  },
+});
