@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {LANGUAGES} from '../admin/records';
 import {allowWith, defineCollection} from '../core/defineCollection';
 import {
   createLineSchema,
@@ -8,6 +9,7 @@ import {
   recordShape,
 } from '../core/fields';
 import {hasPermission, type Permission} from '../core/permissions';
+import {isTimeZone} from '../invoices/dates';
 
 export const MAX_CONTRACT_LENGTH = 50000;
 
@@ -35,6 +37,9 @@ export const contractTermsSchema = z.strictObject({
       z.strictObject({name: createLineSchema(), serial: createLineSchema()}),
     )
     .max(100),
+  /** The company's settings at signing, which the PDF keeps using. */
+  language: z.enum(LANGUAGES).default('en'),
+  timeZone: createLineSchema().refine(isTimeZone).default('UTC'),
 });
 export type ContractTerms = z.output<typeof contractTermsSchema>;
 

@@ -1,10 +1,14 @@
 /** Calendar days are `YYYY-MM-DD` strings, which compare in date order. */
-import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+import {formatInTimeZone, fromZonedTime, getTimezoneOffset} from 'date-fns-tz';
 
 /** A person may set a due date at most this many days in the past. */
 export const MAX_BACKDATE_DAYS = 30;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function isTimeZone(name: string): boolean {
+  return name !== '' && !Number.isNaN(getTimezoneOffset(name));
+}
 
 export function getDateInZone(instant: string | Date, timeZone: string) {
   return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
