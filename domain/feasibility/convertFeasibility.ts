@@ -1,13 +1,15 @@
 import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
-import {createLineSchema, idSchema, optionalEmailSchema} from '../core/fields';
+import {idSchema} from '../core/fields';
 import {deriveId} from '../core/ids';
 import {accept, refuse} from '../core/result';
+import {customerFields} from '../customers/fields';
 import {createEmptyFtth} from '../ftth/records';
 import {createHistoryEntry} from '../history/createHistoryEntry';
+import {serviceFields} from '../services/fields';
 import {STANDARD_CATEGORIES} from '../tickets/categories';
 import {planNewTicket} from '../tickets/planNewTicket';
-import {ticketFields} from '../tickets/ticketFields';
+import {ticketFields} from '../tickets/fields';
 import {listAssignableOperators} from '../workOrders/assignment';
 
 /** The ids of the records that converting the request creates. */
@@ -29,9 +31,9 @@ export const convertFeasibility = defineWrite({
   operation: 'update',
   input: z.strictObject({
     id: idSchema,
-    plan: createLineSchema().min(1),
-    document: createLineSchema().default(''),
-    email: optionalEmailSchema.default(''),
+    plan: serviceFields.plan,
+    document: customerFields.document.default(''),
+    email: customerFields.email.default(''),
     description: ticketFields.description.default(''),
     appointmentAt: ticketFields.appointmentAt.default(null),
     assigneeId: idSchema.nullable().default(null),

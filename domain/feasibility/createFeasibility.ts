@@ -10,7 +10,7 @@ import {
   planAssignment,
 } from '../workOrders/assignment';
 import {toWorkOrder} from '../workOrders/workOrder';
-import {feasibilityFields} from './feasibilityFields';
+import {feasibilityFields} from './fields';
 
 export const createFeasibility = defineWrite({
   name: 'createFeasibility',

@@ -4,7 +4,7 @@ import {idSchema} from '../core/fields';
 import {accept, refuse} from '../core/result';
 import {createHistoryEntry} from '../history/createHistoryEntry';
 import {isFinished, toWorkOrder} from '../workOrders/workOrder';
-import {feasibilityFields} from './feasibilityFields';
+import {feasibilityFields} from './fields';
 
 export const updateFeasibility = defineWrite({
   name: 'updateFeasibility',

@@ -4,7 +4,7 @@ import {idSchema} from '../core/fields';
 import {refuse} from '../core/result';
 import {listAssignableOperators} from '../workOrders/assignment';
 import {planNewTicket} from './planNewTicket';
-import {loadOptionalService, ticketFields} from './ticketFields';
+import {loadOptionalService, ticketFields} from './fields';
 
 export const createTicket = defineWrite({
   name: 'createTicket',

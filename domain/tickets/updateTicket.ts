@@ -4,7 +4,7 @@ import {idSchema} from '../core/fields';
 import {accept, refuse} from '../core/result';
 import {createHistoryEntry} from '../history/createHistoryEntry';
 import {isFinished, toWorkOrder} from '../workOrders/workOrder';
-import {loadOptionalService, ticketFields} from './ticketFields';
+import {loadOptionalService, ticketFields} from './fields';
 
 export const updateTicket = defineWrite({
   name: 'updateTicket',
