@@ -1,0 +1,21 @@
+import {AuthBackdrop} from './components/AuthBackdrop';
+import {CodeStep} from './components/CodeStep';
+import {EmailStep} from './components/EmailStep';
+import {LinkStep} from './components/LinkStep';
+import {NotRegisteredStep} from './components/NotRegisteredStep';
+import {ServerStep} from './components/ServerStep';
+import {useSignInFlow} from './hooks/useSignInFlow';
+import type {SignInLink} from './hooks/useSignInLink';
+
+const STEPS = {server: ServerStep, email: EmailStep, code: CodeStep, link: LinkStep, notRegistered: NotRegisteredStep};
+
+export function SignInScreen({link}: {link: SignInLink}) {
+  const flow = useSignInFlow(link);
+  const Step = STEPS[flow.step];
+
+  return (
+    <AuthBackdrop>
+      <Step flow={flow} />
+    </AuthBackdrop>
+  );
+}

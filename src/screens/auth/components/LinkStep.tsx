@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native-paper';
+import {Text} from '../../../components';
+import {useTheme} from '../../../theme/useTheme';
+import type {SignInFlow} from '../hooks/useSignInFlow';
+import {AuthButton, AuthFailure, AuthLink, isRetryable} from './authControls';
+
+export function LinkStep({flow}: {flow: SignInFlow}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const startOver = {label: t('auth.link.startOver'), onPress: () => flow.goToStep('email')};
+
+  if (!flow.failure) {
+    return (
+      <>
+        <ActivityIndicator aria-hidden color={colors.onPrimary} />
+        <Text role="status" color="onPrimary" align="center">
+          {t('auth.link.verifying')}
+        </Text>
+      </>
+    );
+  }
+  return (
+    <>
+      <AuthFailure failure={flow.failure} />
+      {isRetryable(flow.failure) ? (
+        <>
+          <AuthButton label={t('common.retry')} onPress={flow.retryLink} />
+          <AuthLink {...startOver} />
+        </>
+      ) : (
+        <AuthButton {...startOver} />
+      )}
+    </>
+  );
+}

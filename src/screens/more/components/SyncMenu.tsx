@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import {MenuRow, StatusPill, useSyncSummary} from '../../../components';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useSyncStatus} from '../../../store/hooks';
+import {useManualSync} from '../../sync/hooks/useManualSync';
+import {MenuCard} from './MenuCard';
+
+export function SyncMenu() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const summary = useSyncSummary();
+  const syncManually = useManualSync();
+  const {pendingCount, conflictCount, errorCount} = useSyncStatus();
+  const changeCount = pendingCount + conflictCount + errorCount;
+
+  return (
+    <MenuCard>
+      <MenuRow icon="sync" label={t('sync.syncNow')} description={summary} hasChevron={false} onPress={syncManually} />
+      <MenuRow
+        icon="cloud-upload"
+        label={t('more.routes.Sync')}
+        trailing={changeCount > 0 && <StatusPill tone={changeCount > pendingCount ? 'red' : 'amber'} label={String(changeCount)} />}
+        onPress={() => navigation.navigate('Sync')}
+      />
+    </MenuCard>
+  );
+}
