@@ -11,9 +11,13 @@ interface LanguageProviderProps {
   children: ReactNode;
 }
 
-export function LanguageProvider({preference, children}: LanguageProviderProps) {
+export function LanguageProvider({
+  preference,
+  children,
+}: LanguageProviderProps) {
   const device = useDevice();
-  const language = preference ?? resolveLanguage(device.getPreferredLanguages());
+  const language =
+    preference ?? resolveLanguage(device.getPreferredLanguages());
   const [i18n] = useState(() => createI18n(language));
 
   useLayoutEffect(() => {

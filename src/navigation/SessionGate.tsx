@@ -1,7 +1,11 @@
 import {ConfirmProvider} from '../components';
 import {useSignInLink} from '../screens/auth/hooks/useSignInLink';
 import {SignInScreen} from '../screens/auth/SignInScreen';
-import {LaunchScreen, LockedScreen, StorageFailureScreen} from '../screens/auth/startupScreens';
+import {
+  LaunchScreen,
+  LockedScreen,
+  StorageFailureScreen,
+} from '../screens/auth/startupScreens';
 import {useSession} from '../store/hooks';
 import {LayoutProvider} from './LayoutProvider';
 import {RootNavigator} from './RootNavigator';

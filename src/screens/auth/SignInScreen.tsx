@@ -7,7 +7,13 @@ import {ServerStep} from './components/ServerStep';
 import {useSignInFlow} from './hooks/useSignInFlow';
 import type {SignInLink} from './hooks/useSignInLink';
 
-const STEPS = {server: ServerStep, email: EmailStep, code: CodeStep, link: LinkStep, notRegistered: NotRegisteredStep};
+const STEPS = {
+  server: ServerStep,
+  email: EmailStep,
+  code: CodeStep,
+  link: LinkStep,
+  notRegistered: NotRegisteredStep,
+};
 
 export function SignInScreen({link}: {link: SignInLink}) {
   const flow = useSignInFlow(link);

@@ -11,7 +11,11 @@ export function LaunchScreen() {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.launch}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.launch}>
       <Logo size={96} />
     </View>
   );
@@ -22,7 +26,10 @@ export function LockedScreen() {
   const {takeOver} = useSessionActions();
   return (
     <AuthBackdrop>
-      <AuthMessage title={t('auth.locked.title')} message={t('auth.locked.message')} />
+      <AuthMessage
+        title={t('auth.locked.title')}
+        message={t('auth.locked.message')}
+      />
       <AuthButton label={t('auth.locked.takeOver')} onPress={takeOver} />
     </AuthBackdrop>
   );
@@ -33,12 +40,20 @@ export function StorageFailureScreen() {
   const {takeOver} = useSessionActions();
   return (
     <AuthBackdrop>
-      <AuthMessage title={t('auth.storageFailure.title')} message={t('auth.storageFailure.message')} />
+      <AuthMessage
+        title={t('auth.storageFailure.title')}
+        message={t('auth.storageFailure.message')}
+      />
       <AuthButton label={t('common.retry')} onPress={takeOver} />
     </AuthBackdrop>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  launch: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primary},
+  launch: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
 }));

@@ -1,5 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Column, IconTile, ListScreen, Row, StatusPill, Text} from '../../components';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  ListScreen,
+  Row,
+  StatusPill,
+  Text,
+} from '../../components';
 import {useCompany, useOperator, usePermissionGroup} from '../../store/hooks';
 import {PreferencesMenu} from './components/PreferencesMenu';
 import {RouteMenu} from './components/RouteMenu';
@@ -23,15 +32,31 @@ export function MoreScreen() {
               <Text variant="cardTitle">{operator.name}</Text>
               <Text variant="secondary">{operator.email}</Text>
             </Column>
-            <Row><StatusPill label={group.name} tone="blue" /></Row>
+            <Row>
+              <StatusPill label={group.name} tone="blue" />
+            </Row>
           </Column>
         </Row>
       </Card>
-      <RouteMenu names={['Stock', 'Routes', 'Feasibilities', 'Invoices', 'Notifications']} />
+      <RouteMenu
+        names={[
+          'Stock',
+          'Routes',
+          'Feasibilities',
+          'Invoices',
+          'Notifications',
+        ]}
+      />
       <SyncMenu />
       <RouteMenu names={['Admin', 'AuditLog']} />
       <PreferencesMenu />
-      <Button variant="outlined" tone="red" icon="logout" label={t('more.signOut')} onPress={signOut} />
+      <Button
+        variant="outlined"
+        tone="red"
+        icon="logout"
+        label={t('more.signOut')}
+        onPress={signOut}
+      />
     </ListScreen>
   );
 }

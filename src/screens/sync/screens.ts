@@ -1,9 +1,12 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {SyncAlerts} from './components/SyncAlerts';
+import {SyncScreen} from './SyncScreen';
 
 export type SyncParams = {
   Sync: undefined;
 };
 
 export const syncScreens: AreaScreens<SyncParams> = {
-  routes: {},
+  routes: {Sync: {component: SyncScreen, path: 'sync', besideList: 'More'}},
+ background: [SyncAlerts],
 };

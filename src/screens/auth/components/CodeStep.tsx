@@ -4,7 +4,14 @@ import {SIGN_IN_CODE_LENGTH} from '../../../../domain/auth/endpoints';
 import {Row, useToast} from '../../../components';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {useStyles} from '../SignInScreen.styles';
-import {AuthButton, AuthFailure, AuthField, AuthLink, AuthMessage, isRetryable} from './authControls';
+import {
+  AuthButton,
+  AuthFailure,
+  AuthField,
+  AuthLink,
+  AuthMessage,
+  isRetryable,
+} from './authControls';
 
 export function CodeStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();
@@ -22,7 +29,10 @@ export function CodeStep({flow}: {flow: SignInFlow}) {
 
   return (
     <>
-      <AuthMessage title={t('auth.code.title')} message={t('auth.code.message', {email: flow.email.trim()})} />
+      <AuthMessage
+        title={t('auth.code.title')}
+        message={t('auth.code.message', {email: flow.email.trim()})}
+      />
       <AuthField
         autoFocus
         autoComplete="one-time-code"
@@ -30,15 +40,26 @@ export function CodeStep({flow}: {flow: SignInFlow}) {
         icon="pin"
         label={t('auth.code.label')}
         value={code}
-        onChangeText={text => setCode(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={text =>
+          setCode(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
+        }
         onSubmitEditing={submitCode}
         style={code !== '' && styles.codeInput}
       />
       <AuthFailure failure={flow.failure} />
-      <AuthButton label={t(isRetryable(flow.failure) ? 'common.retry' : 'auth.code.submit')} isBusy={flow.isBusy} onPress={submitCode} />
+      <AuthButton
+        label={t(
+          isRetryable(flow.failure) ? 'common.retry' : 'auth.code.submit',
+        )}
+        isBusy={flow.isBusy}
+        onPress={submitCode}
+      />
       <Row wrap justify="center">
         <AuthLink label={t('auth.code.resend')} onPress={resendCode} />
-        <AuthLink label={t('auth.useAnotherEmail')} onPress={() => flow.goToStep('email')} />
+        <AuthLink
+          label={t('auth.useAnotherEmail')}
+          onPress={() => flow.goToStep('email')}
+        />
       </Row>
     </>
   );

@@ -3,7 +3,13 @@ import {INPUT_KINDS, Notice} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import {useSession} from '../../../store/hooks';
 import type {SignInFlow} from '../hooks/useSignInFlow';
-import {AuthButton, AuthFailure, AuthField, AuthLink, isRetryable} from './authControls';
+import {
+  AuthButton,
+  AuthFailure,
+  AuthField,
+  AuthLink,
+  isRetryable,
+} from './authControls';
 
 export function EmailStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();
@@ -12,12 +18,38 @@ export function EmailStep({flow}: {flow: SignInFlow}) {
 
   return (
     <>
-      {hasExpired && <Notice tone="amber" icon="lock-clock" message={t('auth.sessionExpired')} />}
-      <AuthField {...INPUT_KINDS.email} autoComplete="email" icon="email" label={t('auth.email.label')} value={flow.email} onChangeText={flow.setEmail} onSubmitEditing={flow.requestCode} />
+      {hasExpired && (
+        <Notice
+          tone="amber"
+          icon="lock-clock"
+          message={t('auth.sessionExpired')}
+        />
+      )}
+      <AuthField
+        {...INPUT_KINDS.email}
+        autoComplete="email"
+        icon="email"
+        label={t('auth.email.label')}
+        value={flow.email}
+        onChangeText={flow.setEmail}
+        onSubmitEditing={flow.requestCode}
+      />
       <AuthFailure failure={flow.failure} />
-      <AuthButton label={t(isRetryable(flow.failure) ? 'common.retry' : 'auth.email.submit')} isBusy={flow.isBusy} onPress={flow.requestCode} />
+      <AuthButton
+        label={t(
+          isRetryable(flow.failure) ? 'common.retry' : 'auth.email.submit',
+        )}
+        isBusy={flow.isBusy}
+        onPress={flow.requestCode}
+      />
       {serverAddress.kind === 'typed' && (
-        <AuthLink prefix={t('auth.server.current', {address: flow.serverUrl.replace('https://', '')})} label={t('auth.server.change')} onPress={() => flow.goToStep('server')} />
+        <AuthLink
+          prefix={t('auth.server.current', {
+            address: flow.serverUrl.replace('https://', ''),
+          })}
+          label={t('auth.server.change')}
+          onPress={() => flow.goToStep('server')}
+        />
       )}
     </>
   );

@@ -8,7 +8,10 @@ import {AuthButton, AuthFailure, AuthLink, isRetryable} from './authControls';
 export function LinkStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const startOver = {label: t('auth.link.startOver'), onPress: () => flow.goToStep('email')};
+  const startOver = {
+    label: t('auth.link.startOver'),
+    onPress: () => flow.goToStep('email'),
+  };
 
   if (!flow.failure) {
     return (

@@ -6,8 +6,14 @@ export function NotRegisteredStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();
   return (
     <>
-      <AuthMessage title={t('problems.not_registered')} message={t('auth.notRegistered', {email: flow.email.trim()})} />
-      <AuthButton label={t('auth.useAnotherEmail')} onPress={() => flow.goToStep('email')} />
+      <AuthMessage
+        title={t('problems.not_registered')}
+        message={t('auth.notRegistered', {email: flow.email.trim()})}
+      />
+      <AuthButton
+        label={t('auth.useAnotherEmail')}
+        onPress={() => flow.goToStep('email')}
+      />
     </>
   );
 }

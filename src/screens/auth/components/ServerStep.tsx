@@ -13,7 +13,9 @@ export function ServerStep({flow}: {flow: SignInFlow}) {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function submitAddress() {
-    const parsed = parseServerAddress(text, {allowsHttp: serverAddress.kind === 'typed' && serverAddress.allowsHttp});
+    const parsed = parseServerAddress(text, {
+      allowsHttp: serverAddress.kind === 'typed' && serverAddress.allowsHttp,
+    });
     if (parsed.ok) {
       flow.chooseServer(parsed.url);
     } else {
@@ -23,9 +25,21 @@ export function ServerStep({flow}: {flow: SignInFlow}) {
 
   return (
     <>
-      <AuthMessage title={t('auth.server.title')} message={t('auth.server.message')} />
-      <AuthField {...INPUT_KINDS.url} icon="dns" label={t('auth.server.label')} value={text} onChangeText={setText} onSubmitEditing={submitAddress} />
-      {errorMessage && <Notice tone="red" icon="error" message={errorMessage} />}
+      <AuthMessage
+        title={t('auth.server.title')}
+        message={t('auth.server.message')}
+      />
+      <AuthField
+        {...INPUT_KINDS.url}
+        icon="dns"
+        label={t('auth.server.label')}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitAddress}
+      />
+      {errorMessage && (
+        <Notice tone="red" icon="error" message={errorMessage} />
+      )}
       <AuthButton label={t('auth.server.submit')} onPress={submitAddress} />
     </>
   );

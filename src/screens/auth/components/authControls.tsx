@@ -3,19 +3,42 @@ import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import type {Failure, FailureCode} from '../../../api/failures';
-import {Column, Icon, Notice, Text, Touchable, type IconName} from '../../../components';
+import {
+  Column,
+  Icon,
+  Notice,
+  Text,
+  Touchable,
+  type IconName,
+} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import {useTheme} from '../../../theme/useTheme';
-import {BUTTON_TEXT_COLOR, PLACEHOLDER_COLOR, useStyles} from '../SignInScreen.styles';
+import {
+  BUTTON_TEXT_COLOR,
+  PLACEHOLDER_COLOR,
+  useStyles,
+} from '../SignInScreen.styles';
 
-const TRANSIENT_FAILURE_CODES: readonly FailureCode[] = ['timeout', 'network_error', 'needs_connection', 'internal_error', 'unavailable', 'mail_unavailable'];
+const TRANSIENT_FAILURE_CODES: readonly FailureCode[] = [
+  'timeout',
+  'network_error',
+  'needs_connection',
+  'internal_error',
+  'unavailable',
+  'mail_unavailable',
+];
 
 /** True when sending the same request again may succeed. */
 export function isRetryable(failure: Failure | null): boolean {
   return failure !== null && TRANSIENT_FAILURE_CODES.includes(failure.code);
 }
 
-export function AuthField({icon, label, style, ...inputProps}: TextInputProps & {icon: IconName; label: string}) {
+export function AuthField({
+  icon,
+  label,
+  style,
+  ...inputProps
+}: TextInputProps & {icon: IconName; label: string}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -43,11 +66,20 @@ interface AuthButtonProps {
   onPress: () => unknown;
 }
 
-export function AuthButton({label, isBusy, onPress}: AuthButtonProps & {isBusy?: boolean}) {
+export function AuthButton({
+  label,
+  isBusy,
+  onPress,
+}: AuthButtonProps & {isBusy?: boolean}) {
   const styles = useStyles();
   return (
-    <Touchable aria-busy={isBusy} onPress={() => onPress()} style={styles.button}>
-      {isBusy && <ActivityIndicator aria-hidden size={18} color={BUTTON_TEXT_COLOR} />}
+    <Touchable
+      aria-busy={isBusy}
+      onPress={() => onPress()}
+      style={styles.button}>
+      {isBusy && (
+        <ActivityIndicator aria-hidden size={18} color={BUTTON_TEXT_COLOR} />
+      )}
       <Text variant="button" align="center" style={styles.buttonLabel}>
         {label}
       </Text>
@@ -55,7 +87,11 @@ export function AuthButton({label, isBusy, onPress}: AuthButtonProps & {isBusy?:
   );
 }
 
-export function AuthLink({prefix, label, onPress}: AuthButtonProps & {prefix?: string}) {
+export function AuthLink({
+  prefix,
+  label,
+  onPress,
+}: AuthButtonProps & {prefix?: string}) {
   const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} style={styles.link}>
@@ -69,10 +105,21 @@ export function AuthLink({prefix, label, onPress}: AuthButtonProps & {prefix?: s
   );
 }
 
-export function AuthMessage({title, message}: {title: string; message: string}) {
+export function AuthMessage({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}) {
   return (
     <Column gap="xs">
-      <Text role="heading" aria-level={2} variant="heading" color="onPrimary" align="center">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        color="onPrimary"
+        align="center">
         {title}
       </Text>
       <Text color="onPrimary" align="center">
@@ -84,5 +131,9 @@ export function AuthMessage({title, message}: {title: string; message: string}) 
 
 export function AuthFailure({failure}: {failure: Failure | null}) {
   const {t} = useTranslation();
-  return failure && <Notice tone="red" icon="error" message={describeProblem(t, failure)} />;
+  return (
+    failure && (
+      <Notice tone="red" icon="error" message={describeProblem(t, failure)} />
+    )
+  );
 }

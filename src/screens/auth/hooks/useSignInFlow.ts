@@ -28,7 +28,9 @@ export function useSignInFlow(link: SignInLink) {
   const {lastSignIn} = useSession();
   const {requestSignIn, verifySignIn} = useSessionActions();
   const [serverUrl, setServerUrl] = useState(
-    serverAddress.kind === 'fixed' ? serverAddress.url : lastSignIn?.serverUrl ?? serverAddress.defaultUrl ?? '',
+    serverAddress.kind === 'fixed'
+      ? serverAddress.url
+      : lastSignIn?.serverUrl ?? serverAddress.defaultUrl ?? '',
   );
   const [step, setStep] = useState<SignInStep>(serverUrl ? 'email' : 'server');
   const [email, setEmail] = useState(lastSignIn?.email ?? '');
@@ -44,7 +46,9 @@ export function useSignInFlow(link: SignInLink) {
   }
 
   /** Resolves to true when `sendRequest` succeeded. */
-  async function runRequest(sendRequest: () => Promise<Outcome<unknown>>): Promise<boolean> {
+  async function runRequest(
+    sendRequest: () => Promise<Outcome<unknown>>,
+  ): Promise<boolean> {
     if (isBusyRef.current) {
       return false;
     }
@@ -57,22 +61,30 @@ export function useSignInFlow(link: SignInLink) {
     if (!outcome.ok && outcome.problem.code === 'not_registered') {
       goToStep('notRegistered');
     } else if (!outcome.ok) {
-      setFailure(Object.values(outcome.problem.errors ?? {})[0] ?? outcome.problem);
+      setFailure(
+        Object.values(outcome.problem.errors ?? {})[0] ?? outcome.problem,
+      );
     }
     return outcome.ok;
   }
 
   async function requestCode(): Promise<boolean> {
     const parsed = parseInput(z.object({email: emailSchema}), {email});
-    const isSent = await runRequest(async () => (parsed.ok ? requestSignIn(serverUrl, parsed.value.email) : parsed));
+    const isSent = await runRequest(async () =>
+      parsed.ok ? requestSignIn(serverUrl, parsed.value.email) : parsed,
+    );
     if (isSent) {
       goToStep('code');
     }
     return isSent;
   }
 
-  function verifyCredentials(credentials: {email: string; code: string} | {token: string}) {
-    return runRequest(() => verifySignIn(serverUrl, {...credentials, deviceName: getDeviceName()}));
+  function verifyCredentials(
+    credentials: {email: string; code: string} | {token: string},
+  ) {
+    return runRequest(() =>
+      verifySignIn(serverUrl, {...credentials, deviceName: getDeviceName()}),
+    );
   }
 
   const verifyOpenedLink = useEffectEvent((token: string) => {

@@ -2,7 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../../../domain/admin/records';
 import type {Outcome} from '../../../api/failures';
-import {MenuRow, PickerDialog, useToast, type IconName, type Option} from '../../../components';
+import {
+  MenuRow,
+  PickerDialog,
+  useToast,
+  type IconName,
+  type Option,
+} from '../../../components';
 import {LANGUAGE_NAMES} from '../../../i18n/languages';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';
@@ -18,7 +24,13 @@ interface ChoiceRowProps<Value extends string> {
   onSave: (value: Value) => Promise<Outcome<void>>;
 }
 
-function ChoiceRow<Value extends string>({icon, label, options, value, onSave}: ChoiceRowProps<Value>) {
+function ChoiceRow<Value extends string>({
+  icon,
+  label,
+  options,
+  value,
+  onSave,
+}: ChoiceRowProps<Value>) {
   const toast = useToast();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -31,8 +43,21 @@ function ChoiceRow<Value extends string>({icon, label, options, value, onSave}: 
 
   return (
     <>
-      <MenuRow icon={icon} tone="slate" label={label} trailing={options.find(option => option.value === value)?.label} onPress={() => setIsOpen(true)} />
-      <PickerDialog visible={isOpen} title={label} options={options} value={value} onPick={saveChoice} onDismiss={() => setIsOpen(false)} />
+      <MenuRow
+        icon={icon}
+        tone="slate"
+        label={label}
+        trailing={options.find(option => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerDialog
+        visible={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onPick={saveChoice}
+        onDismiss={() => setIsOpen(false)}
+      />
     </>
   );
 }
@@ -47,21 +72,34 @@ export function PreferencesMenu() {
   return (
     <MenuCard>
       {canOpen('NotificationSettings') && (
-        <MenuRow icon="edit-notifications" tone="slate" label={t('more.routes.NotificationSettings')} onPress={() => navigation.navigate('NotificationSettings')} />
+        <MenuRow
+          icon="edit-notifications"
+          tone="slate"
+          label={t('more.routes.NotificationSettings')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       )}
       <ChoiceRow
         icon="dark-mode"
         label={t('more.theme')}
-        options={THEME_PREFERENCES.map(value => ({value, label: t(`more.themes.${value}`)}))}
+        options={THEME_PREFERENCES.map(value => ({
+          value,
+          label: t(`more.themes.${value}`),
+        }))}
         value={settings.theme}
         onSave={theme => updateSettings({theme})}
       />
       <ChoiceRow
         icon="translate"
         label={t('more.language')}
-        options={[{value: 'system', label: t('more.themes.system')}, ...LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}))]}
+        options={[
+          {value: 'system', label: t('more.themes.system')},
+          ...LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]})),
+        ]}
         value={settings.language ?? 'system'}
-        onSave={language => updateSettings({language: language === 'system' ? null : language})}
+        onSave={language =>
+          updateSettings({language: language === 'system' ? null : language})
+        }
       />
     </MenuCard>
   );

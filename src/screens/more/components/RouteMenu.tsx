@@ -22,7 +22,9 @@ function UnreadCount() {
     return notifications.filter(notification => !notification.readAt).length;
   }, []);
 
-  return count ? <StatusPill tone="red" label={t('more.unreadCount', {count})} /> : null;
+  return count ? (
+    <StatusPill tone="red" label={t('more.unreadCount', {count})} />
+  ) : null;
 }
 
 /** A row for each of the routes that the operator may open. */
@@ -37,7 +39,13 @@ export function RouteMenu({names}: {names: (keyof typeof ROUTE_TILES)[]}) {
   return (
     <MenuCard>
       {permittedNames.map(name => (
-        <MenuRow key={name} {...ROUTE_TILES[name]} label={t(`more.routes.${name}`)} trailing={name === 'Notifications' && <UnreadCount />} onPress={() => navigation.navigate(name)} />
+        <MenuRow
+          key={name}
+          {...ROUTE_TILES[name]}
+          label={t(`more.routes.${name}`)}
+          trailing={name === 'Notifications' && <UnreadCount />}
+          onPress={() => navigation.navigate(name)}
+        />
       ))}
     </MenuCard>
   );

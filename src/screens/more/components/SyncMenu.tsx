@@ -15,11 +15,24 @@ export function SyncMenu() {
 
   return (
     <MenuCard>
-      <MenuRow icon="sync" label={t('sync.syncNow')} description={summary} hasChevron={false} onPress={syncManually} />
+      <MenuRow
+        icon="sync"
+        label={t('sync.syncNow')}
+        description={summary}
+        hasChevron={false}
+        onPress={syncManually}
+      />
       <MenuRow
         icon="cloud-upload"
         label={t('more.routes.Sync')}
-        trailing={changeCount > 0 && <StatusPill tone={changeCount > pendingCount ? 'red' : 'amber'} label={String(changeCount)} />}
+        trailing={
+          changeCount > 0 && (
+            <StatusPill
+              tone={changeCount > pendingCount ? 'red' : 'amber'}
+              label={String(changeCount)}
+            />
+          )
+        }
         onPress={() => navigation.navigate('Sync')}
       />
     </MenuCard>

@@ -14,10 +14,15 @@ export function useSignOut(): () => Promise<void> {
   const hasUnsavedChanges = useHasUnsavedChanges();
 
   return async () => {
-    const message = unsyncedCount > 0 ? t('more.signOutUnsynced', {count: unsyncedCount}) : t('more.signOutMessage');
+    const message =
+      unsyncedCount > 0
+        ? t('more.signOutUnsynced', {count: unsyncedCount})
+        : t('more.signOutMessage');
     const isConfirmed = await confirm({
       title: t('more.signOutTitle'),
-      message: hasUnsavedChanges ? `${t('common.unsavedChanges.message')} ${message}` : message,
+      message: hasUnsavedChanges
+        ? `${t('common.unsavedChanges.message')} ${message}`
+        : message,
       confirmLabel: t('more.signOut'),
       tone: 'red',
     });

@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, DetailScreen, FilterChips, Notice, RecordList} from '../../components';
+import {describeProblem} from '../../i18n/describe';
+import {useFormatter} from '../../i18n/useFormatter';
+import {useIsOnline, usePendingChanges, useSyncStatus} from '../../store/hooks';
+import type {PendingChange} from '../../sync/outbox/PendingChange';
+import {ChangeCard} from './components/ChangeCard';
+import {useManualSync} from './hooks/useManualSync';
+
+type ChangeStatus = PendingChange['status'];
+
+const FILTER_ORDER: ChangeStatus[] = ['conflict', 'pending', 'error'];
+const URGENCY_ORDER: ChangeStatus[] = ['conflict', 'error'];
+
+export function SyncScreen() {
+  const {t} = useTranslation();
+  const {formatTimestamp} = useFormatter();
+  const isOnline = useIsOnline();
+  const changes = usePendingChanges();
+  const syncManually = useManualSync();
+  const {lastSyncedAt, failure, unreadableCount, unsentValueCount} = useSyncStatus();
+  const [chosenStatus, setChosenStatus] = useState<ChangeStatus>();
+  const listChanges = (status: ChangeStatus) => changes.filter(change => change.status === status);
+  const shownStatus = chosenStatus ?? URGENCY_ORDER.find(status => listChanges(status).length > 0) ?? 'pending';
+
+  return (
+    <DetailScreen
+      scroll={false}
+      title={t('sync.title')}
+      subtitle={lastSyncedAt ? t('sync.lastSyncedAt', {time: formatTimestamp(lastSyncedAt)}) : t('sync.neverSynced')}
+      actions={<Button icon="sync" label={t('sync.syncNow')} onPress={syncManually} />}>
+      <RecordList
+        items={listChanges(shownStatus)}
+        // The key stops a recycled card from carrying its spinner over to another change.
+        renderItem={change => <ChangeCard key={change.id} change={change} />}
+        header={
+          <>
+            {isOnline && failure && <Notice tone="red" icon="sync-problem" message={describeProblem(t, failure)} />}
+            {unreadableCount > 0 && <Notice tone="red" icon="system-update" message={t('sync.unreadable', {count: unreadableCount})} />}
+            {unsentValueCount > 0 && <Notice icon="route" message={t('sync.unsentRoutePoints')} />}
+            <FilterChips
+              label={t('sync.filterLabel')}
+              options={FILTER_ORDER.map(value => ({value, label: t(`sync.filters.${value}`, {total: listChanges(value).length})}))}
+              value={shownStatus}
+              onChange={setChosenStatus}
+            />
+          </>
+        }
+        empty={{icon: 'cloud-done', tone: 'green', title: t(`sync.empty.${shownStatus}.title`), message: t(`sync.empty.${shownStatus}.message`)}}
+      />
+    </DetailScreen>
+  );
+}
