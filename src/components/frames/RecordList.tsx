@@ -1,5 +1,12 @@
-import {FlashList} from '@shopify/flash-list';
-import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useIsOnline, useSyncNow, useSyncStatus} from '../../store/hooks';
@@ -29,6 +36,8 @@ interface RecordListProps<Item extends ListItem> {
   /** Adds a "Load older" button, which needs a connection. */
   onLoadOlder?: (() => unknown) | false;
   onEndReached?: () => void;
+  /** The list scrolls to its top when this changes; pass the search text and filter. */
+  scrollResetKey?: string;
 }
 
 function getItemKey(item: ListItem): string {
@@ -58,12 +67,18 @@ export function RecordList<Item extends ListItem>({
   isLoading,
   onLoadOlder,
   onEndReached,
+  scrollResetKey,
 }: RecordListProps<Item>) {
   const {t} = useTranslation();
   const styles = useStyles();
   const paddingBottom = useContext(BottomPaddingContext);
   const syncNow = useSyncNow();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -76,6 +91,7 @@ export function RecordList<Item extends ListItem>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getItemKey}
       renderItem={({item}) => (

@@ -11,12 +11,16 @@ function listPlaceholders(node: unknown, path = ''): string[] {
   if (typeof node === 'string') {
     return [`${path} ${[...new Set(node.match(/{{.*?}}/g))].sort()}`];
   }
-  return Object.entries(node as object).flatMap(([key, child]) => listPlaceholders(child, `${path}.${key}`)).sort();
+  return Object.entries(node as object)
+    .flatMap(([key, child]) => listPlaceholders(child, `${path}.${key}`))
+    .sort();
 }
 
 test('every problem code has a text', () => {
   const codes = [...Object.keys(PROBLEM_TITLES), ...DEVICE_FAILURE_CODES];
-  expect(codes.filter(code => !(code in englishCatalogue.problems))).toEqual([]);
+  expect(codes.filter(code => !(code in englishCatalogue.problems))).toEqual(
+    [],
+  );
 });
 
 test('every write has a label', () => {
@@ -24,16 +28,25 @@ test('every write has a label', () => {
   expect(names.filter(name => !(name in englishCatalogue.writes))).toEqual([]);
 });
 
-test.each(['problems', 'writes', 'fields', 'values'])('no two areas define the same entry of %s', section => {
-  const keys = Object.values<any>(englishCatalogue).flatMap(area => Object.keys(area[section] ?? {}));
-  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
-});
+test.each(['problems', 'writes', 'fields', 'values'])(
+  'no two areas define the same entry of %s',
+  section => {
+    const keys = Object.values<any>(englishCatalogue).flatMap(area =>
+      Object.keys(area[section] ?? {}),
+    );
+    expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual(
+      [],
+    );
+  },
+);
 
 test.each([
   ['es', spanishCatalogue],
   ['pt-BR', portugueseCatalogue],
 ])('%s has the keys and placeholders of en', (_language, catalogue) => {
-  expect(listPlaceholders(catalogue)).toEqual(listPlaceholders(englishCatalogue));
+  expect(listPlaceholders(catalogue)).toEqual(
+    listPlaceholders(englishCatalogue),
+  );
 });
 
 test.each([

@@ -3,7 +3,12 @@ import {createFormatter} from '../createFormatter';
 import {createI18n} from '../createI18n';
 
 function buildFormatter(language: Language = 'en', numberLocale = 'en-US') {
-  return createFormatter({language, numberLocale, timeZone: 'America/Sao_Paulo', t: createI18n(language).t});
+  return createFormatter({
+    language,
+    numberLocale,
+    timeZone: 'America/Sao_Paulo',
+    t: createI18n(language).t,
+  });
 }
 
 // 22:30 on 9 March in São Paulo, when UTC has already reached 10 March.
@@ -30,7 +35,9 @@ test('a calendar date is not shifted by the time zone', () => {
 });
 
 test('a timestamp from today is the time alone', () => {
-  expect(buildFormatter().formatTimestamp('2027-03-09T12:06:00.000Z')).toBe('09:06');
+  expect(buildFormatter().formatTimestamp('2027-03-09T12:06:00.000Z')).toBe(
+    '09:06',
+  );
 });
 
 test('month names follow the language', () => {
@@ -38,7 +45,9 @@ test('month names follow the language', () => {
 });
 
 test("digit separators follow the company's number locale", () => {
-  expect(buildFormatter('en', 'pt-BR').formatNumber(-1310.25, 2)).toBe('−1.310,25');
+  expect(buildFormatter('en', 'pt-BR').formatNumber(-1310.25, 2)).toBe(
+    '−1.310,25',
+  );
 });
 
 test.each([

@@ -7,11 +7,14 @@ export const sync = {
   offline: 'Offline',
   offlineBanner: 'Offline. Your work is saved on this device.',
   firstSync: 'Downloading your records…',
-  finished: "Sync finished",
-  newConflict: "Someone else changed the record first. Review your edit in Sync.",
-  unsentRoutePoints: "Recorded route points are waiting to be sent.",
-  unreadable_one: "{{count}} saved change cannot be read by this version. It is kept; update the app.",
-  unreadable_other: "{{count}} saved changes cannot be read by this version. They are kept; update the app.",
+  finished: 'Sync finished',
+  newConflict:
+    'Someone else changed the record first. Review your edit in Sync.',
+  unsentRoutePoints: 'Recorded route points are waiting to be sent.',
+  unreadable_one:
+    '{{count}} saved change cannot be read by this version. It is kept; update the app.',
+  unreadable_other:
+    '{{count}} saved changes cannot be read by this version. They are kept; update the app.',
   pendingCount_one: '{{count}} pending change',
   pendingCount_other: '{{count}} pending changes',
   attentionCount_one: '{{count}} change needs attention',

@@ -9,11 +9,14 @@ export const sync: typeof english = {
   offline: 'Sin conexión',
   offlineBanner: 'Sin conexión. Tu trabajo se guarda en este dispositivo.',
   firstSync: 'Descargando tus registros…',
-  finished: "Sincronización terminada",
-  newConflict: "Otra persona cambió el registro antes. Revisa tu edición en Sincronización.",
-  unsentRoutePoints: "Hay puntos de ruta grabados pendientes de envío.",
-  unreadable_one: "Esta versión no puede leer {{count}} cambio guardado. Se conserva; actualiza la aplicación.",
-  unreadable_other: "Esta versión no puede leer {{count}} cambios guardados. Se conservan; actualiza la aplicación.",
+  finished: 'Sincronización terminada',
+  newConflict:
+    'Otra persona cambió el registro antes. Revisa tu edición en Sincronización.',
+  unsentRoutePoints: 'Hay puntos de ruta grabados pendientes de envío.',
+  unreadable_one:
+    'Esta versión no puede leer {{count}} cambio guardado. Se conserva; actualiza la aplicación.',
+  unreadable_other:
+    'Esta versión no puede leer {{count}} cambios guardados. Se conservan; actualiza la aplicación.',
   pendingCount_one: '{{count}} cambio pendiente',
   pendingCount_other: '{{count}} cambios pendientes',
   attentionCount_one: '{{count}} cambio requiere atención',

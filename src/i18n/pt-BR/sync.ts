@@ -9,11 +9,14 @@ export const sync: typeof english = {
   offline: 'Sem conexão',
   offlineBanner: 'Sem conexão. Seu trabalho fica salvo neste dispositivo.',
   firstSync: 'Baixando seus registros…',
-  finished: "Sincronização concluída",
-  newConflict: "Outra pessoa alterou o registro antes. Revise sua edição em Sincronização.",
-  unsentRoutePoints: "Há pontos de rota gravados aguardando envio.",
-  unreadable_one: "Esta versão não consegue ler {{count}} alteração salva. Ela foi mantida; atualize o aplicativo.",
-  unreadable_other: "Esta versão não consegue ler {{count}} alterações salvas. Elas foram mantidas; atualize o aplicativo.",
+  finished: 'Sincronização concluída',
+  newConflict:
+    'Outra pessoa alterou o registro antes. Revise sua edição em Sincronização.',
+  unsentRoutePoints: 'Há pontos de rota gravados aguardando envio.',
+  unreadable_one:
+    'Esta versão não consegue ler {{count}} alteração salva. Ela foi mantida; atualize o aplicativo.',
+  unreadable_other:
+    'Esta versão não consegue ler {{count}} alterações salvas. Elas foram mantidas; atualize o aplicativo.',
   pendingCount_one: '{{count}} alteração pendente',
   pendingCount_other: '{{count}} alterações pendentes',
   attentionCount_one: '{{count}} alteração requer atenção',

@@ -1,4 +1,8 @@
 import type {CollectionName} from '../../../domain/core/collections';
+import {
+  PARENT_COLLECTIONS,
+  type ParentType,
+} from '../../../domain/history/parents';
 import type {LocalReader} from '../../sync/cache/LocalReader';
 
 /** The collection that each reference field points to. A record is named after the first it has. */
@@ -21,9 +25,14 @@ type Fields = Record<string, unknown>;
 
 function findOwner(fields: Fields): [CollectionName, string] | undefined {
   if (typeof fields.parentId === 'string') {
-    return [fields.parentType === 'ticket' ? 'tickets' : 'feasibilities', fields.parentId];
+    return [
+      PARENT_COLLECTIONS[fields.parentType as ParentType],
+      fields.parentId,
+    ];
   }
-  const reference = Object.entries(REFERENCE_FIELDS).find(([field]) => fields[field]);
+  const reference = Object.entries(REFERENCE_FIELDS).find(
+    ([field]) => fields[field],
+  );
   return reference && [reference[1], String(fields[reference[0]])];
 }
 
@@ -32,7 +41,12 @@ function findOwner(fields: Fields): [CollectionName, string] | undefined {
  * plan, as in "Camila Núñez · #1042". `fallbackFields` stand in for a record
  * that is not on the device, such as one whose creation failed.
  */
-export async function readRecordLabel(reader: LocalReader, collection: CollectionName, id: string, fallbackFields: Fields = {}): Promise<string> {
+export async function readRecordLabel(
+  reader: LocalReader,
+  collection: CollectionName,
+  id: string,
+  fallbackFields: Fields = {},
+): Promise<string> {
   const fields: Fields = (await reader.get(collection, id)) ?? fallbackFields;
   const ownName = fields.name ?? fields.label;
   if (ownName) {
@@ -40,5 +54,7 @@ export async function readRecordLabel(reader: LocalReader, collection: Collectio
   }
   const owner = findOwner(fields);
   const ownerLabel = owner && (await readRecordLabel(reader, ...owner));
-  return [ownerLabel, fields.number ? `#${fields.number}` : fields.plan].filter(Boolean).join(' · ');
+  return [ownerLabel, fields.number ? `#${fields.number}` : fields.plan]
+    .filter(Boolean)
+    .join(' · ');
 }

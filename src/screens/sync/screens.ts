@@ -8,5 +8,5 @@ export type SyncParams = {
 
 export const syncScreens: AreaScreens<SyncParams> = {
   routes: {Sync: {component: SyncScreen, path: 'sync', besideList: 'More'}},
- background: [SyncAlerts],
+  background: [SyncAlerts],
 };

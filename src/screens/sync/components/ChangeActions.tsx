@@ -20,7 +20,12 @@ export function ChangeActions({change}: {change: PendingChange}) {
   }
 
   async function confirmDiscard() {
-    const isConfirmed = await confirm({title: t('sync.discardTitle'), message: t('sync.discardMessage'), confirmLabel: t('common.discard'), tone: 'red'});
+    const isConfirmed = await confirm({
+      title: t('sync.discardTitle'),
+      message: t('sync.discardMessage'),
+      confirmLabel: t('common.discard'),
+      tone: 'red',
+    });
     if (isConfirmed) {
       reportOutcome(await discard(change.id));
     }
@@ -28,11 +33,23 @@ export function ChangeActions({change}: {change: PendingChange}) {
 
   return (
     <ButtonRow>
-      <Button variant="outlined" label={t('common.discard')} onPress={confirmDiscard} />
+      <Button
+        variant="outlined"
+        label={t('common.discard')}
+        onPress={confirmDiscard}
+      />
       {change.status === 'conflict' ? (
-        <Button label={t('sync.reapply')} onPress={async () => reportOutcome(await reapply(change.id), t('sync.reapplied'))} />
+        <Button
+          label={t('sync.reapply')}
+          onPress={async () =>
+            reportOutcome(await reapply(change.id), t('sync.reapplied'))
+          }
+        />
       ) : (
-        <Button label={t('common.retry')} onPress={async () => reportOutcome(await retry(change.id))} />
+        <Button
+          label={t('common.retry')}
+          onPress={async () => reportOutcome(await retry(change.id))}
+        />
       )}
     </ButtonRow>
   );

@@ -12,7 +12,10 @@ export function ChangeCard({change}: {change: PendingChange}) {
   const {t} = useTranslation();
   const {formatTimestamp} = useFormatter();
   const {entity, entityId, payload, status, problem, attempts} = change;
-  const {data: recordLabel} = useRecordQuery(reader => readRecordLabel(reader, entity, entityId, payload), [entity, entityId, payload]);
+  const {data: recordLabel} = useRecordQuery(
+    reader => readRecordLabel(reader, entity, entityId, payload),
+    [entity, entityId, payload],
+  );
   const writeLabel = describeWrite(t, change.writeName);
   const time = formatTimestamp(change.at);
   const tone = status === 'pending' ? 'amber' : 'red';
@@ -33,7 +36,15 @@ export function ChangeCard({change}: {change: PendingChange}) {
         </>
       )}
       {status !== 'conflict' && problem && (
-        <Notice tone={tone} title={attempts > 0 ? t('sync.failedAttempts', {count: attempts}) : undefined} message={describeProblem(t, problem)} />
+        <Notice
+          tone={tone}
+          title={
+            attempts > 0
+              ? t('sync.failedAttempts', {count: attempts})
+              : undefined
+          }
+          message={describeProblem(t, problem)}
+        />
       )}
       {status !== 'pending' && <ChangeActions change={change} />}
     </Card>

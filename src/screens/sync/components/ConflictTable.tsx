@@ -16,7 +16,13 @@ interface ConflictRowProps {
   localValue: unknown;
 }
 
-function ConflictRow({label, collection, field, serverValue, localValue}: ConflictRowProps) {
+function ConflictRow({
+  label,
+  collection,
+  field,
+  serverValue,
+  localValue,
+}: ConflictRowProps) {
   const styles = useStyles();
   const serverText = useFieldValueText(collection, field, serverValue);
   const localText = useFieldValueText(collection, field, localValue);
@@ -26,10 +32,20 @@ function ConflictRow({label, collection, field, serverValue, localValue}: Confli
       <Text role="rowheader" variant="secondary" style={styles.labelCell}>
         {label}
       </Text>
-      <Text selectable role="cell" variant="secondary" color="text" style={styles.valueCell}>
+      <Text
+        selectable
+        role="cell"
+        variant="secondary"
+        color="text"
+        style={styles.valueCell}>
         {serverText}
       </Text>
-      <Text selectable role="cell" variant="value" tone="blue" style={styles.valueCell}>
+      <Text
+        selectable
+        role="cell"
+        variant="value"
+        tone="blue"
+        style={styles.valueCell}>
         {localText}
       </Text>
     </View>
@@ -62,7 +78,10 @@ export function ConflictTable({change}: {change: PendingChange}) {
           </Text>
         </View>
         {rows.map(row => (
-          <ConflictRow key={`${row.collection}/${row.recordId}/${row.field}`} {...row} />
+          <ConflictRow
+            key={`${row.collection}/${row.recordId}/${row.field}`}
+            {...row}
+          />
         ))}
       </DividedList>
     </Inset>

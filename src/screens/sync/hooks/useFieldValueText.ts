@@ -9,14 +9,21 @@ import {useCompany, useRecordQuery} from '../../../store/hooks';
 import {readRecordLabel, REFERENCE_FIELDS} from '../readRecordLabel';
 
 /** Any field's value in the user's words: a name for an id, a label for an enum value. */
-export function useFieldValueText(collection: CollectionName, field: string, value: unknown): string {
+export function useFieldValueText(
+  collection: CollectionName,
+  field: string,
+  value: unknown,
+): string {
   const {t} = useTranslation();
   const company = useCompany();
   const {formatDate, formatDateTime} = useFormatter();
   const referencedCollection = REFERENCE_FIELDS[field];
   const text = String(value ?? '');
   const {data: referenceLabel} = useRecordQuery(
-    async reader => referencedCollection && text && readRecordLabel(reader, referencedCollection, text),
+    async reader =>
+      referencedCollection &&
+      text &&
+      readRecordLabel(reader, referencedCollection, text),
     [referencedCollection, text],
   );
 
