@@ -9,6 +9,7 @@ export const DEVICE_FAILURE_CODES = [
   'unsettled_changes',
   'dependency_failed',
   'file_missing',
+  'already_applied',
 ] as const;
 
 export type FailureCode = ProblemCode | (typeof DEVICE_FAILURE_CODES)[number];
@@ -21,3 +22,9 @@ export interface Failure extends Omit<Problem, 'code'> {
 export type Outcome<Value> =
   | {ok: true; value: Value}
   | {ok: false; problem: Failure};
+
+export const SUCCESS: Outcome<void> = {ok: true, value: undefined};
+
+export function fail(code: FailureCode): Outcome<never> {
+  return {ok: false, problem: {code}};
+}

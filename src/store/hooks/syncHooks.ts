@@ -1,0 +1,89 @@
+import {useEffect, useRef} from 'react';
+import {useDispatch} from 'react-redux';
+import {
+  parseRecordKey,
+  toRecordKey,
+  type CollectionName,
+} from '../../../domain/core/collections';
+import type {PendingChange} from '../../sync/outbox/PendingChange';
+import type {SyncTask} from '../../sync/SyncRounds';
+import {droppedChangeShown} from '../outboxSlice';
+import {
+  selectChanges,
+  selectStatusByRecord,
+  selectSyncStatus,
+} from '../selectors';
+import {useAppSelector, useWorkspace} from './engineHooks';
+import {useRecordQuery} from './recordHooks';
+
+function useLatest<Value>(value: Value) {
+  const ref = useRef(value);
+  useEffect(() => {
+    ref.current = value;
+  });
+  return ref;
+}
+
+export function useIsOnline(): boolean {
+  return useAppSelector(state => state.sync.isOnline);
+}
+
+export function useSyncStatus() {
+  return useAppSelector(selectSyncStatus);
+}
+
+export function useSyncNow() {
+  return useWorkspace().syncNow;
+}
+
+/** Runs `task` in every sync round while the component is mounted. */
+export function useSyncTask(task: SyncTask): void {
+  const {addSyncTask} = useWorkspace();
+  const taskRef = useLatest(task);
+  useEffect(() => addSyncTask(() => taskRef.current()), [addSyncTask, taskRef]);
+}
+
+/** The whole queue in order: pending changes, errors and conflicts. */
+export function usePendingChanges() {
+  return useAppSelector(selectChanges);
+}
+
+export function useChangeStatus(collection: CollectionName, id: string) {
+  return useAppSelector(state =>
+    selectStatusByRecord(state).get(toRecordKey(collection, id)),
+  );
+}
+
+export function useChangeActions() {
+  return useWorkspace().changeActions;
+}
+
+export function useConflictFields(change: PendingChange) {
+  const {listConflictFields} = useWorkspace();
+  return useRecordQuery(
+    async reader => {
+      // These reads rerun the query when the server's copies change.
+      for (const {collection, id} of change.changedKeys.map(parseRecordKey)) {
+        await reader.get(collection, id);
+      }
+      return listConflictFields(change);
+    },
+    [change, listConflictFields],
+  );
+}
+
+/** Calls `listener` once for each queued change that a 403 dropped. Mount it once. */
+export function useDroppedChangeListener(
+  listener: (change: PendingChange) => void,
+): void {
+  const dispatch = useDispatch();
+  const change = useAppSelector(state => state.outbox.droppedChanges[0]);
+  const listenerRef = useLatest(listener);
+
+  useEffect(() => {
+    if (change) {
+      listenerRef.current(change);
+      dispatch(droppedChangeShown(change.id));
+    }
+  }, [change, dispatch, listenerRef]);
+}

@@ -1,0 +1,58 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {createActor} from '../../domain/admin/records';
+import type {RecordKey} from '../../domain/core/collections';
+import type {PendingChange} from '../sync/outbox/PendingChange';
+import type {Profile} from '../sync/session';
+import type {RootState} from './createStore';
+
+export type ChangeStatus = PendingChange['status'];
+
+const STATUSES_BY_RISING_URGENCY = ['pending', 'error', 'conflict'] as const;
+
+export const selectChanges = (state: RootState) => state.outbox.changes;
+
+export function selectRequiredProfile({session}: RootState): Profile {
+  if (!session.profile) {
+    throw new Error(`No profile while the session status is ${session.status}`);
+  }
+  return session.profile;
+}
+
+export const selectActor = createSelector(
+  [selectRequiredProfile],
+  ({operator, group}) => createActor(operator, group),
+);
+
+/** The most urgent status among the queued changes of each record. */
+export const selectStatusByRecord = createSelector([selectChanges], changes => {
+  const statuses = new Map<RecordKey, ChangeStatus>();
+  for (const status of STATUSES_BY_RISING_URGENCY) {
+    changes
+      .filter(change => change.status === status)
+      .flatMap(change => change.changedKeys)
+      .forEach(key => statuses.set(key, status));
+  }
+  return statuses;
+});
+
+export const selectSyncStatus = createSelector(
+  [(state: RootState) => state.outbox, (state: RootState) => state.sync],
+  ({changes, unreadableCount, draftCount, unsentValueCount}, sync) => {
+    const countChanges = (status: ChangeStatus) =>
+      changes.filter(change => change.status === status).length;
+    return {
+      ...sync,
+      pendingCount: countChanges('pending'),
+      errorCount: countChanges('error'),
+      conflictCount: countChanges('conflict'),
+      unreadableCount,
+      draftCount,
+      unsentValueCount,
+      /** Everything that exists only on this device. */
+      unsyncedCount:
+        changes.length + unreadableCount + draftCount + unsentValueCount,
+    };
+  },
+);
+
+export type SyncStatus = ReturnType<typeof selectSyncStatus>;
