@@ -102,6 +102,7 @@ export const common = {
     unsettled_changes:
       'This record has changes that have not synced. Resolve them in Sync first.',
     dependency_failed: 'An earlier change that this one needs was not saved',
+    already_applied: 'This change had already reached the server',
     file_missing: 'The file is no longer on this device',
   },
 };

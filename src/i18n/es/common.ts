@@ -106,6 +106,7 @@ export const common: typeof english = {
     unsettled_changes:
       'Este registro tiene cambios sin sincronizar. Resuélvelos antes en Sincronización.',
     dependency_failed: 'No se guardó un cambio anterior del que este depende',
+    already_applied: 'Este cambio ya había llegado al servidor',
     file_missing: 'El archivo ya no está en este dispositivo',
   },
 };

@@ -107,6 +107,7 @@ export const common: typeof english = {
       'Este registro tem alterações não sincronizadas. Resolva-as antes em Sincronização.',
     dependency_failed:
       'Uma alteração anterior da qual esta depende não foi salva',
+    already_applied: 'Esta alteração já havia chegado ao servidor',
     file_missing: 'O arquivo não está mais neste dispositivo',
   },
 };
