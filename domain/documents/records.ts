@@ -23,6 +23,12 @@ export const DOCUMENT_READ_PERMISSIONS: Record<DocumentType, Permission> = {
   visit_report: 'ticket.view',
 };
 
+export const DOCUMENT_SEND_PERMISSIONS: Record<DocumentType, Permission> = {
+  invoice: 'invoice.send',
+  contract: 'ticket.state',
+  visit_report: 'ticket.state',
+};
+
 /** Exactly what the customer was shown before signing. */
 export const contractTermsSchema = z.strictObject({
   companyName: createLineSchema(),
@@ -68,6 +74,11 @@ export const emailRecordSchema = z.object({
   sentAt: instantSchema.nullable(),
 });
 export type EmailRecord = z.output<typeof emailRecordSchema>;
+
+export type DocumentReference = Pick<
+  EmailRecord,
+  'documentType' | 'documentId'
+>;
 
 export const emailCollection = defineCollection({
   schema: emailRecordSchema,
