@@ -7,19 +7,19 @@ export type Balance =
   | {kind: 'overdue'; amount: number}
   | {kind: 'due'; amount: number; dueDate: string};
 
-export function groupByCustomer(
+export function groupDebtsByCustomer(
   invoices: readonly InvoiceSummary[],
 ): Map<string, InvoiceSummary[]> {
-  const invoicesByCustomer = new Map<string, InvoiceSummary[]>();
-  for (const invoice of invoices) {
-    const group = invoicesByCustomer.get(invoice.customerId);
+  const debtsByCustomer = new Map<string, InvoiceSummary[]>();
+  for (const invoice of invoices.filter(isOwed)) {
+    const group = debtsByCustomer.get(invoice.customerId);
     if (group) {
       group.push(invoice);
     } else {
-      invoicesByCustomer.set(invoice.customerId, [invoice]);
+      debtsByCustomer.set(invoice.customerId, [invoice]);
     }
   }
-  return invoicesByCustomer;
+  return debtsByCustomer;
 }
 
 function sumAmounts(invoices: readonly InvoiceSummary[]): number {

@@ -106,7 +106,7 @@ export function parseMoney(input: string, format: MoneyFormat): Result<number> {
   if (fraction.length > decimalCount) {
     return decimalCount === 0
       ? refuse('amount_not_whole')
-      : refuse('amount_too_precise', {params: {count: decimalCount}});
+      : refuse('amount_too_precise', {params: {max: decimalCount}});
   }
   const amount = Number(
     whole.replace(/\D/g, '') + fraction.padEnd(decimalCount, '0'),

@@ -4,7 +4,7 @@ export const invoiceProblems = {
   amount_invalid: 'The text is not an amount.',
   amount_ambiguous:
     'The separator can be read as a decimal mark or as a group separator.',
-  amount_too_precise: 'The amount has more than count decimal places.',
+  amount_too_precise: 'The amount has more than max decimal places.',
   amount_not_whole: 'The currency has no decimal places.',
   due_date_too_old: 'The due date is more than days days in the past.',
   payment_date_in_future: 'The payment date is after the current date.',

@@ -1,6 +1,18 @@
 export const home = {
-  problems: {},
-  writes: {},
-  fields: {},
-  values: {},
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  customers: 'Customers',
+  total: 'total',
+  openTickets: 'Open tickets',
+  monthInvoices: '{{month}} invoices',
+  toCollect: 'still to collect',
+  invoiceLegend: {
+    paid_month: 'Paid',
+    due: 'Due',
+    overdue: 'Overdue',
+    arrears: 'Older arrears',
+  },
 };

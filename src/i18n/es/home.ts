@@ -1,8 +1,20 @@
 import type {home as english} from '../en/home';
 
 export const home: typeof english = {
-  problems: {},
-  writes: {},
-  fields: {},
-  values: {},
+  greetings: {
+    morning: 'Buenos días, {{name}}',
+    afternoon: 'Buenas tardes, {{name}}',
+    evening: 'Buenas noches, {{name}}',
+  },
+  customers: 'Clientes',
+  total: 'total',
+  openTickets: 'Tickets abiertos',
+  monthInvoices: 'Facturas de {{month}}',
+  toCollect: 'por cobrar',
+  invoiceLegend: {
+    paid_month: 'Pagadas',
+    due: 'Por vencer',
+    overdue: 'Vencidas',
+    arrears: 'Deuda anterior',
+  },
 };

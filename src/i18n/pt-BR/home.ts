@@ -1,8 +1,20 @@
 import type {home as english} from '../en/home';
 
 export const home: typeof english = {
-  problems: {},
-  writes: {},
-  fields: {},
-  values: {},
+  greetings: {
+    morning: 'Bom dia, {{name}}',
+    afternoon: 'Boa tarde, {{name}}',
+    evening: 'Boa noite, {{name}}',
+  },
+  customers: 'Clientes',
+  total: 'total',
+  openTickets: 'Chamados abertos',
+  monthInvoices: 'Faturas de {{month}}',
+  toCollect: 'a receber',
+  invoiceLegend: {
+    paid_month: 'Pagas',
+    due: 'A vencer',
+    overdue: 'Vencidas',
+    arrears: 'Atrasos anteriores',
+  },
 };

@@ -1,9 +1,17 @@
+import type {DocumentReference} from '../../../domain/documents/records';
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {DocumentViewerScreen} from './DocumentViewerScreen';
 
 export type DocumentsParams = {
-  DocumentViewer: {documentType: string; documentId: string};
+  DocumentViewer: DocumentReference;
 };
 
 export const documentsScreens: AreaScreens<DocumentsParams> = {
-  routes: {},
+  routes: {
+    DocumentViewer: {
+      component: DocumentViewerScreen,
+      path: 'documents/:documentType/:documentId',
+      permission: ['invoice.view', 'ticket.view'],
+    },
+  },
 };

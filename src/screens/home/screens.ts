@@ -1,9 +1,12 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {HomeScreen} from './HomeScreen';
 
 export type HomeParams = {
   Home: undefined;
 };
 
 export const homeScreens: AreaScreens<HomeParams> = {
-  routes: {},
+  routes: {
+    Home: {component: HomeScreen, path: 'home'},
+  },
 };

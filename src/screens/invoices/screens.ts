@@ -1,11 +1,26 @@
+import type {InvoiceFilter} from '../../../domain/invoices/filters';
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {InvoiceDetailScreen} from './InvoiceDetailScreen';
+import {InvoicesScreen} from './InvoicesScreen';
 
 export type InvoicesParams = {
-  Invoices: {customerId?: string; filter?: string} | undefined;
+  Invoices: {customerId?: string; filter?: InvoiceFilter} | undefined;
   InvoiceDetail: {invoiceId: string};
   InvoiceForm: {invoiceId?: string; customerId?: string} | undefined;
 };
 
 export const invoicesScreens: AreaScreens<InvoicesParams> = {
-  routes: {},
+  routes: {
+    Invoices: {
+      component: InvoicesScreen,
+      path: 'invoices',
+      permission: 'invoice.view',
+    },
+    InvoiceDetail: {
+      component: InvoiceDetailScreen,
+      path: 'invoices/:invoiceId',
+      permission: 'invoice.view',
+      besideList: 'Invoices',
+    },
+  },
 };

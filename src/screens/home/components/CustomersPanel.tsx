@@ -1,0 +1,75 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {CUSTOMER_STATUSES} from '../../../../domain/customers/records';
+import {countCustomers} from '../../../../domain/home/figures';
+import {
+  Column,
+  EMPTY_VALUE,
+  GradientPanel,
+  Row,
+  Text,
+} from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useRecordQuery} from '../../../store/hooks';
+import {useStyles} from '../HomeScreen.styles';
+import {DonutChart} from './charts';
+import {LegendPill} from './LegendPill';
+
+const STATUS_TONES = {
+  active: 'green',
+  suspended: 'amber',
+  cancelled: 'slate',
+} as const;
+
+const selectCounts = weakMapMemoize(countCustomers);
+
+export function CustomersPanel() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatNumber} = useFormatter();
+  const navigation = useAppNavigation();
+  const {data: counts} = useRecordQuery(
+    async reader => selectCounts(await reader.listSummaries('customers')),
+    [],
+    {storageKey: 'home.customers'},
+  );
+
+  return (
+    <GradientPanel
+      tone="blue"
+      icon="groups"
+      title={t('home.customers')}
+      onPress={() => navigation.navigate('Customers', {status: undefined})}
+      style={styles.panel}>
+      <Row style={styles.panelContent}>
+        <View style={styles.donut}>
+          <DonutChart
+            values={CUSTOMER_STATUSES.map(status => ({
+              value: counts?.[status] ?? 0,
+              tone: STATUS_TONES[status],
+            }))}
+          />
+          <Text variant="heading" maxFontSizeMultiplier={1.1}>
+            {counts ? formatNumber(counts.total) : EMPTY_VALUE}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {t('home.total')}
+          </Text>
+        </View>
+        <Column fill gap="none">
+          {CUSTOMER_STATUSES.map(status => (
+            <LegendPill
+              key={status}
+              label={t(`values.customers.status.${status}`)}
+              figure={counts ? formatNumber(counts[status]) : EMPTY_VALUE}
+              tone={STATUS_TONES[status]}
+              onPress={() => navigation.navigate('Customers', {status})}
+            />
+          ))}
+        </Column>
+      </Row>
+    </GradientPanel>
+  );
+}

@@ -1,0 +1,91 @@
+import {useTranslation} from 'react-i18next';
+import type {InvoiceFilter} from '../../../../domain/invoices/filters';
+import {formatShortMoney} from '../../../../domain/invoices/money';
+import {
+  Column,
+  EMPTY_VALUE,
+  GradientPanel,
+  Row,
+  Text,
+} from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useCompany, useRecordQuery} from '../../../store/hooks';
+import {queryInvoiceTotals} from '../../invoices/queries';
+import {useStyles} from '../HomeScreen.styles';
+import {StackedBar} from './charts';
+import {LegendPill} from './LegendPill';
+
+const MONTH_SERIES = [
+  {filter: 'paid_month', tone: 'green'},
+  {filter: 'due', tone: 'amber'},
+  {filter: 'overdue', tone: 'red'},
+] as const;
+
+const LEGEND_ENTRIES = [
+  ...MONTH_SERIES,
+  {filter: 'arrears', tone: 'red', icon: 'history'},
+] as const;
+
+export function InvoicesPanel({today}: {today: string}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatNumber, formatDatePattern} = useFormatter();
+  const navigation = useAppNavigation();
+  const company = useCompany();
+  const {data: figures} = useRecordQuery(
+    async reader => ({
+      date: today,
+      totals: await queryInvoiceTotals(reader, today),
+    }),
+    [today],
+    {storageKey: 'home.invoices'},
+  );
+  // Stored figures of an earlier day split due and overdue at the wrong date.
+  const totals = figures?.date === today ? figures.totals : undefined;
+
+  function formatAmount(filter: InvoiceFilter): string {
+    return totals
+      ? formatShortMoney(totals[filter].amount, company)
+      : EMPTY_VALUE;
+  }
+
+  return (
+    <GradientPanel
+      tone="amber"
+      icon="receipt-long"
+      title={t('home.monthInvoices', {month: formatDatePattern(today, 'LLLL')})}
+      summary={totals && formatNumber(totals.month.count)}
+      onPress={() => navigation.navigate('Invoices', {filter: 'month'})}
+      style={styles.panel}>
+      <Row wrap gap="sm" align="baseline">
+        <Text variant="figure">{formatAmount('month')}</Text>
+        <Text variant="secondary">{t('home.toCollect')}</Text>
+      </Row>
+      <StackedBar
+        values={MONTH_SERIES.map(({filter, tone}) => ({
+          value: totals?.[filter].amount ?? 0,
+          tone,
+        }))}
+      />
+      <Column gap="none">
+        {LEGEND_ENTRIES.map(({filter, ...mark}) => {
+          const label = t(`home.invoiceLegend.${filter}`);
+          return (
+            <LegendPill
+              key={filter}
+              {...mark}
+              label={
+                totals
+                  ? `${label} · ${formatNumber(totals[filter].count)}`
+                  : label
+              }
+              figure={formatAmount(filter)}
+              onPress={() => navigation.navigate('Invoices', {filter})}
+            />
+          );
+        })}
+      </Column>
+    </GradientPanel>
+  );
+}

@@ -1,0 +1,86 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  countOpenTickets,
+  OPEN_TICKET_STATES,
+} from '../../../../domain/home/figures';
+import {
+  EMPTY_VALUE,
+  GradientPanel,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useRecordQuery} from '../../../store/hooks';
+import {useStyles} from '../HomeScreen.styles';
+import {ColumnChart, getColumnHeight} from './charts';
+
+const STATE_TONES = {
+  open: 'amber',
+  assigned: 'violet',
+  in_progress: 'blue',
+  on_hold: 'slate',
+} as const;
+
+const selectCounts = weakMapMemoize(countOpenTickets);
+
+export function TicketsPanel() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatNumber} = useFormatter();
+  const navigation = useAppNavigation();
+  const {data: counts} = useRecordQuery(
+    async reader => selectCounts(await reader.listSummaries('tickets')),
+    [],
+    {storageKey: 'home.tickets'},
+  );
+  const values = OPEN_TICKET_STATES.map(state => ({
+    state,
+    value: counts?.[state] ?? 0,
+    tone: STATE_TONES[state],
+    label: t(`values.tickets.state.${state}`),
+    figure: counts ? formatNumber(counts[state]) : EMPTY_VALUE,
+  }));
+
+  return (
+    <GradientPanel
+      tone="violet"
+      icon="confirmation-number"
+      title={t('home.openTickets')}
+      summary={counts && formatNumber(counts.total)}
+      onPress={() => navigation.navigate('Tickets', {filter: 'unfinished'})}
+      style={styles.panel}>
+      <View style={styles.panelContent}>
+        <Row gap="none" align="flex-start">
+          <ColumnChart values={values} />
+          {values.map(({state, value, label, figure}) => (
+            <Touchable
+              key={state}
+              aria-label={`${label}: ${figure}`}
+              onPress={() => navigation.navigate('Tickets', {filter: state})}
+              style={styles.column}>
+              <View
+                style={[
+                  styles.columnPlot,
+                  {paddingBottom: getColumnHeight(value, {values})},
+                ]}>
+                <Text
+                  variant="button"
+                  align="center"
+                  maxFontSizeMultiplier={1.2}>
+                  {figure}
+                </Text>
+              </View>
+              <Text variant="caption" align="center">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+      </View>
+    </GradientPanel>
+  );
+}
