@@ -4,15 +4,17 @@ export type OnuState = (typeof ONU_STATES)[number];
 export const DOWN_CAUSES = ['power_loss', 'signal_loss', 'other'] as const;
 export type DownCause = (typeof DOWN_CAUSES)[number];
 
-export type SignalGrade =
-  | 'too_strong'
-  | 'good'
-  | 'marginal'
-  | 'bad'
-  | 'no_light'
-  | 'no_power'
-  | 'offline'
-  | 'no_reading';
+export const SIGNAL_GRADES = [
+  'too_strong',
+  'good',
+  'marginal',
+  'bad',
+  'no_light',
+  'no_power',
+  'offline',
+  'no_reading',
+] as const;
+export type SignalGrade = (typeof SIGNAL_GRADES)[number];
 
 /** Receive-power limits of a class B+ ONU. Each limit belongs to the better grade. */
 export const SIGNAL_LIMITS_DBM = {overload: -8, good: -25, marginal: -27};

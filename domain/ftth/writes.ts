@@ -1,1 +1,14 @@
-export const ftthWrites = [] as const;
+import {createOlt, resetOltHostKey, updateOlt} from './oltWrites';
+import {recordManualProvisioning, requestProvisioning} from './provisioning';
+import {recordMeterReading} from './readings';
+import {updateFtth} from './updateFtth';
+
+export const ftthWrites = [
+  updateFtth,
+  recordMeterReading,
+  requestProvisioning,
+  recordManualProvisioning,
+  createOlt,
+  updateOlt,
+  resetOltHostKey,
+] as const;

@@ -1,15 +1,11 @@
+import type {Olt} from '../../domain/ftth/records';
 import type {DownCause, OnuState} from '../../domain/ftth/signalGrade';
 
 /** The provider's conventions for authorizing ONUs on one OLT. */
-export interface ProvisioningSettings {
-  /** Huawei: line profile id or name. ZTE: T-CONT profile. */
-  lineProfile: string;
-  /** Huawei: service profile id or name. ZTE: ONU type. */
-  serviceProfile: string;
-  gemIndex: number;
-  /** VLAN on the ONU side. Null uses the service's VLAN. */
-  userVlan: number | null;
-}
+export type ProvisioningSettings = Pick<
+  Olt,
+  'lineProfile' | 'serviceProfile' | 'gemIndex' | 'userVlan'
+>;
 
 export interface UnauthorizedOnu {
   serial: string;

@@ -1,4 +1,4 @@
-import type {OltFailureCode} from '../../domain/ftth/oltFailures';
+import type {OltFailureCode} from '../../domain/ftth/problems';
 
 /** An expected failure of an OLT conversation. */
 export class OltError extends Error {

@@ -4,7 +4,7 @@
  * interruption at any command and still leaves one ONU with one service port.
  */
 import {createHash} from 'node:crypto';
-import type {ProvisionStep} from '../../domain/ftth/oltFailures';
+import type {ProvisionStep} from '../../domain/ftth/records';
 import type {AuthorizedOnu, OltDriver, UnauthorizedOnu} from './oltDriver';
 import {assertReply, OltError} from './oltError';
 
@@ -14,6 +14,8 @@ export interface ProvisionOrder {
   onu: {serial: string; vlan: number; gemIndex: number} | null;
   /** The service's previous ONU, whose removal an operator has confirmed. */
   replacedSerial: string | null;
+  /** Whether another service's FTTH data now names `replacedSerial`. */
+  isReplacedOnuReassigned?: boolean;
 }
 
 const OWNER_LABEL = /^lastspan-[0-9a-f]{12}$/;
@@ -24,10 +26,8 @@ export function formatOwnerLabel(serviceId: string): string {
   return `lastspan-${digest.slice(0, 12)}`;
 }
 
-function assertNoOtherOwner(onu: AuthorizedOnu, label: string): void {
-  if (onu.description !== label && OWNER_LABEL.test(onu.description ?? '')) {
-    throw new OltError('onu_owned_by_other_service', onu.serial);
-  }
+function hasOwnerLabel(onu: AuthorizedOnu): boolean {
+  return OWNER_LABEL.test(onu.description ?? '');
 }
 
 /**
@@ -40,9 +40,11 @@ async function assertProvisionable(
   onu: AuthorizedOnu,
   {label, vlan}: {label: string; vlan: number},
 ): Promise<void> {
-  assertNoOtherOwner(onu, label);
   if (onu.description === label) {
     return;
+  }
+  if (hasOwnerLabel(onu)) {
+    throw new OltError('onu_owned_by_other_service', onu.serial);
   }
   const servicePorts = await driver.listServicePorts(onu);
   const isUnconfigured = onu.description === null && servicePorts.length === 0;
@@ -66,10 +68,20 @@ async function findUnauthorizedOnu(
   return onu;
 }
 
-async function removeOnu(driver: OltDriver, serial: string, label: string) {
+/** Leaves the ONU in place if it has since passed to another service. */
+async function removeOwnOnu(
+  driver: OltDriver,
+  serial: string,
+  order: ProvisionOrder,
+) {
   const onu = await driver.findOnu(serial);
-  if (onu) {
-    assertNoOtherOwner(onu, label);
+  if (!onu) {
+    return;
+  }
+  const isOwnOnu = hasOwnerLabel(onu)
+    ? onu.description === formatOwnerLabel(order.serviceId)
+    : !order.isReplacedOnuReassigned;
+  if (isOwnOnu) {
     await driver.removeOnu(onu);
     assertReply((await driver.findOnu(serial)) === null, 'ONU after removal');
   }
@@ -122,7 +134,7 @@ export async function provisionOnu(
   async function removeReplacedOnu() {
     if (order.replacedSerial) {
       await reportStep('remove_old_onu');
-      await removeOnu(driver, order.replacedSerial, label);
+      await removeOwnOnu(driver, order.replacedSerial, order);
     }
   }
 

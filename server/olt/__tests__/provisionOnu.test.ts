@@ -112,13 +112,23 @@ describe.each(['huawei', 'zte'] as const)('on a %s OLT', vendor => {
     });
   });
 
-  test("does not remove another service's ONU", async () => {
-    installOnu(OLD_SERIAL, formatOwnerLabel('service-2'));
-    await expect(
-      runProvisioning(olt, {replacedSerial: OLD_SERIAL}),
-    ).rejects.toMatchObject({code: 'onu_owned_by_other_service'});
-    expect(summarizeOnus(olt)).toMatchObject([{serial: OLD_SERIAL}]);
-  });
+  test.each([
+    [formatOwnerLabel('service-2'), false],
+    ['J.Silva', true],
+  ])(
+    'does not remove an old ONU that now serves another service as %s',
+    async (description, isReplacedOnuReassigned) => {
+      installOnu(OLD_SERIAL, description);
+      await runProvisioning(olt, {
+        replacedSerial: OLD_SERIAL,
+        isReplacedOnuReassigned,
+      });
+      expect(summarizeOnus(olt)).toMatchObject([
+        {serial: OLD_SERIAL},
+        {serial: SERIAL},
+      ]);
+    },
+  );
 
   test.each(['J.Silva', null])(
     'does not reconfigure an ONU that was set up externally as %s',

@@ -158,7 +158,7 @@ export function parseServicePorts(reply: string): ServicePort[] {
     'configuration line',
   );
   return lines
-    .filter(line => line.includes('service-port'))
+    .filter(line => /service-port|user-vlan/.test(line))
     .filter(line => !/^service-port \d+ description /.test(line))
     .map(line => {
       const fields = matchGroups<keyof ServicePort>(
