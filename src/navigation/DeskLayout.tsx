@@ -9,7 +9,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {EmptyState} from '../components';
 import {createStyles} from '../theme/createStyles';
 import {assignPanes} from './assignPanes';
-import {HasBackButtonContext, SelectedParamsContext} from './pane';
+import {HasBackButtonContext, SelectedRoutesContext} from './pane';
 import {SideBar} from './SideBar';
 import {RouteTableContext} from './useCanOpen';
 import {useVisibleTabs} from './useVisibleTabs';
@@ -37,10 +37,8 @@ export function DeskLayout({
       : route.name,
   );
   const {listIndex, mainIndex} = assignPanes(routes, names);
-  const selectedParams = Object.assign(
-    {},
-    ...stack.slice((listIndex ?? stack.length) + 1).map(route => route.params),
-  );
+  const selectedRoutes =
+    listIndex === undefined ? [] : stack.slice(listIndex + 1);
 
   function renderPane(route: Route<string>, index: number) {
     const isMounted =
@@ -75,9 +73,9 @@ export function DeskLayout({
     <SafeAreaView style={styles.desk}>
       <SideBar activeName={names[0] ?? firstTabName} />
       <View role="main" style={styles.panes}>
-        <SelectedParamsContext value={selectedParams}>
+        <SelectedRoutesContext value={selectedRoutes}>
           {stack.map(renderPane)}
-        </SelectedParamsContext>
+        </SelectedRoutesContext>
         {mainIndex === undefined && (
           <View style={styles.mainPane}>
             <EmptyState

@@ -1,4 +1,7 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type DocumentTitleOptions,
+} from '@react-navigation/native';
 import {
   createStackNavigator,
   type StackNavigationOptions,
@@ -21,7 +24,10 @@ import {RouteTableContext} from './useCanOpen';
 const Stack = createStackNavigator();
 const LINKING = createLinking(ROUTES);
 const STACK_ROUTE_NAMES = Object.keys(ROUTES).filter(name => !isTabName(name));
-const DOCUMENT_TITLE = {formatter: () => displayName};
+const DOCUMENT_TITLE: DocumentTitleOptions = {
+  formatter: ({title = displayName} = {}) =>
+    title === displayName ? displayName : `${title} · ${displayName}`,
+};
 
 // Without `flex: 1` a card grows with its content in a browser, and the page scrolls instead of the list.
 const SCREEN_OPTIONS: StackNavigationOptions = {

@@ -1,13 +1,21 @@
+import type {Route} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 
 /** False where a back button would lead nowhere new: on a tab, or directly beside the list. */
 export const HasBackButtonContext = createContext(true);
 
-/** The params of the screens open beside a list at the desk. */
-export const SelectedParamsContext = createContext<Record<string, unknown>>({});
+/** The routes open beside the list at the desk, bottom first. Empty on a phone. */
+export const SelectedRoutesContext = createContext<readonly Route<string>[]>(
+  [],
+);
 
-/** The id that the detail pane shows, such as `useSelectedId('ticketId')`. Undefined on a phone. */
+/** The id that the main pane shows, such as `useSelectedId('ticketId')`. */
 export function useSelectedId(paramName: string): string | undefined {
-  const id = useContext(SelectedParamsContext)[paramName];
-  return typeof id === 'string' ? id : undefined;
+  const routes = useContext(SelectedRoutesContext);
+  return Object.assign({}, ...routes.map(route => route.params))[paramName];
+}
+
+/** The route that the main pane shows, for a menu to mark its row. */
+export function useSelectedRouteName(): string | undefined {
+  return useContext(SelectedRoutesContext).at(-1)?.name;
 }

@@ -35,6 +35,7 @@ interface MenuRowProps extends RowLabelProps, PressProps {
   trailing?: ReactNode;
   /** False for a row that acts at once instead of opening something. */
   hasChevron?: boolean;
+  isSelected?: boolean;
 }
 
 /** A row of a menu. Stack rows in a `DividedList` inside a `Card`. */
@@ -45,6 +46,7 @@ export function MenuRow({
   tone,
   trailing,
   hasChevron = true,
+  isSelected,
   ...pressProps
 }: MenuRowProps) {
   const styles = useStyles();
@@ -56,7 +58,8 @@ export function MenuRow({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={handlePress}
-      style={styles.row}>
+      aria-current={isSelected || undefined}
+      style={[styles.row, isSelected && styles.selectedRow]}>
       <RowLabel
         label={label}
         description={disabledReason ?? description}
@@ -113,13 +116,19 @@ export function SwitchRow({
   );
 }
 
-const useStyles = createStyles(({spacing}) => ({
+const useStyles = createStyles(({colors, radius, spacing}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: spacing.sm,
+  },
+  selectedRow: {
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
   },
   switchRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   labels: {flex: 1},

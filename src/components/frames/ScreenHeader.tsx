@@ -1,4 +1,5 @@
-import {useContext, type ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useContext, useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
@@ -39,6 +40,10 @@ export function ScreenHeader({
   const hasBackButton = useContext(HasBackButtonContext);
   const hasLargeTitle =
     isDesk || (!hasBackButton && title.length <= MAX_LARGE_TITLE_LENGTH);
+  const {setOptions} = useNavigation();
+
+  // The navigator copies the title to the browser's tab and history.
+  useEffect(() => setOptions({title}), [setOptions, title]);
 
   const titleRow = (
     <Row gap="sm" style={styles.titleRow}>

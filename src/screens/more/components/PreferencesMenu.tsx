@@ -10,6 +10,7 @@ import {
   type Option,
 } from '../../../components';
 import {LANGUAGE_NAMES} from '../../../i18n/languages';
+import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';
 import {useSettings, useUpdateSettings} from '../../../store/hooks';
@@ -65,6 +66,7 @@ function ChoiceRow<Value extends string>({
 export function PreferencesMenu() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const selectedName = useSelectedRouteName();
   const canOpen = useCanOpen();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
@@ -76,6 +78,7 @@ export function PreferencesMenu() {
           icon="edit-notifications"
           tone="slate"
           label={t('more.routes.NotificationSettings')}
+          isSelected={selectedName === 'NotificationSettings'}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
       )}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {MenuRow, StatusPill} from '../../../components';
+import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';
 import {useRecordQuery} from '../../../store/hooks';
@@ -31,6 +32,7 @@ function UnreadCount() {
 export function RouteMenu({names}: {names: (keyof typeof ROUTE_TILES)[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const selectedName = useSelectedRouteName();
   const permittedNames = names.filter(useCanOpen());
 
   if (permittedNames.length === 0) {
@@ -44,6 +46,7 @@ export function RouteMenu({names}: {names: (keyof typeof ROUTE_TILES)[]}) {
           {...ROUTE_TILES[name]}
           label={t(`more.routes.${name}`)}
           trailing={name === 'Notifications' && <UnreadCount />}
+          isSelected={selectedName === name}
           onPress={() => navigation.navigate(name)}
         />
       ))}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {MenuRow, StatusPill, useSyncSummary} from '../../../components';
+import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSyncStatus} from '../../../store/hooks';
 import {useManualSync} from '../../sync/hooks/useManualSync';
@@ -8,6 +9,7 @@ import {MenuCard} from './MenuCard';
 export function SyncMenu() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const selectedName = useSelectedRouteName();
   const summary = useSyncSummary();
   const syncManually = useManualSync();
   const {pendingCount, conflictCount, errorCount} = useSyncStatus();
@@ -33,6 +35,7 @@ export function SyncMenu() {
             />
           )
         }
+        isSelected={selectedName === 'Sync'}
         onPress={() => navigation.navigate('Sync')}
       />
     </MenuCard>
