@@ -117,7 +117,11 @@ export function toDocumentKey(document: string): string {
   return removeLeadingZeros(foldIdentifier(document));
 }
 
-/** Matches keys with a field that ends in `document`. Confirm with `toDocumentKey`. */
+/** Matches keys in which some field is `document`. Confirm with `toDocumentKey`. */
 export function createDocumentMatcher(document: string): SearchMatcher {
-  return createSubstringMatcher(toDocumentKey(document) + FIELD_SEPARATOR);
+  const documentKey = toDocumentKey(document);
+  // A folded key has letters and digits only, so it needs no escaping.
+  const anchor = documentKey + FIELD_SEPARATOR;
+  const pattern = new RegExp(`${FIELD_SEPARATOR}0*${anchor}`);
+  return {anchor, matches: key => pattern.test(key)};
 }

@@ -19,3 +19,11 @@ export const serialListSchema = z
   .default([]);
 
 export const moveNoteSchema = createTextSchema(500).default('');
+
+/** Splits typed or pasted text into serials. A space can be part of a serial. */
+export function splitSerials(text: string): string[] {
+  return text
+    .split(/[\r\n\t,;]/)
+    .map(serial => serial.trim())
+    .filter(Boolean);
+}
