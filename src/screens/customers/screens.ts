@@ -1,4 +1,7 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {CustomerDetailScreen} from './CustomerDetailScreen';
+import {CustomerFormScreen} from './CustomerFormScreen';
+import {CustomersScreen} from './CustomersScreen';
 
 export type CustomersParams = {
   Customers: {status?: string} | undefined;
@@ -7,5 +10,23 @@ export type CustomersParams = {
 };
 
 export const customersScreens: AreaScreens<CustomersParams> = {
-  routes: {},
+  routes: {
+    Customers: {
+      component: CustomersScreen,
+      path: 'customers',
+      permission: 'customer.view',
+    },
+    CustomerDetail: {
+      component: CustomerDetailScreen,
+      path: 'customers/:customerId',
+      permission: 'customer.view',
+      besideList: 'Customers',
+    },
+    CustomerForm: {
+      component: CustomerFormScreen,
+      path: 'customers/form',
+      permission: ['customer.create', 'customer.edit'],
+      besideList: 'Customers',
+    },
+  },
 };

@@ -1,7 +1,25 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {LoanFormScreen} from './LoanFormScreen';
+import {SwapFormScreen} from './SwapFormScreen';
 
-export type LoansParams = Record<never, never>;
+export type LoansParams = {
+  LoanForm: {customerId: string};
+  SwapForm: {serviceId: string};
+};
 
 export const loansScreens: AreaScreens<LoansParams> = {
-  routes: {},
+  routes: {
+    LoanForm: {
+      component: LoanFormScreen,
+      path: 'customers/:customerId/lend',
+      permission: 'loan.manage',
+      besideList: 'Customers',
+    },
+    SwapForm: {
+      component: SwapFormScreen,
+      path: 'services/:serviceId/swap',
+      permission: 'loan.manage',
+      besideList: 'Customers',
+    },
+  },
 };

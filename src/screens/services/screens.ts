@@ -1,4 +1,6 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {ServiceDetailScreen} from './ServiceDetailScreen';
+import {ServiceFormScreen} from './ServiceFormScreen';
 
 export type ServicesParams = {
   ServiceDetail: {serviceId: string};
@@ -6,5 +8,18 @@ export type ServicesParams = {
 };
 
 export const servicesScreens: AreaScreens<ServicesParams> = {
-  routes: {},
+  routes: {
+    ServiceDetail: {
+      component: ServiceDetailScreen,
+      path: 'services/:serviceId',
+      permission: 'customer.view',
+      besideList: 'Customers',
+    },
+    ServiceForm: {
+      component: ServiceFormScreen,
+      path: 'customers/:customerId/service-form',
+      permission: 'service.edit',
+      besideList: 'Customers',
+    },
+  },
 };

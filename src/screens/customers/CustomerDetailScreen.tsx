@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
+import type {ScreenProps} from '../../navigation/routeParams';
+import {useRecord} from '../../store/hooks';
+import {CustomerInvoicesCard} from '../invoices/components/CustomerInvoicesCard';
+import {LoansCard} from '../loans/components/LoansCard';
+import {CustomerServicesCard} from '../services/components/CustomerServicesCard';
+import {CustomerContactCard} from './components/CustomerContactCard';
+import {CustomerProfileCard} from './components/CustomerProfileCard';
+import {STATUS_TONES} from './statusTones';
+
+export function CustomerDetailScreen({route}: ScreenProps<'CustomerDetail'>) {
+  const {t} = useTranslation();
+  const {customerId} = route.params;
+  const {data: customer, isLoading} = useRecord('customers', customerId);
+
+  if (!customer) {
+    return <MissingRecordScreen isLoading={isLoading} />;
+  }
+  return (
+    <DetailScreen
+      title={customer.name}
+      subtitle={t('customers.customer')}
+      status={{
+        label: t(`values.customers.status.${customer.status}`),
+        tone: STATUS_TONES[customer.status],
+      }}
+      aside={
+        <>
+          <LoansCard customerId={customerId} />
+          <CustomerInvoicesCard customerId={customerId} />
+        </>
+      }>
+      <SyncNotice collection="customers" id={customerId} />
+      <CustomerProfileCard customer={customer} />
+      <CustomerContactCard customer={customer} />
+      <CustomerServicesCard customerId={customerId} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
+import type {ScreenProps} from '../../navigation/routeParams';
+import {useRecord} from '../../store/hooks';
+import {STATUS_TONES} from '../customers/statusTones';
+import {LoansCard} from '../loans/components/LoansCard';
+import {InstallLocationCard} from './components/InstallLocationCard';
+import {PppoeCard} from './components/PppoeCard';
+import {ServicePlanCard} from './components/ServicePlanCard';
+
+export function ServiceDetailScreen({route}: ScreenProps<'ServiceDetail'>) {
+  const {t} = useTranslation();
+  const {serviceId} = route.params;
+  const {data: service, isLoading} = useRecord('services', serviceId);
+  const {data: customer} = useRecord('customers', service?.customerId);
+
+  if (!service) {
+    return <MissingRecordScreen isLoading={isLoading} />;
+  }
+  return (
+    <DetailScreen
+      title={service.plan}
+      subtitle={customer?.name ?? t('services.service')}
+      status={{
+        label: t(`values.services.status.${service.status}`),
+        tone: STATUS_TONES[service.status],
+      }}
+      aside={
+        <>
+          <InstallLocationCard service={service} customer={customer} />
+          <ServicePlanCard service={service} customerName={customer?.name} />
+        </>
+      }>
+      <SyncNotice collection="services" id={serviceId} />
+      <PppoeCard service={service} />
+      <LoansCard customerId={service.customerId} serviceId={serviceId} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../../components';
+
+interface RevealButtonProps {
+  isRevealed: boolean;
+  onChange: (isRevealed: boolean) => void;
+}
+
+export function RevealButton({isRevealed, onChange}: RevealButtonProps) {
+  const {t} = useTranslation();
+  return (
+    <IconButton
+      icon={isRevealed ? 'visibility-off' : 'visibility'}
+      label={t(isRevealed ? 'services.hidePassword' : 'services.showPassword')}
+      onPress={() => onChange(!isRevealed)}
+    />
+  );
+}

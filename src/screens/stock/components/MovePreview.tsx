@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import type {Product} from '../../../../domain/stock/records';
+import {getSignedQuantity} from '../../../../domain/stock/StockLedger';
+import {FactList, FactRow} from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {toStockMoveInput, type StockMoveValues} from '../stockMoveValues';
+
+interface MovePreviewProps {
+  product: Product;
+  values: StockMoveValues;
+}
+
+/** The quantity on hand before and after the move being entered. */
+export function MovePreview({product, values}: MovePreviewProps) {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatter();
+  const {type, qty} = toStockMoveInput(values, product);
+  const resultingQuantity =
+    product.quantity + getSignedQuantity({type, qty: qty || 0});
+
+  return (
+    <FactList>
+      <FactRow
+        label={t('stock.onHand')}
+        value={formatNumber(product.quantity)}
+      />
+      {product.faultyQuantity > 0 && (
+        <FactRow
+          label={t('stock.faulty')}
+          value={formatNumber(product.faultyQuantity)}
+        />
+      )}
+      <FactRow
+        label={t('stock.form.afterMovement')}
+        value={formatNumber(resultingQuantity)}
+        tone={resultingQuantity < 0 ? 'red' : undefined}
+      />
+    </FactList>
+  );
+}

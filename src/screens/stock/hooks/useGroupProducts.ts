@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {compareText, foldText} from '../../../../domain/core/text';
+import type {Product} from '../../../../domain/stock/records';
+import type {Option} from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {useRecordQuery} from '../../../store/hooks';
+
+/** The products of a stock group, by name. */
+export function useGroupProducts(stockGroupId: string) {
+  const {data: products = [], isLoading} = useRecordQuery(
+    async reader => {
+      const matches = await reader.find(
+        'products',
+        'stockGroupId',
+        stockGroupId,
+      );
+      return [...matches].sort((left, right) =>
+        compareText(foldText(left.name), foldText(right.name)),
+      );
+    },
+    [stockGroupId],
+  );
+  return {products, isLoading};
+}
+
+export function useProductOptions(products: readonly Product[]): Option[] {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatter();
+
+  return products.map(({id, name, sku, quantity}) => {
+    const onHand = t('stock.onHandCount', {quantity: formatNumber(quantity)});
+    return {value: id, label: name, description: `${sku} · ${onHand}`};
+  });
+}
