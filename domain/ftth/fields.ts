@@ -12,5 +12,8 @@ export const onuSerialSchema = createLineSchema()
 
 export const vlanSchema = z.int().min(1).max(4094);
 
-/** The range of a PON power meter. It excludes a reading typed without its minus sign. */
-export const signalDbmSchema = z.number().min(-70).max(8);
+/** No ONU receives 0 dBm or more, so such a value is a missing reading or a missing minus sign. */
+export const signalDbmSchema = z
+  .number()
+  .min(-70)
+  .negative('signal_not_negative');

@@ -31,6 +31,7 @@ export const ftthProblems = {
   invalid_onu_serial: 'The value is not a 12-character or 16-digit ONU serial.',
   onu_serial_taken: 'Another service has this onuSerial.',
   port_taken: 'Another service holds this port of the splitter box.',
+  signal_not_negative: 'signalDbm must be less than 0.',
   port_needs_box: 'port requires a ctoId.',
   not_a_splitter_box: 'ctoId does not identify a splitter box in use.',
   olt_required: 'The FTTH data has no olt.',

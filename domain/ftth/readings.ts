@@ -14,6 +14,16 @@ export function sortNewestFirst<Item extends Pick<Reading, 'at'>>(
   return [...readings].sort((left, right) => right.at.localeCompare(left.at));
 }
 
+/** A reading belongs to a ticket if it was taken from it, or on its service while it was open. */
+export function isReadingOfTicket(reading: Reading, ticket: Ticket): boolean {
+  return (
+    reading.ticketId === ticket.id ||
+    (reading.serviceId === ticket.serviceId &&
+      reading.at >= ticket.createdAt &&
+      (ticket.finishedAt === null || reading.at <= ticket.finishedAt))
+  );
+}
+
 export const METER_READING_FIELDS = {
   source: 'meter',
   onuState: null,

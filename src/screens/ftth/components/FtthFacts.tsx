@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import type {FtthData} from '../../../../domain/ftth/records';
+import {FactList, FactRow, StatusPill} from '../../../components';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useRecord} from '../../../store/hooks';
+import {PROVISION_STATE_TONES} from '../tones';
+
+export function FtthFacts({ftth}: {ftth: FtthData}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {data: olt} = useRecord('olts', ftth.olt || null);
+  // Undefined for groups without `map.view`.
+  const {data: box} = useRecord('map-features', ftth.ctoId);
+  const portLabel = ftth.port && t('ftth.ports.number', {port: ftth.port});
+
+  return (
+    <FactList>
+      <FactRow label={t('fields.ftth.olt')} value={olt?.name} />
+      <FactRow
+        label={t('fields.ftth.ctoId')}
+        value={[box?.label, portLabel].filter(Boolean).join(' · ')}
+        onPress={box && (() => navigation.navigate('Map', {featureId: box.id}))}
+      />
+      <FactRow
+        label={t('fields.ftth.onuSerial')}
+        value={ftth.onuSerial}
+        isMono={ftth.onuSerial !== ''}
+      />
+      <FactRow label={t('fields.ftth.vlan')} value={ftth.vlan} />
+      <FactRow label={t('ftth.provision.title')}>
+        <StatusPill
+          label={t(`values.ftth.provisionState.${ftth.provisionState}`)}
+          tone={PROVISION_STATE_TONES[ftth.provisionState]}
+        />
+      </FactRow>
+    </FactList>
+  );
+}

@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {recordManualProvisioning} from '../../../../domain/ftth/provisioning';
+import {
+  Button,
+  ButtonRow,
+  FormDialog,
+  TextField,
+  useToast,
+  useWriteForm,
+} from '../../../components';
+import {usePermission, useSubmitWrite} from '../../../store/hooks';
+
+interface ManualFailureDialogProps {
+  serviceId: string;
+  onDismiss: () => void;
+}
+
+function ManualFailureDialog({serviceId, onDismiss}: ManualFailureDialogProps) {
+  const {t} = useTranslation();
+  const form = useWriteForm(recordManualProvisioning, {
+    defaultValues: {message: ''},
+    toInput: ({message}) => ({
+      id: serviceId,
+      state: 'failed' as const,
+      message,
+    }),
+    onSaved: onDismiss,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={t('ftth.provision.manual.fail')}
+      submit={{needsConnection: true}}
+      onDismiss={onDismiss}>
+      <TextField
+        form={form}
+        name="message"
+        label={t('ftth.provision.manual.reason')}
+        multiline
+      />
+    </FormDialog>
+  );
+}
+
+/** Lets an operator record the result of provisioning on a manual OLT. */
+export function ManualResultButtons({serviceId}: {serviceId: string}) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const submitWrite = useSubmitWrite();
+  const canRecord = usePermission('ftth.provision');
+  const [isFailureOpen, setIsFailureOpen] = useState(false);
+  if (!canRecord) {
+    return null;
+  }
+
+  async function recordSuccess() {
+    const outcome = await submitWrite(recordManualProvisioning, {
+      id: serviceId,
+      state: 'ok',
+    });
+    if (!outcome.ok) {
+      toast.showProblem(outcome.problem);
+    }
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          tone="red"
+          label={t('ftth.provision.manual.fail')}
+          needsConnection
+          onPress={() => setIsFailureOpen(true)}
+        />
+        <Button
+          tone="green"
+          label={t('ftth.provision.manual.confirm')}
+          needsConnection
+          onPress={recordSuccess}
+        />
+      </ButtonRow>
+      {isFailureOpen && (
+        <ManualFailureDialog
+          serviceId={serviceId}
+          onDismiss={() => setIsFailureOpen(false)}
+        />
+      )}
+    </>
+  );
+}

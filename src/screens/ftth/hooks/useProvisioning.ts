@@ -1,0 +1,100 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getFtth} from '../../../../domain/ftth/endpoints';
+import {
+  findReplacedOnu,
+  isRemovalOnly,
+  requestProvisioning,
+} from '../../../../domain/ftth/provisioning';
+import type {FtthData} from '../../../../domain/ftth/records';
+import type {Failure} from '../../../api/failures';
+import {useConfirm, type ButtonProps} from '../../../components';
+import {
+  useIsOnline,
+  usePermission,
+  useSubmitWrite,
+  useWorkspace,
+} from '../../../store/hooks';
+
+const POLL_INTERVAL_MS = 700;
+
+/** Polls a running job, and syncs as soon as its step or state differs from the cached one. */
+function useProgressPolling(ftth: FtthData, isRunning: boolean) {
+  const workspace = useWorkspace();
+  const isOnline = useIsOnline();
+  const {id} = ftth;
+  const cachedStep = ftth.provisionJob?.currentStep;
+
+  useEffect(() => {
+    if (!isRunning || !isOnline) {
+      return undefined;
+    }
+    let isPolling = false;
+    const timer = setInterval(async () => {
+      if (isPolling) {
+        return;
+      }
+      isPolling = true;
+      const outcome = await workspace.request(getFtth, {id});
+      isPolling = false;
+      if (
+        outcome.ok &&
+        (outcome.value.provisionState !== 'requested' ||
+          outcome.value.provisionJob?.currentStep !== cachedStep)
+      ) {
+        workspace.requestSync();
+      }
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [workspace, id, cachedStep, isRunning, isOnline]);
+}
+
+/** Returns the props of the "Provision" button (false without permission) and its dialog's state. */
+export function useProvisioning(ftth: FtthData, isManual: boolean) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const submitWrite = useSubmitWrite();
+  const canProvision = usePermission('ftth.provision');
+  const [problem, setProblem] = useState<Failure>();
+  const [isProgressOpen, setIsProgressOpen] = useState(false);
+  useProgressPolling(ftth, ftth.provisionState === 'requested' && !isManual);
+
+  function confirmRemoval(serial: string) {
+    const kind = isRemovalOnly(ftth) ? 'removal' : 'swap';
+    return confirm({
+      title: t(`ftth.provision.${kind}.title`, {serial}),
+      message: t(`ftth.provision.${kind}.message`, {newSerial: ftth.onuSerial}),
+      confirmLabel: t(`ftth.provision.${kind}.confirm`),
+      tone: 'red',
+    });
+  }
+
+  async function startProvisioning() {
+    setProblem(undefined);
+    const replacedSerial = findReplacedOnu(ftth)?.serial;
+    if (replacedSerial && !(await confirmRemoval(replacedSerial))) {
+      return;
+    }
+    const outcome = await submitWrite(requestProvisioning, {
+      id: ftth.id,
+      replacedSerial,
+    });
+    if (outcome.ok) {
+      setIsProgressOpen(!isManual);
+    } else {
+      setProblem(outcome.problem);
+    }
+  }
+
+  const button: ButtonProps | false = canProvision && {
+    label: t(
+      isRemovalOnly(ftth)
+        ? 'ftth.provision.removal.confirm'
+        : 'ftth.provision.start',
+    ),
+    needsConnection: true,
+    disabled: ftth.provisionState === 'requested',
+    onPress: startProvisioning,
+  };
+  return {button, problem, isProgressOpen, setIsProgressOpen};
+}
