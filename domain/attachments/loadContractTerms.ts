@@ -39,5 +39,7 @@ export async function loadContractTerms(
     customerAddress: customer.address,
     plan: plans.sort(compareText).join(', '),
     equipment,
+    language: company.language,
+    timeZone: company.timeZone,
   };
 }

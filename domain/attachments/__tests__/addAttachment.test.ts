@@ -16,6 +16,8 @@ const SHOWN_TERMS = {
   customerAddress: '7 Station Street',
   plan: 'Fibre 100',
   equipment: [],
+  language: 'en',
+  timeZone: 'UTC',
 };
 
 let runner: WorkOrderRunner;

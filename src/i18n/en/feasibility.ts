@@ -8,10 +8,6 @@ export const feasibility = {
   form: {
     contact: 'Contact',
     position: 'Position',
-    coordinates: 'Coordinates',
-    coordinatesHint:
-      'Or paste coordinates or a map link, such as -23.55052, -46.63331',
-    parsedCoordinates: 'Read as {{coordinates}}',
     useDevice: 'Use my location',
     pickOnMap: 'Pick on map',
     survey: 'Survey',

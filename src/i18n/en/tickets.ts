@@ -12,7 +12,14 @@ export const tickets = {
     filter: 'Filter',
     mine: 'Mine',
     unfinished: 'Unfinished',
-    assignedCount: '{{total}} assigned to you',
+    counts: {
+      mine_one: '{{count}} assigned to you',
+      mine_other: '{{count}} assigned to you',
+      ticket_one: '{{count}} ticket',
+      ticket_other: '{{count}} tickets',
+      feasibility_one: '{{count}} request',
+      feasibility_other: '{{count}} requests',
+    },
     emptyMine: 'Nothing assigned to you',
     emptyMineHint: 'Look under Open for work that you can take.',
     empty: 'No tickets here',
@@ -80,10 +87,8 @@ export const tickets = {
     noText:
       'The company has no contract text yet. An administrator can add it in the company profile.',
   },
-  customerCard: {
-    empty: 'No recent tickets',
-    showAll: 'Show all {{total}}',
-  },
+  noRecentTickets: 'No recent tickets',
+  showAll: 'Show all {{total}}',
   myDay: {
     title: 'My day',
     seeOpen: 'See open tickets',

@@ -10,10 +10,6 @@ export const feasibility: typeof english = {
   form: {
     contact: 'Contacto',
     position: 'Posición',
-    coordinates: 'Coordenadas',
-    coordinatesHint:
-      'O pega coordenadas o un enlace de mapa, como -23.55052, -46.63331',
-    parsedCoordinates: 'Se leyó como {{coordinates}}',
     useDevice: 'Usar mi ubicación',
     pickOnMap: 'Elegir en el mapa',
     survey: 'Inspección',

@@ -14,7 +14,14 @@ export const tickets: typeof english = {
     filter: 'Filtro',
     mine: 'A mi cargo',
     unfinished: 'Sin terminar',
-    assignedCount: '{{total}} a tu cargo',
+    counts: {
+      mine_one: '{{count}} a tu cargo',
+      mine_other: '{{count}} a tu cargo',
+      ticket_one: '{{count}} ticket',
+      ticket_other: '{{count}} tickets',
+      feasibility_one: '{{count}} solicitud',
+      feasibility_other: '{{count}} solicitudes',
+    },
     emptyMine: 'No tienes nada asignado',
     emptyMineHint: 'Mira lo que está abierto para tomar un trabajo.',
     empty: 'No hay tickets aquí',
@@ -80,10 +87,8 @@ export const tickets: typeof english = {
     noText:
       'La empresa aún no tiene texto de contrato. Un administrador puede añadirlo en el perfil de la empresa.',
   },
-  customerCard: {
-    empty: 'No hay tickets recientes',
-    showAll: 'Ver los {{total}}',
-  },
+  noRecentTickets: 'No hay tickets recientes',
+  showAll: 'Ver los {{total}}',
   myDay: {
     title: 'Mi día',
     seeOpen: 'Ver tickets abiertos',

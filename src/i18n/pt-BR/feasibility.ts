@@ -10,10 +10,6 @@ export const feasibility: typeof english = {
   form: {
     contact: 'Contato',
     position: 'Posição',
-    coordinates: 'Coordenadas',
-    coordinatesHint:
-      'Ou cole coordenadas ou um link de mapa, como -23.55052, -46.63331',
-    parsedCoordinates: 'Lido como {{coordinates}}',
     useDevice: 'Usar minha localização',
     pickOnMap: 'Escolher no mapa',
     survey: 'Vistoria',

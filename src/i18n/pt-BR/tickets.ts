@@ -14,7 +14,14 @@ export const tickets: typeof english = {
     filter: 'Filtro',
     mine: 'Comigo',
     unfinished: 'Pendentes',
-    assignedCount: '{{total}} com você',
+    counts: {
+      mine_one: '{{count}} com você',
+      mine_other: '{{count}} com você',
+      ticket_one: '{{count}} chamado',
+      ticket_other: '{{count}} chamados',
+      feasibility_one: '{{count}} pedido',
+      feasibility_other: '{{count}} pedidos',
+    },
     emptyMine: 'Nada atribuído a você',
     emptyMineHint: 'Veja o que está aberto para assumir um trabalho.',
     empty: 'Nenhum chamado aqui',
@@ -81,10 +88,8 @@ export const tickets: typeof english = {
     noText:
       'A empresa ainda não tem texto de contrato. Um administrador pode adicioná-lo no perfil da empresa.',
   },
-  customerCard: {
-    empty: 'Nenhum chamado recente',
-    showAll: 'Ver todos os {{total}}',
-  },
+  noRecentTickets: 'Nenhum chamado recente',
+  showAll: 'Ver todos os {{total}}',
   myDay: {
     title: 'Meu dia',
     seeOpen: 'Ver chamados abertos',

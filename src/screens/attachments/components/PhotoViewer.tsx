@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Attachment} from '../../../../domain/attachments/records';
+import {Dialog, IconButton, Row, Text, Column} from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {useOperatorNames} from '../../workOrders/hooks/useOperatorNames';
+import {joinFacts} from '../../workOrders/joinFacts';
+import {AttachmentImage} from './AttachmentImage';
+
+interface PhotoViewerProps {
+  photos: readonly Attachment[];
+  initialIndex: number;
+  onDismiss: () => void;
+}
+
+export function PhotoViewer({
+  photos,
+  initialIndex,
+  onDismiss,
+}: PhotoViewerProps) {
+  const {t} = useTranslation();
+  const {formatDateTime} = useFormatter();
+  const getOperatorName = useOperatorNames();
+  const [index, setIndex] = useState(initialIndex);
+  const photo = photos[index];
+  const label = t('attachments.photos.label', {
+    position: index + 1,
+    total: photos.length,
+  });
+
+  if (!photo) {
+    return null;
+  }
+  return (
+    <Dialog size="large" scroll={false} title={label} onDismiss={onDismiss}>
+      <AttachmentImage key={photo.id} attachment={photo} label={label} />
+      <Row>
+        <IconButton
+          icon="chevron-left"
+          label={t('attachments.photos.previous')}
+          disabled={index === 0}
+          onPress={() => setIndex(index - 1)}
+        />
+        <Column fill>
+          <Text variant="secondary" align="center">
+            {joinFacts(
+              getOperatorName(photo.operatorId),
+              formatDateTime(photo.capturedAt),
+            )}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-right"
+          label={t('attachments.photos.next')}
+          disabled={index === photos.length - 1}
+          onPress={() => setIndex(index + 1)}
+        />
+      </Row>
+    </Dialog>
+  );
+}

@@ -1,0 +1,109 @@
+import {useNavigation} from '@react-navigation/native';
+import {useLayoutEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {createId} from '../../../../domain/core/ids';
+import {refuse} from '../../../../domain/core/result';
+import type {Outcome} from '../../../api/failures';
+import {
+  Button,
+  Column,
+  DetailScreen,
+  FormError,
+  SubmitButton,
+  Text,
+  useAppForm,
+  useFormField,
+} from '../../../components';
+import {useDevice} from '../../../device/DeviceProvider';
+import type {SignaturePadHandle} from '../../../device/views';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import type {CapturedSignature} from '../capturedSignature';
+import {useCurrentLocation} from '../hooks/useCurrentLocation';
+import {useStyles} from './attachments.styles';
+import {SigningLocationStatus} from './SigningLocationCard';
+
+interface SignatureCaptureProps {
+  title: string;
+  signerName: string | undefined;
+  /** The screen closes when this succeeds. */
+  onCapture: (signature: CapturedSignature) => Promise<Outcome<unknown>>;
+}
+
+/** A whole screen with a fixed pad: neither scrolling nor the back swipe takes a stroke. */
+export function SignatureCapture({
+  title,
+  signerName,
+  onCapture,
+}: SignatureCaptureProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {files, views} = useDevice();
+  const {setOptions} = useNavigation();
+  const {goBack} = useAppNavigation();
+  const currentLocation = useCurrentLocation();
+  const padRef = useRef<SignaturePadHandle>(null);
+
+  useLayoutEffect(() => setOptions({gestureEnabled: false}), [setOptions]);
+
+  async function captureSignature({
+    dataUrl,
+  }: {
+    dataUrl: string | null;
+  }): Promise<Outcome<unknown>> {
+    if (!dataUrl) {
+      return refuse('signature_required');
+    }
+    const capturedAt = new Date().toISOString();
+    const location = await currentLocation.waitForResult();
+    const fileName = await files.saveDataUrl(dataUrl).catch(() => null);
+    if (!fileName) {
+      return {ok: false, problem: {code: 'storage_error'}};
+    }
+    const fix = location.kind === 'fix' ? location.fix : null;
+    return onCapture({attachmentId: createId(), fileName, capturedAt, fix});
+  }
+
+  const form = useAppForm({
+    defaultValues: {dataUrl: null},
+    onSubmit: captureSignature,
+    onSaved: goBack,
+  });
+  const {onChange} = useFormField(form, 'dataUrl');
+
+  return (
+    <DetailScreen
+      scroll={false}
+      title={title}
+      subtitle={signerName}
+      actions={
+        <>
+          <Button
+            variant="outlined"
+            label={t('attachments.signature.clear')}
+            onPress={() => padRef.current?.clear()}
+          />
+          <SubmitButton
+            form={form}
+            submit={{label: t('attachments.signature.save')}}
+          />
+        </>
+      }>
+      <Column style={styles.padScreen}>
+        <Text color="label" align="center">
+          {t('attachments.signature.instruction')}
+        </Text>
+        <View style={[styles.signatureFrame, styles.pad]}>
+          <views.SignaturePad
+            ref={padRef}
+            accessibilityLabel={t('attachments.signature.pad')}
+            onChange={onChange}
+            style={styles.image}
+          />
+        </View>
+        <FormError form={form} />
+        <SigningLocationStatus location={currentLocation.result} />
+      </Column>
+    </DetailScreen>
+  );
+}

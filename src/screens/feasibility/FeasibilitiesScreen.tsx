@@ -1,0 +1,6 @@
+import type {ScreenProps} from '../../navigation/routeParams';
+import {FeasibilityList} from './components/FeasibilityList';
+
+export function FeasibilitiesScreen({route}: ScreenProps<'Feasibilities'>) {
+  return <FeasibilityList filterParam={route.params?.filter} />;
+}

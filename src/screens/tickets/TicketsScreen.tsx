@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {TICKET_STATES} from '../../../domain/tickets/records';
+import {Segments} from '../../components';
+import type {ScreenProps} from '../../navigation/routeParams';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {usePermission} from '../../store/hooks';
+import {FeasibilityList} from '../feasibility/components/FeasibilityList';
+import {WorkOrderList} from '../workOrders/components/WorkOrderList';
+import {loadTicketItems, TicketCard} from './components/TicketCard';
+import {TICKET_ICON} from './describeTicket';
+
+export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const canViewRequests = usePermission('feasibility.view');
+  const {filter, segment} = route.params ?? {};
+  const showsRequests = canViewRequests && segment === 'feasibility';
+  const segments = canViewRequests && (
+    <Segments
+      label={t('tickets.list.segments')}
+      options={[
+        {value: 'tickets', label: t('tickets.title')},
+        {value: 'feasibility', label: t('feasibility.title')},
+      ]}
+      value={showsRequests ? 'feasibility' : 'tickets'}
+      onChange={value =>
+        navigation.setParams({segment: value, filter: undefined})
+      }
+    />
+  );
+
+  if (showsRequests) {
+    return <FeasibilityList filterParam={filter} headerContent={segments} />;
+  }
+  return (
+    <WorkOrderList
+      type="ticket"
+      title={t('tickets.title')}
+      states={TICKET_STATES}
+      filterParam={filter}
+      headerContent={segments}
+      addAction={{
+        label: t('tickets.newTicket'),
+        onPress: () => navigation.navigate('TicketForm'),
+      }}
+      empty={{icon: TICKET_ICON, title: t('tickets.list.empty')}}
+      loadItems={loadTicketItems}
+      renderItem={ticket => <TicketCard ticket={ticket} />}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+import {addNote} from '../../../../domain/history/addNote';
+import type {Ticket} from '../../../../domain/tickets/records';
+import {
+  getParentFields,
+  toWorkOrder,
+} from '../../../../domain/workOrders/workOrder';
+import {
+  Button,
+  ButtonRow,
+  Notice,
+  useConfirm,
+  useToast,
+} from '../../../components';
+import {prepareWrite, useSubmitWrites} from '../../../store/hooks';
+import {prepareSignatureWrite} from '../../attachments/capturedSignature';
+import {listSignatures, useFinishDraft} from '../hooks/useFinishDraft';
+
+/** Offers to attach or discard the draft of a ticket that was closed or cancelled without it. */
+export function UnsentDraftNotice({ticket}: {ticket: Ticket}) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const submitWrites = useSubmitWrites();
+  const {draft, hasDraft, clearDraft} = useFinishDraft(ticket.id);
+
+  async function attachDraft() {
+    const workOrder = toWorkOrder(ticket);
+    const submissions = listSignatures(draft).map(signature =>
+      prepareSignatureWrite(workOrder, signature),
+    );
+    if (draft.resolution.trim()) {
+      submissions.push(
+        prepareWrite(addNote, {
+          ...getParentFields(workOrder),
+          note: draft.resolution,
+        }),
+      );
+    }
+    const outcome = await submitWrites(submissions);
+    if (outcome.ok) {
+      await clearDraft();
+    } else {
+      toast.showProblem(outcome.problem);
+    }
+  }
+
+  async function discardDraft() {
+    const isConfirmed = await confirm({
+      title: t('common.unsavedChanges.title'),
+      message: t('common.unsavedChanges.message'),
+      confirmLabel: t('common.discard'),
+      tone: 'red',
+    });
+    if (isConfirmed) {
+      await clearDraft();
+    }
+  }
+
+  if (!hasDraft) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="amber"
+      icon="edit-note"
+      message={t('tickets.finish.unsentDraft')}>
+      <ButtonRow>
+        <Button
+          variant="outlined"
+          tone="amber"
+          label={t('common.discard')}
+          onPress={discardDraft}
+        />
+        <Button
+          tone="amber"
+          label={t('tickets.finish.attachDraft')}
+          onPress={attachDraft}
+        />
+      </ButtonRow>
+    </Notice>
+  );
+}

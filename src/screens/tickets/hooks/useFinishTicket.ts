@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {changeTicketState} from '../../../../domain/tickets/changeTicketState';
+import type {Ticket} from '../../../../domain/tickets/records';
+import {toWorkOrder} from '../../../../domain/workOrders/workOrder';
+import type {Failure} from '../../../api/failures';
+import {useConfirm, useToast} from '../../../components';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {
+  prepareWrite,
+  useFormBases,
+  useSubmitWrites,
+} from '../../../store/hooks';
+import {prepareSignatureWrite} from '../../attachments/capturedSignature';
+import {listSignatures, type FinishDraftState} from './useFinishDraft';
+
+/** Checks the draft, then queues its signatures and the close together or not at all. */
+export function useFinishTicket(
+  ticket: Ticket,
+  {draft, updateDraft, clearDraft}: FinishDraftState,
+) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const submitWrites = useSubmitWrites();
+  const bases = useFormBases('tickets', ticket);
+  const [resolution, setResolution] = useState(draft.resolution);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [problem, setProblem] = useState<Failure>();
+  const {signature, contractSignature} = draft;
+  const errors = {
+    resolution: resolution.trim()
+      ? undefined
+      : t('problems.resolution_required'),
+    signature: signature ? undefined : t('problems.signature_required'),
+    contractSignature:
+      contractSignature?.fix === null
+        ? t('problems.location_required')
+        : undefined,
+  };
+
+  async function changeResolution(text: string) {
+    setResolution(text);
+    const outcome = await updateDraft(() => ({resolution: text}));
+    setProblem(outcome.ok ? undefined : outcome.problem);
+  }
+
+  function confirmMissingLocation() {
+    return confirm({
+      title: t('tickets.finish.noLocationTitle'),
+      message: t('tickets.finish.noLocationMessage'),
+      confirmLabel: t('tickets.finish.noLocationConfirm'),
+    });
+  }
+
+  async function finishTicket() {
+    const hasErrors = Object.values(errors).some(Boolean);
+    setShowsErrors(hasErrors);
+    if (hasErrors || (!signature?.fix && !(await confirmMissingLocation()))) {
+      return;
+    }
+    const outcome = await submitWrites([
+      ...listSignatures(draft).map(captured =>
+        prepareSignatureWrite(toWorkOrder(ticket), captured),
+      ),
+      prepareWrite(
+        changeTicketState,
+        {id: ticket.id, to: 'closed', resolution},
+        {bases},
+      ),
+    ]);
+    if (!outcome.ok) {
+      setProblem(outcome.problem);
+      return;
+    }
+    navigation.goBack();
+    toast.showSuccess(t('tickets.finish.done'));
+    await clearDraft();
+  }
+
+  return {
+    resolution,
+    changeResolution,
+    errors: showsErrors ? errors : undefined,
+    problem,
+    finishTicket,
+  };
+}

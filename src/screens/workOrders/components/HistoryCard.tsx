@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {addNote} from '../../../../domain/history/addNote';
+import {canAnnotateParent} from '../../../../domain/history/parents';
+import {sortHistory} from '../../../../domain/history/sortHistory';
+import {
+  getParentFields,
+  type WorkOrder,
+} from '../../../../domain/workOrders/workOrder';
+import {
+  Column,
+  FormDialog,
+  SectionCard,
+  Text,
+  TextField,
+  useWriteForm,
+} from '../../../components';
+import {useActor, useRecordsBy} from '../../../store/hooks';
+import {useOperatorNames} from '../hooks/useOperatorNames';
+import {HistoryRow} from './HistoryRow';
+
+interface HistoryCardProps {
+  workOrder: WorkOrder;
+}
+
+function NoteDialog({
+  workOrder,
+  onDismiss,
+}: HistoryCardProps & {onDismiss: () => void}) {
+  const {t} = useTranslation();
+  const form = useWriteForm(addNote, {
+    defaultValues: {...getParentFields(workOrder), note: ''},
+    onSaved: onDismiss,
+  });
+  return (
+    <FormDialog form={form} title={t('history.addNote')} onDismiss={onDismiss}>
+      <TextField
+        autoFocus
+        multiline
+        form={form}
+        name="note"
+        label={t('fields.history.note')}
+      />
+    </FormDialog>
+  );
+}
+
+export function HistoryCard({workOrder}: HistoryCardProps) {
+  const {t} = useTranslation();
+  const canAddNote = canAnnotateParent(useActor(), workOrder.type);
+  const getOperatorName = useOperatorNames();
+  const {data: entries} = useRecordsBy('history', 'parentId', workOrder.id);
+  const [isAddingNote, setIsAddingNote] = useState(false);
+
+  return (
+    <SectionCard
+      icon="history"
+      title={t('history.title')}
+      action={
+        canAddNote && {
+          label: t('history.addNote'),
+          onPress: () => setIsAddingNote(true),
+        }
+      }>
+      {entries?.length === 0 ? (
+        <Text variant="secondary">{t('history.empty')}</Text>
+      ) : (
+        <Column role="list" gap="none">
+          {sortHistory(entries ?? []).map((entry, index, {length}) => (
+            <HistoryRow
+              key={entry.id}
+              entry={entry}
+              isLast={index === length - 1}
+              getOperatorName={getOperatorName}
+            />
+          ))}
+        </Column>
+      )}
+      {isAddingNote && (
+        <NoteDialog
+          workOrder={workOrder}
+          onDismiss={() => setIsAddingNote(false)}
+        />
+      )}
+    </SectionCard>
+  );
+}
