@@ -1,4 +1,5 @@
-import type {Product} from '../../domain/stock/records';
+import {deriveId} from '../../domain/core/ids';
+import type {Product, StockMove} from '../../domain/stock/records';
 import {getDemoOperatorId} from './admin';
 import {getItemAt, type DemoContext} from './DemoContext';
 
@@ -23,28 +24,40 @@ const PRODUCTS = [
   {name: 'Power supply 12 V', sku: 'PSU-12', serialized: false, quantity: 2},
 ];
 
-function addIncomingMove(
+function addMove(
   demo: DemoContext,
   product: Product,
-  qty: number,
-  serial: string | null,
+  fields: Partial<StockMove>,
 ): void {
   demo.add('stock-moves', {
     productId: product.id,
     stockGroupId: product.stockGroupId,
-    qty,
+    qty: 1,
     type: 'in',
     toGroupId: null,
     fromGroupId: null,
-    serial,
-    serialKey: serial,
+    serial: null,
+    serialKey: null,
     faulty: false,
     ticketId: null,
     loanId: null,
     note: 'Weekly restock',
     operatorId: getDemoOperatorId('supervisor'),
     at: demo.getInstant(-72),
+    ...fields,
   });
+}
+
+/** Two moves that cancel out, too old for a device to hold. */
+function addArchivedMoves(demo: DemoContext, product: Product): void {
+  const moves = [
+    {type: 'in', note: 'Opening stock', at: demo.getInstant(-120 * 24)},
+    {type: 'out', note: 'Storm repairs', at: demo.getInstant(-90 * 24)},
+  ] as const;
+  for (const move of moves) {
+    const id = deriveId(product.id, move.type);
+    addMove(demo, product, {...move, id, qty: product.quantity});
+  }
 }
 
 /** Gives every stock group the same products, each received in recorded moves. */
@@ -57,7 +70,8 @@ export function generateStock(demo: DemoContext): void {
         faultyQuantity: 0,
       });
       if (!product.serialized) {
-        addIncomingMove(demo, product, product.quantity, null);
+        addArchivedMoves(demo, product);
+        addMove(demo, product, {qty: product.quantity});
         continue;
       }
       for (let unitIndex = 0; unitIndex < product.quantity; unitIndex++) {
@@ -72,7 +86,7 @@ export function generateStock(demo: DemoContext): void {
           faulty: false,
           removedAt: null,
         });
-        addIncomingMove(demo, product, 1, serial);
+        addMove(demo, product, {serial, serialKey: serial});
       }
     }
   }

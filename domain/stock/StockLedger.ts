@@ -74,7 +74,6 @@ export class StockLedger {
     item: StockItem,
     note: string,
   ) {
-    // Records are saved in order, and a unique index allows one unit on hand per serial.
     this.removeItem(source, item, 'transfer', {
       note,
       toGroupId: destination.stockGroupId,

@@ -23,9 +23,7 @@ export const customers = {
   location: {
     setFromDevice: 'Set location from device',
     coordinates: 'Coordinates',
-    coordinatesHint: 'Latitude and longitude, as copied from a map',
-    invalidCoordinates:
-      'Enter latitude and longitude, such as -23.55052, -46.63331',
+    coordinatesHint: 'Paste a map link, or type as -23.55052, -46.63331',
     lowAccuracy: 'Accuracy is worse than {{limit}}. Go outdoors and try again.',
     pinMoves: 'This moves the saved pin by {{distance}}.',
     tryAgain: 'Try again',

@@ -25,8 +25,8 @@ export const customers: typeof english = {
   location: {
     setFromDevice: 'Usar ubicación del dispositivo',
     coordinates: 'Coordenadas',
-    coordinatesHint: 'Latitud y longitud, tal como se copian de un mapa',
-    invalidCoordinates: 'Escribe latitud y longitud, como -23.55052, -46.63331',
+    coordinatesHint:
+      'Pega un enlace de mapa o escribe como -23.55052, -46.63331',
     lowAccuracy:
       'La precisión es peor que {{limit}}. Sal al exterior e inténtalo de nuevo.',
     pinMoves: 'Esto mueve {{distance}} el punto guardado.',

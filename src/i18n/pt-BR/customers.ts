@@ -25,9 +25,7 @@ export const customers: typeof english = {
   location: {
     setFromDevice: 'Usar localização do dispositivo',
     coordinates: 'Coordenadas',
-    coordinatesHint: 'Latitude e longitude, como copiadas de um mapa',
-    invalidCoordinates:
-      'Informe latitude e longitude, como -23.55052, -46.63331',
+    coordinatesHint: 'Cole um link de mapa ou digite como -23.55052, -46.63331',
     lowAccuracy:
       'A precisão está pior que {{limit}}. Vá para um local aberto e tente de novo.',
     pinMoves: 'Isto move o ponto salvo em {{distance}}.',

@@ -113,7 +113,7 @@ function CustomerForm({customer}: {customer: Customer | undefined}) {
           label={t('fields.customers.address')}
           isOptional
         />
-        <CoordinatesField form={form} name="coordinates" />
+        <CoordinatesField form={form} name="coordinates" isOptional />
       </SectionCard>
     </FormScreen>
   );

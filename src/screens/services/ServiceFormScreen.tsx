@@ -96,7 +96,7 @@ function ServiceForm({customer, service}: ServiceFormProps) {
         )}
       </SectionCard>
       <SectionCard icon="place" title={t('services.installLocation')}>
-        <CoordinatesField form={form} name="coordinates" />
+        <CoordinatesField form={form} name="coordinates" isOptional />
       </SectionCard>
     </FormScreen>
   );

@@ -1,8 +1,9 @@
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '../../../../domain/core/geo';
-import {parseCoordinates} from '../../../../domain/customers/parseCoordinates';
+import {parseCoordinates} from '../../../../domain/feasibility/parseCoordinates';
 import {Input, useFormField, type FieldProps} from '../../../components';
+import {describeProblem} from '../../../i18n/describe';
 
 interface CoordinateFields {
   lat: number | null;
@@ -24,25 +25,33 @@ export function toCoordinatesText(
 }
 
 export function toCoordinateFields(text: string): CoordinateFields {
-  return parseCoordinates(text) ?? {lat: null, lng: null};
+  const parsed = parseCoordinates(text);
+  return parsed.ok ? parsed.value : {lat: null, lng: null};
 }
 
-/** An optional text field for a latitude and a longitude, typed or pasted together. */
+/** A text field for a latitude and a longitude, typed together or pasted as a map link. */
 export function CoordinatesField<Values extends FieldValues>({
   form,
   name,
-}: Pick<FieldProps<Values>, 'form' | 'name'>) {
+  isOptional,
+}: Pick<FieldProps<Values>, 'form' | 'name' | 'isOptional'>) {
   const {t} = useTranslation();
+
+  function validateText(text: string) {
+    if (isOptional && text.trim() === '') {
+      return true;
+    }
+    const parsed = parseCoordinates(text);
+    return parsed.ok || describeProblem(t, parsed.problem);
+  }
+
   const {value, onChange, inputRef, error} = useFormField(form, name, {
-    validate: (text: string) =>
-      text.trim() === '' ||
-      parseCoordinates(text) !== null ||
-      t('customers.location.invalidCoordinates'),
+    validate: validateText,
   });
 
   return (
     <Input
-      isOptional
+      isOptional={isOptional}
       ref={inputRef}
       label={t('customers.location.coordinates')}
       hint={t('customers.location.coordinatesHint')}
