@@ -1,0 +1,32 @@
+import compression from 'compression';
+import express, {type Express} from 'express';
+import {API_MARKER_HEADER} from '../domain/sync/endpoints';
+import type {ServerContext} from './context';
+import {logRequests} from './middleware/logRequests';
+import {handleError, sendProblem} from './middleware/problems';
+import {setSecurityHeaders} from './middleware/securityHeaders';
+import {createApiRouter} from './routes/createApiRouter';
+import {createPageRouter} from './routes/createPageRouter';
+
+export function createApp(
+  context: ServerContext,
+  webAppDirectory: string,
+): Express {
+  const app = express();
+  app.set('trust proxy', context.settings.trustProxy);
+  // API responses are never cached, so hashing them would be wasted.
+  app.set('etag', false);
+
+  app.use(logRequests(context.logger));
+  app.use(setSecurityHeaders(context.settings));
+  app.use((_request, response, next) => {
+    response.set({[API_MARKER_HEADER]: '1', 'Cache-Control': 'no-store'});
+    next();
+  });
+  app.use(compression());
+  app.use(createApiRouter(context));
+  app.use(createPageRouter(context, webAppDirectory));
+  app.use((_request, response) => sendProblem(response, {code: 'not_found'}));
+  app.use(handleError);
+  return app;
+}

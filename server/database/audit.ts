@@ -1,0 +1,64 @@
+import {sql} from 'kysely';
+import {getCollection, type AnyRecord} from '../../domain/core/collections';
+import {
+  listChangedFields,
+  type RecordChange,
+} from '../../domain/core/recordChanges';
+import type {AuditValues, Database} from './tables';
+import {splitIntoBatches} from './writeRows';
+
+export const MASKED_VALUE = '********';
+
+export interface ChangeOrigin {
+  /** The name of the write, job or command. */
+  action: string;
+  /** Null when no operator asked for the change. */
+  operatorId: string | null;
+}
+
+function listAuditedFields({previous, record}: RecordChange): string[] {
+  return previous
+    ? listChangedFields(previous, record)
+    : Object.keys(record).filter(name => name !== 'id' && name !== 'updatedAt');
+}
+
+function buildAuditRows(change: RecordChange) {
+  const {collection, previous, record} = change;
+  const {secretFields = []} = getCollection(collection);
+  const fields = listAuditedFields(change);
+  if (fields.length === 0) {
+    return [];
+  }
+  const selectValues = (source: AnyRecord): AuditValues =>
+    Object.fromEntries(
+      fields.map(field => [
+        field,
+        secretFields.includes(field) ? MASKED_VALUE : source[field] ?? null,
+      ]),
+    );
+  return [
+    {
+      collection,
+      record_id: record.id,
+      before: previous && selectValues(previous),
+      after: selectValues(record),
+    },
+  ];
+}
+
+/** Adds an audit entry for each record in `changes` whose values differ. */
+export async function insertAuditEntries(
+  database: Database,
+  changes: readonly RecordChange[],
+  {action, operatorId}: ChangeOrigin,
+): Promise<void> {
+  for (const batch of splitIntoBatches(changes)) {
+    const rows = JSON.stringify(batch.flatMap(buildAuditRows));
+    await sql`
+      insert into audit_entries
+        (operator_id, action, collection, record_id, before, after)
+      select ${operatorId}, ${action}, collection, record_id, before, after
+      from json_populate_recordset(null::audit_entries, ${rows})
+    `.execute(database);
+  }
+}

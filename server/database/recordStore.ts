@@ -1,0 +1,107 @@
+import {sql, type RawBuilder} from 'kysely';
+import {COMPANY_ID, type Company} from '../../domain/admin/records';
+import {omitHiddenFields} from '../../domain/core/access';
+import type {
+  AnyRecord,
+  CollectionName,
+  RecordOf,
+} from '../../domain/core/collections';
+import type {Actor} from '../../domain/core/permissions';
+import type {RecordReader} from '../../domain/core/RecordReader';
+import {MissingRecordError} from '../../domain/core/trackReads';
+import type {Keyring} from '../config/keyring';
+import {
+  canReadCollection,
+  joinConditions,
+  matchAny,
+  matchField,
+  matchReadScope,
+  type Condition,
+} from './conditions';
+import {decodeRow, RECORD_TABLES} from './recordTables';
+import type {Database} from './tables';
+
+const LOCK_CLAUSES = {
+  wait: sql`for no key update`,
+  nowait: sql`for no key update nowait`,
+};
+
+export interface RecordQuery {
+  where?: readonly Condition[];
+  /** Defaults to `id`. */
+  orderBy?: RawBuilder<unknown>;
+  limit?: number;
+  lock?: keyof typeof LOCK_CLAUSES;
+  /** Further aliased expressions, which become extra fields of the records. */
+  extraSelection?: RawBuilder<unknown>;
+}
+
+/** Reads records with their secrets decrypted. Only `selectReadable` applies permissions. */
+export interface RecordStore extends RecordReader {
+  select<Name extends CollectionName>(
+    collection: Name,
+    query: RecordQuery,
+  ): Promise<RecordOf<Name>[]>;
+  /** Like `select`, limited to the rows and fields that `actor` may read. */
+  selectReadable<Name extends CollectionName>(
+    actor: Actor,
+    collection: Name,
+    query: RecordQuery,
+  ): Promise<RecordOf<Name>[]>;
+  getMany<Name extends CollectionName>(
+    collection: Name,
+    ids: readonly string[],
+  ): Promise<RecordOf<Name>[]>;
+  getCompany(): Promise<Company>;
+}
+
+export function createRecordStore(
+  database: Database,
+  keyring: Keyring,
+): RecordStore {
+  // The select list already names the fields, so rows skip the camelCase plugin.
+  const executor = database.withoutPlugins();
+
+  async function select<Name extends CollectionName>(
+    collection: Name,
+    {where = [], orderBy = sql`id`, limit, lock, extraSelection}: RecordQuery,
+  ): Promise<RecordOf<Name>[]> {
+    const table = RECORD_TABLES[collection];
+    const {rows} = await sql<AnyRecord>`
+      select ${table.selection}
+        ${extraSelection ? sql`, ${extraSelection}` : sql``}
+      from ${table.identifier}
+      where ${joinConditions(where, 'and')}
+      order by ${orderBy}
+      limit ${limit ?? sql`all`}
+      ${lock ? LOCK_CLAUSES[lock] : sql``}`.execute(executor);
+    return rows.map(row => decodeRow(table, row, keyring) as RecordOf<Name>);
+  }
+
+  const store: RecordStore = {
+    select,
+    async selectReadable(actor, collection, query) {
+      if (!canReadCollection(actor, collection)) {
+        return [];
+      }
+      const where = [matchReadScope(actor, collection), ...(query.where ?? [])];
+      const records = await select(collection, {...query, where});
+      return records.map(record => omitHiddenFields(actor, collection, record));
+    },
+    get: async (collection, id) =>
+      (await select(collection, {where: [matchField('id', id)]}))[0],
+    getMany: (collection, ids) =>
+      select(collection, {where: [matchAny('id', ids)]}),
+    find: (collection, field, value) =>
+      select(collection, {where: [matchField(field, value)]}),
+    list: collection => select(collection, {}),
+    async getCompany() {
+      const company = await store.get('company', COMPANY_ID);
+      if (!company) {
+        throw new MissingRecordError('company', COMPANY_ID);
+      }
+      return company;
+    },
+  };
+  return store;
+}

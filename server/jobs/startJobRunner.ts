@@ -1,0 +1,97 @@
+import {EventEmitter} from 'node:events';
+import {
+  parseCronItems,
+  run,
+  type Runner,
+  type TaskList,
+  type WorkerEvents,
+} from 'graphile-worker';
+import type {ServerContext} from '../context';
+import {createPool} from '../database/connection';
+import {createJobLogger} from './createJobLogger';
+import {
+  MAINTENANCE_INTERVAL_MS,
+  recordHeartbeat,
+  runMaintenance,
+} from './maintenance';
+import type {Task} from './tasks';
+
+const CONCURRENT_JOBS = 4;
+
+export interface JobRunner {
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+}
+
+function buildTaskList(context: ServerContext, tasks: readonly Task[]) {
+  const taskList: TaskList = {};
+  for (const task of tasks) {
+    taskList[task.name] = (payload, {job, abortSignal}) =>
+      task.run(task.payload.parse(payload), {
+        context,
+        isLastAttempt: job.attempts >= job.max_attempts,
+        signal: abortSignal,
+      });
+  }
+  return taskList;
+}
+
+/** Runs `tasks` and the periodic maintenance until it is stopped. */
+export async function startJobRunner(
+  context: ServerContext,
+  tasks: readonly Task[],
+): Promise<JobRunner> {
+  const {database, logger, settings} = context;
+  const pgPool = createPool(settings.databaseUrl, CONCURRENT_JOBS, logger);
+  let runner: Runner | undefined;
+  let runnerId = '';
+
+  async function startRunner(): Promise<Runner> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({workerPool}) => {
+      runnerId = workerPool.id;
+    });
+    const started = await run({
+      pgPool,
+      events,
+      concurrency: CONCURRENT_JOBS,
+      logger: createJobLogger(logger),
+      noHandleSignals: true,
+      parsedCronItems: parseCronItems(
+        tasks.flatMap(({name, cron, maxAttempts}) =>
+          cron ? [{task: name, match: cron, options: {maxAttempts}}] : [],
+        ),
+      ),
+      taskList: buildTaskList(context, tasks),
+    });
+    const forgetRunner = () => {
+      runner = undefined;
+    };
+    started.promise.then(forgetRunner, forgetRunner);
+    return started;
+  }
+
+  /** A database outage can end the runner, so each heartbeat restarts it if needed. */
+  async function keepRunnerAlive() {
+    runner ??= await startRunner();
+    await recordHeartbeat(database, runnerId);
+  }
+
+  await keepRunnerAlive();
+  let maintenance = Promise.resolve();
+  const timer = setInterval(() => {
+    maintenance = maintenance
+      .then(keepRunnerAlive)
+      .then(() => runMaintenance(context))
+      .catch(err => logger.warn({err}, 'Periodic maintenance failed'));
+  }, MAINTENANCE_INTERVAL_MS);
+
+  return {
+    async stop() {
+      clearInterval(timer);
+      await maintenance;
+      await runner?.stop();
+      await pgPool.end();
+    },
+  };
+}

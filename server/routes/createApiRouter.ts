@@ -1,0 +1,50 @@
+import {Router, type RequestHandler} from 'express';
+import {
+  parseHttpRoute,
+  type HttpMethod,
+  type HttpRoute,
+} from '../../domain/core/httpRoute';
+import {WRITES} from '../../domain/core/writes';
+import type {ServerContext} from '../context';
+import {DECORATORS, EFFECTS, HANDLERS} from './areas';
+import {implementCollectionReads} from './collections';
+import {buildOpenApiDocument} from './openApi';
+import {createWriteHandler} from './writes';
+
+/** The areas' handlers, then the generic reads that no area replaces. */
+const handlers = [
+  ...HANDLERS,
+  ...implementCollectionReads(DECORATORS).filter(generic =>
+    HANDLERS.every(({endpoint}) => endpoint.route !== generic.endpoint.route),
+  ),
+];
+
+export function createApiRouter(context: ServerContext): Router {
+  const router = Router();
+
+  function addRoute(route: HttpRoute, handler: RequestHandler) {
+    const {method, path} = parseHttpRoute(route);
+    router[method.toLowerCase() as Lowercase<HttpMethod>](path, handler);
+  }
+
+  for (const {endpoint, handle} of handlers) {
+    addRoute(endpoint.route, (request, response) =>
+      handle(context, request, response),
+    );
+  }
+  for (const write of WRITES) {
+    const effects = EFFECTS.filter(effect => effect.writeName === write.name);
+    addRoute(write.route, createWriteHandler(context, write, effects));
+  }
+
+  let openApiDocument: object | undefined;
+  addRoute('GET /openapi.json', (_request, response) => {
+    openApiDocument ??= buildOpenApiDocument(
+      handlers.map(handler => handler.endpoint),
+      WRITES,
+      context.settings.publicUrl,
+    );
+    response.json(openApiDocument);
+  });
+  return router;
+}

@@ -1,0 +1,3 @@
+import type {AreaModule} from './areaModule';
+
+export const stockModule: AreaModule = {};

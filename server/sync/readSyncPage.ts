@@ -1,0 +1,53 @@
+/** `GET /sync`: a full pull for a device without a valid cursor, and deltas from then on. */
+import type {z} from 'zod';
+import type {Actor} from '../../domain/core/permissions';
+import type {pullChanges, SyncPage} from '../../domain/sync/endpoints';
+import type {ServerContext} from '../context';
+import {findSettledWrites} from '../writes/receipts';
+import {decodeCursor, encodeCursor, type SyncPosition} from './cursor';
+import type {PageContent, Pull} from './pull';
+import {readDeltaPage} from './readDeltaPage';
+import {readFirstPage} from './readFirstPage';
+import {readFullPage} from './readFullPage';
+import {getNextXid} from './snapshots';
+import {readSyncState} from './syncState';
+
+function readContent(
+  pull: Pull,
+  position: SyncPosition | undefined,
+): Promise<PageContent> {
+  // A position ahead of the database means that its disk was rolled back.
+  if (
+    !position ||
+    getNextXid(position.from) > getNextXid(pull.state.snapshot)
+  ) {
+    return readFirstPage(pull);
+  }
+  return position.phase === 'full'
+    ? readFullPage(pull, position)
+    : readDeltaPage(pull, position);
+}
+
+export async function readSyncPage(
+  context: ServerContext,
+  actor: Actor,
+  {cursor, pending, format}: z.output<typeof pullChanges.input>,
+): Promise<SyncPage> {
+  const state = await readSyncState(context);
+  const now = new Date().toISOString();
+  const scope = {keyring: context.keyring, epoch: state.epoch, actor};
+  const {position, ...content} = await readContent(
+    {context, actor, state, format, now},
+    cursor ? decodeCursor(scope, cursor) : undefined,
+  );
+  // After the rows: a page that holds a write's records must also settle that write.
+  const settled = pending
+    ? await findSettledWrites(context, actor, pending.split(','))
+    : undefined;
+  return {
+    cursor: encodeCursor(scope, position),
+    serverTime: now,
+    ...content,
+    settled,
+  };
+}
