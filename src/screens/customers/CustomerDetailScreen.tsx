@@ -5,6 +5,7 @@ import {useRecord} from '../../store/hooks';
 import {CustomerInvoicesCard} from '../invoices/components/CustomerInvoicesCard';
 import {LoansCard} from '../loans/components/LoansCard';
 import {CustomerServicesCard} from '../services/components/CustomerServicesCard';
+import {CustomerTicketsCard} from '../tickets/components/CustomerTicketsCard';
 import {CustomerContactCard} from './components/CustomerContactCard';
 import {CustomerProfileCard} from './components/CustomerProfileCard';
 import {STATUS_TONES} from './statusTones';
@@ -29,6 +30,7 @@ export function CustomerDetailScreen({route}: ScreenProps<'CustomerDetail'>) {
         <>
           <LoansCard customerId={customerId} />
           <CustomerInvoicesCard customerId={customerId} />
+          <CustomerTicketsCard customerId={customerId} />
         </>
       }>
       <SyncNotice collection="customers" id={customerId} />

@@ -3,6 +3,7 @@ import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
 import {STATUS_TONES} from '../customers/statusTones';
+import {FtthCard} from '../ftth/components/FtthCard';
 import {LoansCard} from '../loans/components/LoansCard';
 import {InstallLocationCard} from './components/InstallLocationCard';
 import {PppoeCard} from './components/PppoeCard';
@@ -33,6 +34,7 @@ export function ServiceDetailScreen({route}: ScreenProps<'ServiceDetail'>) {
       }>
       <SyncNotice collection="services" id={serviceId} />
       <PppoeCard service={service} />
+      <FtthCard serviceId={serviceId} />
       <LoansCard customerId={service.customerId} serviceId={serviceId} />
     </DetailScreen>
   );
