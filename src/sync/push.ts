@@ -49,11 +49,10 @@ async function storeRefusal(
     });
   }
   if (failure.code === 'forbidden') {
-    // Announced first, so that a kill cannot drop the change unannounced.
-    dispatch(changeDropped(change));
-    return replica.update({
+    await replica.update({
       editQueue: queue => dropForbiddenChange(queue, change.id),
     });
+    return dispatch(changeDropped(change));
   }
   // A missing file says nothing about earlier requests; a refusal shows that none was applied.
   const isPossiblyApplied =

@@ -1,0 +1,93 @@
+/** The endpoints that the in-memory API implements. */
+import type {z} from 'zod';
+import {getAttachmentFile} from '../../domain/attachments/endpoints';
+import {
+  checkHealth,
+  endSession,
+  requestSignIn,
+  verifySignIn,
+} from '../../domain/auth/endpoints';
+import {canReadRecord} from '../../domain/core/access';
+import type {
+  AnyEndpoint,
+  EndpointOutput,
+  JsonEndpoint,
+} from '../../domain/core/defineEndpoint';
+import type {WriteResponse} from '../../domain/core/defineWrite';
+import type {Actor} from '../../domain/core/permissions';
+import {accept, refuse, type Result} from '../../domain/core/result';
+import {getArchivePage, pullChanges} from '../../domain/sync/endpoints';
+import type {TemporaryFile} from '../../src/device/FileStore';
+import {readArchivePage, readSyncPage} from './memoryPages';
+import type {MemoryServer} from './MemoryServer';
+
+interface HandlerRequest<Endpoint extends AnyEndpoint> {
+  server: MemoryServer;
+  input: z.output<Endpoint['input']>;
+  /** Unset for a public endpoint, like `token`. */
+  actor: Actor;
+  token: string;
+}
+
+export type HandlerOutput<Endpoint extends AnyEndpoint> =
+  Endpoint extends JsonEndpoint
+    ? EndpointOutput<Endpoint>
+    : Omit<TemporaryFile, 'name'>;
+
+interface Handler<Endpoint extends AnyEndpoint = AnyEndpoint> {
+  endpoint: Endpoint;
+  handle(request: HandlerRequest<Endpoint>): Promise<Result<unknown>>;
+}
+
+function implementEndpoint<Endpoint extends AnyEndpoint>(
+  endpoint: Endpoint,
+  handle: (
+    request: HandlerRequest<Endpoint>,
+  ) => Promise<Result<HandlerOutput<Endpoint>>>,
+): Handler<Endpoint> {
+  return {endpoint, handle};
+}
+
+export const HANDLERS: readonly Handler[] = [
+  implementEndpoint(checkHealth, async () =>
+    accept({service: 'lastspan', status: 'ok'}),
+  ),
+
+  implementEndpoint(requestSignIn, ({server, input}) =>
+    server.auth.createChallenge(input.email, server.getInstant()),
+  ),
+
+  implementEndpoint(verifySignIn, ({server, input}) =>
+    server.auth.verifyChallenge(input, server.getInstant()),
+  ),
+
+  implementEndpoint(endSession, async ({server, token}) => {
+    server.auth.sessions.delete(token);
+    return accept({});
+  }),
+
+  implementEndpoint(pullChanges, async ({server, actor, input}) => {
+    const context = server.createPageContext(actor);
+    const page = readSyncPage(context, input);
+    const settled: Record<string, WriteResponse> = {};
+    for (const changeId of input.pending?.split(',') ?? []) {
+      const response = await server.findResponse(actor, changeId);
+      if (response) {
+        settled[changeId] = response;
+      }
+    }
+    return accept({...page, serverTime: context.now, settled});
+  }),
+
+  implementEndpoint(getArchivePage, async ({server, actor, input}) =>
+    readArchivePage(server.createPageContext(actor), input),
+  ),
+
+  implementEndpoint(getAttachmentFile, async ({server, actor, input}) => {
+    const attachment = await server.database.get('attachments', input.id);
+    const uri = server.fileUris.get(input.id);
+    return uri && attachment && canReadRecord(actor, 'attachments', attachment)
+      ? accept({uri, mimeType: 'image/jpeg', sizeBytes: uri.length})
+      : refuse('not_found');
+  }),
+];
