@@ -21,22 +21,6 @@ import {loadContractTerms} from './loadContractTerms';
 import {ATTACHMENT_KINDS, MAX_PHOTO_COUNT} from './records';
 import {selectAttachments} from './selectAttachments';
 
-/** Multipart fields are text. Text that is not JSON is left for the schema to refuse. */
-function decodeMultipartField(value: unknown): unknown {
-  if (typeof value !== 'string') {
-    return value;
-  }
-  try {
-    return value === '' ? null : JSON.parse(value);
-  } catch {
-    return value;
-  }
-}
-
-function createOptionalJsonSchema<Schema extends z.ZodType>(schema: Schema) {
-  return z.preprocess(decodeMultipartField, schema.nullable()).default(null);
-}
-
 async function loadCurrentTerms(
   reader: RuleReader,
   ticketId: string,
@@ -63,10 +47,10 @@ export const addAttachment = defineWrite({
     parentId: idSchema,
     kind: z.enum(ATTACHMENT_KINDS),
     capturedAt: instantSchema,
-    lat: createOptionalJsonSchema(latitudeSchema),
-    lng: createOptionalJsonSchema(longitudeSchema),
+    lat: latitudeSchema.nullable().default(null),
+    lng: longitudeSchema.nullable().default(null),
     /** With a contract signature: what was shown. Defaults to the current records. */
-    terms: createOptionalJsonSchema(contractTermsSchema),
+    terms: contractTermsSchema.nullable().default(null),
   }),
   async load(reader, {parentType, parentId, kind, terms}, {company}) {
     // The lock on the parent serializes uploads, which keeps the photo count exact.

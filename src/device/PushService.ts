@@ -1,3 +1,4 @@
+import type {Workspace} from '../sync/Workspace';
 import type {Unsubscribe} from './Unsubscribe';
 
 /** Announces that the server holds a new notification record. */
@@ -5,8 +6,11 @@ export interface PushMessage {
   notificationId: string;
 }
 
+/** Lets a push service call the server as the signed-in operator. */
+export type PushSession = Pick<Workspace, 'request' | 'addSyncTask'>;
+
 export interface PushService {
-  /** Starts delivery for the signed-in operator. */
-  register(): Promise<void>;
+  /** Starts delivery for the operator of `session`. The result stops it. */
+  register(session: PushSession): Unsubscribe;
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }

@@ -29,11 +29,15 @@ export const notifications = {
     title: 'Notification settings',
     section: 'Notify me about',
     assigned: 'Assignments',
-    assignedHint: 'Work is given to you or passed to someone else',
+    reassigned: 'Reassignments',
     state_changed: 'State changes',
-    state_changedHint: 'Someone changes your work, or finishes what you opened',
     feasibility_created: 'New feasibility requests',
-    feasibility_createdHint: 'An address needs a survey',
+    hints: {
+      assigned: 'A ticket or request is given to you',
+      reassigned: 'Your work passes to someone else',
+      state_changed: 'Someone changes your work, or finishes what you opened',
+      feasibility_created: 'An address needs a survey',
+    },
     footnote:
       'These settings apply to this device. Notifications arrive while Lastspan is open, and the inbox always lists all of them.',
     blocked: 'This device does not allow Lastspan to show notifications.',

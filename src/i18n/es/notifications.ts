@@ -31,11 +31,15 @@ export const notifications: typeof english = {
     title: 'Ajustes de notificaciones',
     section: 'Avisarme de',
     assigned: 'Asignaciones',
-    assignedHint: 'Te asignan un trabajo o pasa a otra persona',
+    reassigned: 'Reasignaciones',
     state_changed: 'Cambios de estado',
-    state_changedHint: 'Alguien cambia tu trabajo o termina lo que abriste',
     feasibility_created: 'Nuevas solicitudes de factibilidad',
-    feasibility_createdHint: 'Una dirección necesita inspección',
+    hints: {
+      assigned: 'Te asignan un ticket o una solicitud',
+      reassigned: 'Tu trabajo pasa a otra persona',
+      state_changed: 'Alguien cambia tu trabajo o termina lo que abriste',
+      feasibility_created: 'Una dirección necesita inspección',
+    },
     footnote:
       'Estos ajustes son de este dispositivo. Las notificaciones llegan con Lastspan abierto y la bandeja siempre las muestra todas.',
     blocked: 'Este dispositivo no permite que Lastspan muestre notificaciones.',

@@ -31,11 +31,15 @@ export const notifications: typeof english = {
     title: 'Ajustes de notificações',
     section: 'Avisar sobre',
     assigned: 'Atribuições',
-    assignedHint: 'Um trabalho é atribuído a você ou passa para outra pessoa',
+    reassigned: 'Reatribuições',
     state_changed: 'Mudanças de situação',
-    state_changedHint: 'Alguém altera seu trabalho ou encerra o que você abriu',
     feasibility_created: 'Novos pedidos de viabilidade',
-    feasibility_createdHint: 'Um endereço precisa de vistoria',
+    hints: {
+      assigned: 'Um chamado ou pedido é atribuído a você',
+      reassigned: 'Seu trabalho passa para outra pessoa',
+      state_changed: 'Alguém altera seu trabalho ou encerra o que você abriu',
+      feasibility_created: 'Um endereço precisa de vistoria',
+    },
     footnote:
       'Estes ajustes valem para este dispositivo. As notificações chegam com o Lastspan aberto e a caixa de entrada sempre mostra todas.',
     blocked: 'Este dispositivo não permite que o Lastspan mostre notificações.',

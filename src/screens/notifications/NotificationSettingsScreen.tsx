@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {
+  NOTIFICATION_KINDS,
+  type NotificationKind,
+} from '../../../domain/notifications/records';
+import {
+  DetailScreen,
+  DividedList,
+  SectionCard,
+  SwitchRow,
+  Text,
+  useToast,
+} from '../../components';
+import {useSettings, useUpdateSettings} from '../../store/hooks';
+import {PermissionNotice} from './components/PermissionNotice';
+
+export function NotificationSettingsScreen() {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const updateSettings = useUpdateSettings();
+  const enabledKinds = useSettings().notifications;
+
+  async function setKindEnabled(kind: NotificationKind, isEnabled: boolean) {
+    const outcome = await updateSettings({
+      notifications: {...enabledKinds, [kind]: isEnabled},
+    });
+    if (!outcome.ok) {
+      toast.showProblem(outcome.problem);
+    }
+  }
+
+  return (
+    <DetailScreen title={t('notifications.settings.title')}>
+      <PermissionNotice />
+      <SectionCard
+        icon="notifications"
+        title={t('notifications.settings.section')}>
+        <DividedList>
+          {NOTIFICATION_KINDS.map(kind => (
+            <SwitchRow
+              key={kind}
+              label={t(`notifications.settings.${kind}`)}
+              description={t(`notifications.settings.hints.${kind}`)}
+              value={enabledKinds[kind]}
+              onChange={isEnabled => setKindEnabled(kind, isEnabled)}
+            />
+          ))}
+        </DividedList>
+      </SectionCard>
+      <Text variant="secondary">{t('notifications.settings.footnote')}</Text>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Notification} from '../../../../domain/notifications/records';
+import {useDevice} from '../../../device/DeviceProvider';
+import {useWorkspace} from '../../../store/hooks';
+import {joinFacts} from '../../workOrders/joinFacts';
+import {describeNotification} from '../describeNotification';
+
+/** More than this at once, as after sign-in or a day offline, become one summary. */
+const MAX_SEPARATE_COUNT = 3;
+
+/** Returns a function that shows notifications through the system. */
+export function useShowNotifications() {
+  const {t} = useTranslation();
+  const device = useDevice();
+  const {runQuery} = useWorkspace();
+
+  return useCallback(
+    async (notifications: readonly Notification[]) => {
+      const [newest] = notifications;
+      // The system prompts only while the user has not answered.
+      if (!newest || !(await device.notifications.requestPermission())) {
+        return;
+      }
+      const channelName = t('notifications.channelName');
+      if (notifications.length > MAX_SEPARATE_COUNT) {
+        await device.notifications.show({
+          id: `summary/${newest.id}`,
+          title: t('notifications.summaryTitle', {total: notifications.length}),
+          body: t('notifications.summaryBody'),
+          channelName,
+          data: {target: 'inbox'},
+        });
+        return;
+      }
+      for (const notification of notifications) {
+        const {id, parentType, parentId, subject, actorId} = notification;
+        const actor = await runQuery(reader =>
+          reader.get('operators', actorId),
+        );
+        await device.notifications.show({
+          id,
+          title: describeNotification(t, notification),
+          body: joinFacts(subject, actor?.name),
+          channelName,
+          data: {id, parentType, parentId},
+        });
+      }
+    },
+    [device, runQuery, t],
+  );
+}
