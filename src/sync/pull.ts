@@ -78,7 +78,7 @@ async function storePage(context: SyncContext, page: SyncPage): Promise<void> {
 /** Pulls until the cache is current, and resolves to the last page. */
 export async function pullPages(
   context: SyncContext,
-  pushBetweenPages: () => Promise<Outcome<void>>,
+  pushAfterPage: () => Promise<Outcome<void>>,
 ): Promise<Outcome<SyncPage>> {
   let prefetch: PageRequest | undefined;
 
@@ -98,12 +98,16 @@ export async function pullPages(
 
   while (true) {
     const page = await context.server.exchangeLock.runExclusive(pullNextPage);
-    if (!page.ok || !page.value.hasMore) {
+    if (!page.ok) {
       return page;
     }
-    const push = await pushBetweenPages();
+    // Also after the last page, which may have settled a change that held others back.
+    const push = await pushAfterPage();
     if (!push.ok) {
       return push;
+    }
+    if (!page.value.hasMore) {
+      return page;
     }
   }
 }
