@@ -82,6 +82,7 @@ export const getArchivePage = defineEndpoint({
     customerId: idSchema.optional(),
     assigneeId: idSchema.optional(),
     productId: idSchema.optional(),
+    serialKey: createLineSchema(64).optional(),
     state: createLineSchema(20).optional(),
     /** The `next` value of the previous page. */
     after: createLineSchema().optional(),
