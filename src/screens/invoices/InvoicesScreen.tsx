@@ -14,6 +14,7 @@ import {
   RecordList,
   SearchField,
   Segments,
+  useToast,
 } from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSelectedId} from '../../navigation/pane';
@@ -37,6 +38,7 @@ export function InvoicesScreen({route}: ScreenProps<'Invoices'>) {
   const {t} = useTranslation();
   const {formatNumber} = useFormatter();
   const navigation = useAppNavigation();
+  const toast = useToast();
   const canCreate = usePermission('invoice.create');
   const selectedId = useSelectedId('invoiceId');
   const today = useToday();
@@ -67,6 +69,15 @@ export function InvoicesScreen({route}: ScreenProps<'Invoices'>) {
   function showNextPage() {
     if (list?.items.length === limit) {
       setLimit(limit + PAGE_SIZE);
+    }
+  }
+
+  async function loadOlderInvoices() {
+    const outcome = await loadOlder();
+    if (outcome.ok) {
+      setLimit(limit + PAGE_SIZE);
+    } else {
+      toast.showProblem(outcome.problem);
     }
   }
 
@@ -113,6 +124,7 @@ export function InvoicesScreen({route}: ScreenProps<'Invoices'>) {
       <RecordList
         items={list?.items ?? []}
         isLoading={isLoading}
+        scrollResetKey={`${filter} ${searchText}`}
         header={
           <>
             {chipFilters.length > 1 && (
@@ -142,7 +154,7 @@ export function InvoicesScreen({route}: ScreenProps<'Invoices'>) {
           }),
         }}
         onEndReached={showNextPage}
-        onLoadOlder={segment !== 'unpaid' && hasMore && loadOlder}
+        onLoadOlder={segment !== 'unpaid' && hasMore && loadOlderInvoices}
         renderItem={invoice => (
           <InvoiceCard
             invoice={invoice}

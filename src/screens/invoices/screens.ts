@@ -1,6 +1,7 @@
 import type {InvoiceFilter} from '../../../domain/invoices/filters';
 import type {AreaScreens} from '../../navigation/AreaScreens';
 import {InvoiceDetailScreen} from './InvoiceDetailScreen';
+import {InvoiceFormScreen} from './InvoiceFormScreen';
 import {InvoicesScreen} from './InvoicesScreen';
 
 export type InvoicesParams = {
@@ -20,6 +21,12 @@ export const invoicesScreens: AreaScreens<InvoicesParams> = {
       component: InvoiceDetailScreen,
       path: 'invoices/:invoiceId',
       permission: 'invoice.view',
+      besideList: 'Invoices',
+    },
+    InvoiceForm: {
+      component: InvoiceFormScreen,
+      path: 'invoices/form',
+      permission: ['invoice.create', 'invoice.edit'],
       besideList: 'Invoices',
     },
   },

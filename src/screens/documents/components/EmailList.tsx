@@ -50,7 +50,7 @@ function EmailRow({email}: {email: EmailRecord}) {
         </Column>
         <StatusPill label={t(`values.emails.state.${state}`)} tone={tone} />
       </Row>
-      {error ? (
+      {error !== null ? (
         <Text variant="secondary" tone={tone}>
           {t(state === 'failed' ? 'documents.notSent' : 'documents.willRetry', {
             error,
