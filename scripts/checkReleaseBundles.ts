@@ -72,7 +72,7 @@ function checkBundle(bundleName: string, modulePaths: string[]) {
 async function checkReleaseBundles() {
   checkBundle('android', listMappedModules('dist/phone/android'));
   checkBundle('ios', listMappedModules('dist/phone/ios'));
-  checkBundle('server', listMappedModules('dist/server'));
+  checkBundle('server', listMappedModules('server/dist'));
   checkBundle('browser', await listBrowserModules());
 }
 

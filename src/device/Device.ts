@@ -42,6 +42,10 @@ export interface Device {
   openSettings?(): Promise<void>;
   /** BCP 47 tags, most preferred first. */
   getPreferredLanguages(): readonly string[];
+  /** Sets the page's language for screen readers. Absent on a phone. */
+  declareLanguage?(languageTag: string): void;
+  /** Asks for confirmation before the tab closes or reloads. Absent on a phone. */
+  warnBeforeUnload?(): Unsubscribe;
 }
 
 export interface DeviceViews {

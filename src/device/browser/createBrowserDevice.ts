@@ -9,6 +9,7 @@ import {fileTransfer} from './fileTransfer';
 import {createSignInLinks, dialNumber, openDirections} from './links';
 import {locationService} from './locationService';
 import {networkMonitor} from './networkMonitor';
+import {declareLanguage, warnBeforeUnload} from './page';
 import {PdfView} from './PdfView';
 import {documentPicker, photoPicker} from './pickers';
 import {secretStore} from './secretStore';
@@ -46,5 +47,7 @@ export function createBrowserDevice(_settings: BrowserSettings): Device {
     dialNumber,
     openDirections,
     getPreferredLanguages: () => navigator.languages,
+    declareLanguage,
+    warnBeforeUnload,
   };
 }
