@@ -131,7 +131,8 @@ export class SimulatedPlant {
 
   listUnauthorized(): PhysicalOnu[] {
     return [...this.physicalOnus.values()].filter(
-      onu => !onu.outage && !this.findBySerial(onu.serial),
+      onu =>
+        !onu.outage && this.findBySerial(onu.serial)?.ponPort !== onu.ponPort,
     );
   }
 

@@ -16,8 +16,8 @@ const oltProblems = {
   onu_not_detected: 'The OLT does not list the serial as an unauthorized ONU.',
   onu_not_authorized: 'The serial is not authorized on the OLT.',
   onu_owned_by_other_service: 'The ONU is provisioned for another service.',
-  onu_configured_externally:
-    'The ONU was configured outside Lastspan without this VLAN.',
+  onu_configured_externally: 'The ONU was configured outside Lastspan.',
+  provision_interrupted: 'The provisioning job ended without a result.',
   swap_confirmation_required:
     'replacedSerial must equal the serial of the ONU that will be removed.',
 };

@@ -43,6 +43,11 @@ export function getSuccessState(ftth: FtthData) {
   return ftth.onuSerial === '' ? 'none' : 'ok';
 }
 
+/** A request made on a manual OLT has no steps and waits for an operator. */
+export function isManualRequest(ftth: FtthData): boolean {
+  return ftth.provisionJob?.steps.length === 0;
+}
+
 function listSteps(ftth: FtthData): ProvisionStep[] {
   if (isRemovalOnly(ftth)) {
     return ['connect', 'remove_old_onu', 'save_configuration'];
@@ -139,9 +144,9 @@ export const recordManualProvisioning = defineWrite({
     /** Required when `state` is `failed`. */
     message: createTextSchema(500).default(''),
   }),
-  load: loadProvisioningRecords,
-  decide({ftth, olt}, {state, message}) {
-    if (ftth.provisionState !== 'requested' || olt?.vendor !== 'manual') {
+  load: (reader, {id}) => reader.getRequired('ftth', id),
+  decide(ftth, {state, message}) {
+    if (ftth.provisionState !== 'requested' || !isManualRequest(ftth)) {
       return refuse('provision_not_manual');
     }
     if (state === 'failed' && message === '') {

@@ -8,10 +8,18 @@ import type {ProvisionStep} from '../../domain/ftth/records';
 import type {AuthorizedOnu, OltDriver, UnauthorizedOnu} from './oltDriver';
 import {assertReply, OltError} from './oltError';
 
+interface TargetOnu {
+  serial: string;
+  vlan: number;
+  gemIndex: number;
+  /** Whether the records already list this ONU as provisioned for the service. */
+  isOnRecord: boolean;
+}
+
 export interface ProvisionOrder {
   serviceId: string;
   /** The ONU to bring into service. Null only removes `replacedSerial`. */
-  onu: {serial: string; vlan: number; gemIndex: number} | null;
+  onu: TargetOnu | null;
   /** The service's previous ONU, whose removal an operator has confirmed. */
   replacedSerial: string | null;
   /** Whether another service's FTTH data now names `replacedSerial`. */
@@ -30,42 +38,65 @@ function hasOwnerLabel(onu: AuthorizedOnu): boolean {
   return OWNER_LABEL.test(onu.description ?? '');
 }
 
-/**
- * An ONU that was authorized outside Lastspan is accepted if it already
- * carries `vlan`, and is never reconfigured. One with neither a description
- * nor a service port serves nobody: an interrupted attempt leaves it so.
- */
-async function assertProvisionable(
+/** An interrupted attempt can leave an ONU with neither a description nor a service port. */
+async function isManagedOnu(
   driver: OltDriver,
   onu: AuthorizedOnu,
-  {label, vlan}: {label: string; vlan: number},
-): Promise<void> {
-  if (onu.description === label) {
-    return;
+  label: string,
+): Promise<boolean> {
+  if (onu.description !== null) {
+    return onu.description === label;
   }
-  if (hasOwnerLabel(onu)) {
-    throw new OltError('onu_owned_by_other_service', onu.serial);
-  }
-  const servicePorts = await driver.listServicePorts(onu);
-  const isUnconfigured = onu.description === null && servicePorts.length === 0;
-  if (!isUnconfigured && !servicePorts.some(port => port.vlan === vlan)) {
-    throw new OltError(
-      'onu_configured_externally',
-      `${onu.ponPort}:${onu.onuId} ${onu.description ?? ''}`.trim(),
-    );
-  }
+  return (await driver.listServicePorts(onu)).length === 0;
 }
 
-async function findUnauthorizedOnu(
-  driver: OltDriver,
-  serial: string,
-): Promise<UnauthorizedOnu> {
+async function findUnauthorizedOnu(driver: OltDriver, serial: string) {
   const unauthorizedOnus = await driver.listUnauthorizedOnus();
-  const onu = unauthorizedOnus.find(candidate => candidate.serial === serial);
+  return unauthorizedOnus.find(onu => onu.serial === serial);
+}
+
+/** Returns the ONU's authorization if it can be kept, or else where it awaits one. Writes nothing. */
+async function locateOnu(
+  driver: OltDriver,
+  {serial, vlan, isOnRecord}: TargetOnu,
+  label: string,
+): Promise<AuthorizedOnu | UnauthorizedOnu> {
+  const onu = await driver.findOnu(serial);
+  // An ONU moved to another PON port is offline on one and unauthorized on the other.
+  const unauthorizedOnu =
+    onu?.onuState === 'online'
+      ? undefined
+      : await findUnauthorizedOnu(driver, serial);
   if (!onu) {
-    throw new OltError('onu_not_detected', serial);
+    if (!unauthorizedOnu) {
+      throw new OltError('onu_not_detected', serial);
+    }
+    return unauthorizedOnu;
   }
-  return onu;
+  if (await isManagedOnu(driver, onu, label)) {
+    return unauthorizedOnu ?? onu;
+  }
+  if (hasOwnerLabel(onu)) {
+    throw new OltError('onu_owned_by_other_service', serial);
+  }
+  // An ONU that was set up outside Lastspan is accepted only if it needs no change.
+  const servicePorts = await driver.listServicePorts(onu);
+  if (
+    isOnRecord &&
+    !unauthorizedOnu &&
+    servicePorts.some(port => port.vlan === vlan)
+  ) {
+    return onu;
+  }
+  throw new OltError(
+    'onu_configured_externally',
+    `${onu.ponPort}:${onu.onuId} ${onu.description ?? ''}`.trim(),
+  );
+}
+
+async function removeOnu(driver: OltDriver, onu: AuthorizedOnu) {
+  await driver.removeOnu(onu);
+  assertReply((await driver.findOnu(onu.serial)) === null, 'ONU after removal');
 }
 
 /** Leaves the ONU in place if it has since passed to another service. */
@@ -82,8 +113,7 @@ async function removeOwnOnu(
     ? onu.description === formatOwnerLabel(order.serviceId)
     : !order.isReplacedOnuReassigned;
   if (isOwnOnu) {
-    await driver.removeOnu(onu);
-    assertReply((await driver.findOnu(serial)) === null, 'ONU after removal');
+    await removeOnu(driver, onu);
   }
 }
 
@@ -92,6 +122,10 @@ async function authorizeOnu(
   unauthorizedOnu: UnauthorizedOnu,
   label: string,
 ): Promise<AuthorizedOnu> {
+  const onuOnOtherPort = await driver.findOnu(unauthorizedOnu.serial);
+  if (onuOnOtherPort && (await isManagedOnu(driver, onuOnOtherPort, label))) {
+    await removeOnu(driver, onuOnOtherPort);
+  }
   await driver.authorizeOnu(unauthorizedOnu, label);
   const onu = await driver.findOnu(unauthorizedOnu.serial);
   assertReply(onu, 'ONU after authorization');
@@ -101,7 +135,8 @@ async function authorizeOnu(
 async function configureVlan(
   driver: OltDriver,
   onu: AuthorizedOnu,
-  {vlan, gemIndex, label}: {vlan: number; gemIndex: number; label: string},
+  {vlan, gemIndex}: TargetOnu,
+  label: string,
 ): Promise<void> {
   const servicePorts = await driver.listServicePorts(onu);
   if (servicePorts.some(port => port.vlan === vlan)) {
@@ -139,14 +174,8 @@ export async function provisionOnu(
   }
 
   if (order.onu) {
-    const target = {...order.onu, label};
     await reportStep('find_onu');
-    const existingOnu = await driver.findOnu(target.serial);
-    if (existingOnu) {
-      await assertProvisionable(driver, existingOnu, target);
-    }
-    const detectedOnu =
-      existingOnu ?? (await findUnauthorizedOnu(driver, target.serial));
+    const detectedOnu = await locateOnu(driver, order.onu, label);
     // The old ONU stays in service until the new one is known to be usable.
     await removeReplacedOnu();
     await reportStep('authorize_onu');
@@ -155,7 +184,7 @@ export async function provisionOnu(
         ? detectedOnu
         : await authorizeOnu(driver, detectedOnu, label);
     await reportStep('configure_vlan');
-    await configureVlan(driver, onu, target);
+    await configureVlan(driver, onu, order.onu, label);
   } else {
     await removeReplacedOnu();
   }

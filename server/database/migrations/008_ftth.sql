@@ -20,6 +20,7 @@ create table ftth (
 );
 create unique index one_service_per_onu on ftth (onu_serial)
   where onu_serial <> '';
+create index on ftth (provisioned_serial);
 call track_changes('ftth');
 
 create table readings (

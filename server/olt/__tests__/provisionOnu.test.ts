@@ -6,7 +6,7 @@ const SERIAL = 'HWTC4F21A9C0';
 const OLD_SERIAL = 'ZTEG00C0FFEE';
 const PON_PORT = '1/2/3';
 const LABEL = formatOwnerLabel('service-1');
-const ONU = {serial: SERIAL, vlan: 210, gemIndex: 1};
+const ONU = {serial: SERIAL, vlan: 210, gemIndex: 1, isOnRecord: false};
 const PROVISIONED_STATE = [{serial: SERIAL, description: LABEL, vlans: [210]}];
 
 function runProvisioning(olt: SimulatedOlt, order = {}, settings = {}) {
@@ -130,16 +130,37 @@ describe.each(['huawei', 'zte'] as const)('on a %s OLT', vendor => {
     },
   );
 
-  test.each(['J.Silva', null])(
-    'does not reconfigure an ONU that was set up externally as %s',
-    async description => {
-      installOnu(SERIAL, description, 999);
-      await expect(runProvisioning(olt)).rejects.toMatchObject({
-        code: 'onu_configured_externally',
-      });
-      expect(summarizeOnus(olt)).toMatchObject([{description, vlans: [999]}]);
+  test.each([
+    ['J.Silva', 210, false],
+    [null, 210, false],
+    ['J.Silva', 999, true],
+  ])(
+    'leaves alone an external ONU named %s on VLAN %d (on record: %s)',
+    async (description, vlan, isOnRecord) => {
+      installOnu(SERIAL, description, vlan);
+      await expect(
+        runProvisioning(olt, {onu: {...ONU, isOnRecord}}),
+      ).rejects.toMatchObject({code: 'onu_configured_externally'});
+      expect(summarizeOnus(olt)).toMatchObject([{description, vlans: [vlan]}]);
     },
   );
+
+  test('accepts an imported ONU that already carries the VLAN', async () => {
+    installOnu(SERIAL, 'J.Silva');
+    await runProvisioning(olt, {onu: {...ONU, isOnRecord: true}});
+    expect(summarizeOnus(olt)).toMatchObject([
+      {description: 'J.Silva', vlans: [210]},
+    ]);
+  });
+
+  test('follows an ONU that moved to another PON port', async () => {
+    installOnu(SERIAL, LABEL);
+    olt.plant.connectOnu({serial: SERIAL, ponPort: '1/2/9'});
+    await runProvisioning(olt);
+    expect(olt.plant.configurations).toMatchObject([
+      {ponPort: '1/2/9', servicePorts: [{vlan: 210}]},
+    ]);
+  });
 
   test('fails when the OLT accepts a service port but does not create it', async () => {
     olt.behavior.findFault = line =>

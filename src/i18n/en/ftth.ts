@@ -113,6 +113,7 @@ export const ftth = {
     title: 'Provisioning',
     start: 'Provision',
     running: 'The OLT is being configured.',
+    retrying: 'The OLT is busy. The server keeps trying for a few minutes.',
     showProgress: 'Show progress',
     canClose: 'This can take over a minute. It carries on if you close this.',
     offline:
@@ -163,6 +164,9 @@ export const ftth = {
     recordMeterReading: 'Power-meter reading',
     requestProvisioning: 'Provisioning request',
     recordManualProvisioning: 'Manual provisioning result',
+    collectFtthInfo: 'Collect info',
+    runProvisioning: 'Provisioning progress',
+    pinOltHostKey: 'Host key saved',
     createOlt: 'New OLT',
     updateOlt: 'OLT edit',
     resetOltHostKey: 'Host key reset',

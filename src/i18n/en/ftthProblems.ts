@@ -29,7 +29,9 @@ export const ftthProblems = {
   onu_owned_by_other_service:
     'The ONU is still provisioned for another service ({{detail}}). Remove it from that service first, or use another ONU.',
   onu_configured_externally:
-    'This ONU was set up directly on the OLT ({{detail}}) without this VLAN, so it was left alone. Check the serial and the VLAN, or ask the office to remove it from the OLT.',
+    'This ONU was set up directly on the OLT ({{detail}}), so it was left alone. Check the serial. To provision it from here, ask the office to remove it from the OLT.',
+  provision_interrupted:
+    'The server could not finish. Provision again; nothing is added twice.',
   swap_confirmation_required:
     'The old ONU {{detail}} must be removed first. Provision again and confirm its serial.',
   invalid_onu_serial:

@@ -114,6 +114,8 @@ export const ftth: typeof english = {
     title: 'Aprovisionamiento',
     start: 'Aprovisionar',
     running: 'Se está configurando la OLT.',
+    retrying:
+      'La OLT está ocupada. El servidor seguirá intentándolo unos minutos.',
     showProgress: 'Ver el avance',
     canClose:
       'Puede tardar más de un minuto. Continúa aunque cierres esta ventana.',
@@ -166,6 +168,9 @@ export const ftth: typeof english = {
     recordMeterReading: 'Lectura del medidor',
     requestProvisioning: 'Solicitud de aprovisionamiento',
     recordManualProvisioning: 'Resultado del aprovisionamiento manual',
+    collectFtthInfo: 'Obtención de datos',
+    runProvisioning: 'Avance del aprovisionamiento',
+    pinOltHostKey: 'Clave de host guardada',
     createOlt: 'Nueva OLT',
     updateOlt: 'Edición de OLT',
     resetOltHostKey: 'Restablecimiento de la clave de host',

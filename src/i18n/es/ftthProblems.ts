@@ -32,7 +32,9 @@ export const ftthProblems: typeof english = {
   onu_owned_by_other_service:
     'La ONU sigue aprovisionada para otro servicio ({{detail}}). Quítala primero de ese servicio o usa otra ONU.',
   onu_configured_externally:
-    'Esta ONU se configuró directamente en la OLT ({{detail}}) sin esta VLAN, así que no se tocó. Revisa la serie y la VLAN, o pide a la oficina que la quite de la OLT.',
+    'Esta ONU se configuró directamente en la OLT ({{detail}}), así que no se tocó. Revisa la serie. Para aprovisionarla desde aquí, pide a la oficina que la quite de la OLT.',
+  provision_interrupted:
+    'El servidor no pudo terminar. Aprovisiona de nuevo; nada se agrega dos veces.',
   swap_confirmation_required:
     'Primero hay que quitar la ONU anterior {{detail}}. Aprovisiona de nuevo y confirma su serie.',
   invalid_onu_serial:

@@ -114,6 +114,8 @@ export const ftth: typeof english = {
     title: 'Provisionamento',
     start: 'Provisionar',
     running: 'A OLT está sendo configurada.',
+    retrying:
+      'A OLT está ocupada. O servidor continua tentando por alguns minutos.',
     showProgress: 'Ver o andamento',
     canClose:
       'Pode levar mais de um minuto. Continua mesmo se você fechar esta janela.',
@@ -166,6 +168,9 @@ export const ftth: typeof english = {
     recordMeterReading: 'Leitura do power meter',
     requestProvisioning: 'Pedido de provisionamento',
     recordManualProvisioning: 'Resultado do provisionamento manual',
+    collectFtthInfo: 'Coleta de dados',
+    runProvisioning: 'Andamento do provisionamento',
+    pinOltHostKey: 'Chave do host salva',
     createOlt: 'Nova OLT',
     updateOlt: 'Edição de OLT',
     resetOltHostKey: 'Redefinição da chave do host',

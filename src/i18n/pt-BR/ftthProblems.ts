@@ -31,7 +31,9 @@ export const ftthProblems: typeof english = {
   onu_owned_by_other_service:
     'A ONU ainda está provisionada para outro serviço ({{detail}}). Remova-a desse serviço primeiro ou use outra ONU.',
   onu_configured_externally:
-    'Esta ONU foi configurada direto na OLT ({{detail}}) sem esta VLAN, então não foi alterada. Confira o serial e a VLAN, ou peça ao escritório para removê-la da OLT.',
+    'Esta ONU foi configurada direto na OLT ({{detail}}), então não foi alterada. Confira o serial. Para provisioná-la por aqui, peça ao escritório para removê-la da OLT.',
+  provision_interrupted:
+    'O servidor não conseguiu terminar. Provisione de novo; nada é adicionado duas vezes.',
   swap_confirmation_required:
     'A ONU antiga {{detail}} precisa ser removida antes. Provisione de novo e confirme o serial dela.',
   invalid_onu_serial:

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {getProvisioningOltId} from '../../../../domain/ftth/provisioning';
 import {sortNewestFirst} from '../../../../domain/ftth/readings';
 import type {FtthData} from '../../../../domain/ftth/records';
 import {Button, ButtonRow, SectionCard, SyncNotice} from '../../../components';
@@ -17,18 +16,12 @@ import {ReadingSummary} from './ReadingSummary';
 import {SignalGauge} from './SignalGauge';
 
 function OltActions({ftth}: {ftth: FtthData}) {
-  const {data: olt} = useRecord('olts', getProvisioningOltId(ftth) || null);
-  const isManual = olt?.vendor === 'manual';
   const collection = useCollectInfo(ftth.serviceId);
-  const provisioning = useProvisioning(ftth, isManual);
+  const provisioning = useProvisioning(ftth);
 
   return (
     <>
-      <ProvisionNotice
-        ftth={ftth}
-        isManual={isManual}
-        onShowProgress={() => provisioning.setIsProgressOpen(true)}
-      />
+      <ProvisionNotice ftth={ftth} />
       <ProblemNotice problem={provisioning.problem ?? collection.problem} />
       {collection.button && (
         <ButtonRow>
@@ -40,7 +33,7 @@ function OltActions({ftth}: {ftth: FtthData}) {
         <ProvisionProgressDialog
           ftth={ftth}
           job={ftth.provisionJob}
-          onDismiss={() => provisioning.setIsProgressOpen(false)}
+          onDismiss={provisioning.closeProgress}
         />
       )}
     </>

@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {findReplacedOnu} from '../../../../domain/ftth/provisioning';
+import {
+  findReplacedOnu,
+  isManualRequest,
+} from '../../../../domain/ftth/provisioning';
 import type {FtthData} from '../../../../domain/ftth/records';
-import {Button, Notice} from '../../../components';
+import {Notice} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import {ManualResultButtons} from './ManualResultButtons';
 
@@ -16,18 +19,8 @@ export function ProvisionFailureNotice({ftth}: {ftth: FtthData}) {
   );
 }
 
-interface ProvisionNoticeProps {
-  ftth: FtthData;
-  isManual: boolean;
-  onShowProgress: () => void;
-}
-
 /** What provisioning is waiting for. Renders nothing when no step is left to take. */
-export function ProvisionNotice({
-  ftth,
-  isManual,
-  onShowProgress,
-}: ProvisionNoticeProps) {
+export function ProvisionNotice({ftth}: {ftth: FtthData}) {
   const {t} = useTranslation();
 
   if (ftth.provisionState === 'failed') {
@@ -40,17 +33,12 @@ export function ProvisionNotice({
   if (ftth.provisionState !== 'requested') {
     return replacedOnu && <Notice tone="amber" message={oldOnuMessage} />;
   }
-  return isManual ? (
+  return isManualRequest(ftth) ? (
     <Notice
       message={`${t('ftth.provision.manual.waiting')} ${oldOnuMessage}`.trim()}>
       <ManualResultButtons serviceId={ftth.id} />
     </Notice>
   ) : (
-    <Notice message={t('ftth.provision.running')}>
-      <Button
-        label={t('ftth.provision.showProgress')}
-        onPress={onShowProgress}
-      />
-    </Notice>
+    <Notice message={t('ftth.provision.running')} />
   );
 }

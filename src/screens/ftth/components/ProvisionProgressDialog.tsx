@@ -64,7 +64,9 @@ function ResultNotice({ftth}: {ftth: FtthData}) {
   const isOnline = useIsOnline();
   switch (ftth.provisionState) {
     case 'requested':
-      return (
+      return ftth.provisionJob?.failure ? (
+        <Notice tone="amber" message={t('ftth.provision.retrying')} />
+      ) : (
         <Text variant="secondary">
           {t(isOnline ? 'ftth.provision.canClose' : 'ftth.provision.offline')}
         </Text>

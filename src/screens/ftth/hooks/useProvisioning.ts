@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {getFtth} from '../../../../domain/ftth/endpoints';
 import {
   findReplacedOnu,
+  isManualRequest,
   isRemovalOnly,
   requestProvisioning,
 } from '../../../../domain/ftth/provisioning';
@@ -50,14 +51,17 @@ function useProgressPolling(ftth: FtthData, isRunning: boolean) {
 }
 
 /** Returns the props of the "Provision" button (false without permission) and its dialog's state. */
-export function useProvisioning(ftth: FtthData, isManual: boolean) {
+export function useProvisioning(ftth: FtthData) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const submitWrite = useSubmitWrite();
   const canProvision = usePermission('ftth.provision');
   const [problem, setProblem] = useState<Failure>();
   const [isProgressOpen, setIsProgressOpen] = useState(false);
-  useProgressPolling(ftth, ftth.provisionState === 'requested' && !isManual);
+  const isManual = isManualRequest(ftth);
+  const isRequested = ftth.provisionState === 'requested';
+  const isRunning = isRequested && !isManual;
+  useProgressPolling(ftth, isRunning);
 
   function confirmRemoval(serial: string) {
     const kind = isRemovalOnly(ftth) ? 'removal' : 'swap';
@@ -69,10 +73,15 @@ export function useProvisioning(ftth: FtthData, isManual: boolean) {
     });
   }
 
+  /** Repeating a running request joins it, and retries it at once if it is waiting. */
   async function startProvisioning() {
     setProblem(undefined);
     const replacedSerial = findReplacedOnu(ftth)?.serial;
-    if (replacedSerial && !(await confirmRemoval(replacedSerial))) {
+    if (
+      replacedSerial &&
+      !isRunning &&
+      !(await confirmRemoval(replacedSerial))
+    ) {
       return;
     }
     const outcome = await submitWrite(requestProvisioning, {
@@ -80,21 +89,27 @@ export function useProvisioning(ftth: FtthData, isManual: boolean) {
       replacedSerial,
     });
     if (outcome.ok) {
-      setIsProgressOpen(!isManual);
+      setIsProgressOpen(true);
     } else {
       setProblem(outcome.problem);
     }
   }
 
+  const startLabel = t(
+    isRemovalOnly(ftth)
+      ? 'ftth.provision.removal.confirm'
+      : 'ftth.provision.start',
+  );
   const button: ButtonProps | false = canProvision && {
-    label: t(
-      isRemovalOnly(ftth)
-        ? 'ftth.provision.removal.confirm'
-        : 'ftth.provision.start',
-    ),
+    label: isRunning ? t('ftth.provision.showProgress') : startLabel,
     needsConnection: true,
-    disabled: ftth.provisionState === 'requested',
+    disabled: isRequested && isManual,
     onPress: startProvisioning,
   };
-  return {button, problem, isProgressOpen, setIsProgressOpen};
+  return {
+    button,
+    problem,
+    isProgressOpen: isProgressOpen && !isManual,
+    closeProgress: () => setIsProgressOpen(false),
+  };
 }
