@@ -22,7 +22,8 @@ export function LanguageProvider({
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
-  }, [i18n, language]);
+    device.declareLanguage?.(language);
+  }, [device, i18n, language]);
 
   return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 }

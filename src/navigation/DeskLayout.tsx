@@ -95,7 +95,8 @@ const useStyles = createStyles(({colors, sizes}) => ({
   panes: {flex: 1, flexDirection: 'row', backgroundColor: colors.page},
   listPane: {
     width: sizes.listPane,
-    maxWidth: '45%',
+    minWidth: 360,
+    maxWidth: '38%',
     borderRightWidth: 1,
     borderRightColor: colors.border,
   },

@@ -7,6 +7,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import {useDevice} from '../device/DeviceProvider';
 
 const HasUnsavedChangesContext = createContext(false);
 const SetFormCountContext = createContext<Dispatch<
@@ -14,10 +15,18 @@ const SetFormCountContext = createContext<Dispatch<
 > | null>(null);
 
 export function UnsavedChangesProvider({children}: {children: ReactNode}) {
+  const device = useDevice();
   const [formCount, setFormCount] = useState(0);
+  const hasUnsavedChanges = formCount > 0;
+
+  useEffect(
+    () => (hasUnsavedChanges ? device.warnBeforeUnload?.() : undefined),
+    [device, hasUnsavedChanges],
+  );
+
   return (
     <SetFormCountContext value={setFormCount}>
-      <HasUnsavedChangesContext value={formCount > 0}>
+      <HasUnsavedChangesContext value={hasUnsavedChanges}>
         {children}
       </HasUnsavedChangesContext>
     </SetFormCountContext>

@@ -21,6 +21,7 @@ export const lightColors = {
   tint: '#EFF6FF',
   /** Fill of segment and progress tracks. */
   track: '#E9EEF5',
+  switchTrack: '#93C5FD',
   /** Fill of rows drawn on a gradient panel. */
   panelInset: 'rgba(255, 255, 255, 0.85)',
   border: '#E2E8F0',
@@ -86,7 +87,7 @@ export const lightTones: Record<Tone, ToneColors> = {
 export const darkTones: Record<Tone, ToneColors> = {
   blue: defineTone('#1E3A8A', '#DBEAFE', '#93C5FD', '#2563EB', '#3B82F6'),
   green: defineTone('#064E3B', '#D1FAE5', '#6EE7B7', '#047857', '#10B981'),
-  amber: defineTone('#78350F', '#FEF3C7', '#FCD34D', '#B45309', '#F59E0B'),
+  amber: defineTone('#5C3310', '#FEF3C7', '#FCD34D', '#B45309', '#F59E0B'),
   red: defineTone('#7F1D1D', '#FEE2E2', '#FCA5A5', '#B91C1C', '#EF4444'),
   slate: defineTone('#475569', '#F1F5F9', '#CBD5E1', '#475569', '#64748B'),
   violet: defineTone('#4C1D95', '#EDE9FE', '#C4B5FD', '#6D28D9', '#8B5CF6'),

@@ -60,7 +60,7 @@ export const lightTheme = {
   } as const,
   spacing: {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24},
   radius: {inset: 8, control: 12, card: 16, dialog: 20, header: 24, pill: 999},
-  sizes: {touchTarget: 48, sideBar: 210, listPane: 420, form: 760, page: 1200},
+  sizes: {touchTarget: 48, sideBar: 210, listPane: 420, page: 1200},
   shadows: {
     card: '0 3px 12px rgba(15, 23, 42, 0.07)',
     header: '0 4px 8px rgba(15, 23, 42, 0.15)',

@@ -33,17 +33,19 @@ export function ItemHeader({
       {(icon || initialsOf !== undefined) && (
         <IconTile icon={icon} initialsOf={initialsOf} tone={tone} />
       )}
-      <Column fill gap="none">
-        <Text variant="itemTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={2}>
-            {subtitle}
+      <Row fill wrap style={styles.summary}>
+        <Column gap="none" style={styles.titles}>
+          <Text variant="itemTitle" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {status && <StatusPill {...status} style={styles.status} />}
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {status && <StatusPill {...status} />}
+      </Row>
       {trailing}
       {onPress && <Icon name="chevron-right" />}
     </Row>
@@ -52,6 +54,8 @@ export function ItemHeader({
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-const useStyles = createStyles(() => ({
-  status: {maxWidth: '40%'},
+const useStyles = createStyles(({spacing}) => ({
+  summary: {rowGap: spacing.xs},
+  // The pill moves below the titles rather than squeeze them under this width.
+  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
 }));

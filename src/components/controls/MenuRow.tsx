@@ -93,7 +93,7 @@ export function SwitchRow({
   ...labelProps
 }: SwitchRowProps) {
   const styles = useStyles();
-  const {tones} = useTheme();
+  const {colors, tones} = useTheme();
 
   return (
     <View style={styles.switchRow}>
@@ -111,6 +111,7 @@ export function SwitchRow({
         onValueChange={onChange}
         disabled={disabled}
         color={tones.blue.accent}
+        trackColor={{true: colors.switchTrack, false: colors.inputBorder}}
       />
     </View>
   );

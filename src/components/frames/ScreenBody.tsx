@@ -1,5 +1,5 @@
 import {createContext, useState, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Dimensions, ScrollView, View} from 'react-native';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Column} from '../basics/layout';
@@ -24,8 +24,14 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps) {
   const styles = useStyles();
-  const paddingBottom = useTheme().spacing.lg + obscuredHeight;
-  const [isWide, setIsWide] = useState(false);
+  const {sizes, spacing} = useTheme();
+  const paddingBottom = spacing.lg + obscuredHeight;
+  // An estimate until the first layout, so that the columns do not jump.
+  const [isWide, setIsWide] = useState(
+    () =>
+      Dimensions.get('window').width - sizes.sideBar - sizes.listPane >=
+      TWO_COLUMN_MIN_WIDTH,
+  );
   const hasTwoColumns = isWide && Boolean(aside);
 
   if (!scroll) {
@@ -71,6 +77,6 @@ const useStyles = createStyles(({spacing}) => ({
   },
   columns: {flexDirection: 'row', alignItems: 'flex-start'},
   onlyColumn: {flexGrow: 1},
-  mainColumn: {flex: 3},
-  asideColumn: {flex: 2},
+  mainColumn: {flex: 4},
+  asideColumn: {flex: 3},
 }));

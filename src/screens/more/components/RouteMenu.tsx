@@ -3,7 +3,7 @@ import {MenuRow, StatusPill} from '../../../components';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';
-import {useRecordQuery} from '../../../store/hooks';
+import {useNotifications} from '../../notifications/hooks/useNotifications';
 import {MenuCard} from './MenuCard';
 
 const ROUTE_TILES = {
@@ -18,10 +18,7 @@ const ROUTE_TILES = {
 
 function UnreadCount() {
   const {t} = useTranslation();
-  const {data: count} = useRecordQuery(async reader => {
-    const notifications = await reader.list('notifications');
-    return notifications.filter(notification => !notification.readAt).length;
-  }, []);
+  const {unreadCount: count} = useNotifications();
 
   return count ? (
     <StatusPill tone="red" label={t('more.unreadCount', {count})} />
