@@ -20,7 +20,7 @@ export interface CallOptions {
   file?: UploadRequest['file'];
   /** Reports the upload of `file`, from 0 to 1. */
   onProgress?: (fraction: number) => void;
-  /** The wait for the response. Defaults to 20 s. */
+  /** The longest wait for the next bytes of the response. Defaults to 20 s. */
   timeoutMs?: number;
 }
 

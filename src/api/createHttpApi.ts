@@ -1,9 +1,11 @@
-import axios, {AxiosError, isAxiosError} from 'axios';
+import axios from 'axios';
 import type {z} from 'zod';
 import {parseHttpRoute, type HttpRoute} from '../../domain/core/httpRoute';
 import {accept} from '../../domain/core/result';
 import {API_MARKER_HEADER} from '../../domain/sync/endpoints';
 import type {Device} from '../device/Device';
+import type {TextResponse, TransferFailure} from '../device/FileTransfer';
+import {runTransfer} from '../device/shared/transfers';
 import type {Api, CallOptions, Connection} from './Api';
 import {fail, type Outcome} from './failures';
 import {
@@ -11,8 +13,6 @@ import {
   parseResponse,
   writeResponseSchema,
 } from './parseResponse';
-
-export const REQUEST_TIMEOUT_MS = 20_000;
 
 type Fields = Record<string, unknown>;
 
@@ -58,40 +58,41 @@ export function createHttpApi({transfer}: Pick<Device, 'transfer'>): Api {
   const client = axios.create({
     responseType: 'text',
     validateStatus: () => true,
-    transitional: {clarifyTimeoutError: true},
   });
+
+  /** Times out on a stall, not on total time, so a large page arrives over a slow link. */
+  function sendJson(request: HttpRequest, timeoutMs?: number) {
+    return runTransfer<TextResponse | TransferFailure>(async stallTimer => {
+      stallTimer.restart(timeoutMs);
+      const {status, headers, data} = await client.request<string>({
+        ...request,
+        signal: stallTimer.signal,
+        onDownloadProgress: () => stallTimer.restart(timeoutMs),
+      });
+      return headers[API_MARKER_HEADER.toLowerCase()]
+        ? {kind: 'response', status, body: data}
+        : {kind: 'network_error'};
+    });
+  }
 
   async function sendRequest<Schema extends z.ZodType>(
     request: HttpRequest,
     schema: Schema,
-    {file, onProgress, timeoutMs = REQUEST_TIMEOUT_MS}: CallOptions = {},
+    {file, onProgress, timeoutMs}: CallOptions = {},
   ): Promise<Outcome<z.output<Schema>>> {
-    if (file) {
-      const result = await transfer.upload({
-        url: request.url,
-        headers: request.headers,
-        fields: encodeFormFields(request.data),
-        file,
-        onProgress,
-        responseTimeoutMs: timeoutMs,
-      });
-      return result.kind === 'response'
-        ? parseResponse(result, schema)
-        : fail(result.kind);
-    }
-    try {
-      const {status, headers, data} = await client.request<string>({
-        ...request,
-        timeout: timeoutMs,
-      });
-      return headers[API_MARKER_HEADER.toLowerCase()]
-        ? parseResponse({status, body: data}, schema)
-        : fail('network_error');
-    } catch (error) {
-      const isTimeout =
-        isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
-      return fail(isTimeout ? 'timeout' : 'network_error');
-    }
+    const result = file
+      ? await transfer.upload({
+          url: request.url,
+          headers: request.headers,
+          fields: encodeFormFields(request.data),
+          file,
+          onProgress,
+          responseTimeoutMs: timeoutMs,
+        })
+      : await sendJson(request, timeoutMs);
+    return result.kind === 'response'
+      ? parseResponse(result, schema)
+      : fail(result.kind);
   }
 
   return {

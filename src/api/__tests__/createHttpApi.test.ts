@@ -1,14 +1,18 @@
 import {once} from 'node:events';
-import {createServer, type IncomingMessage} from 'node:http';
+import {
+  createServer,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {text as readText} from 'node:stream/consumers';
 import {createNodeTransfer} from '../../../dev/memoryDevice/createNodeTransfer';
 import {MemoryFileStore} from '../../../dev/memoryDevice/memoryServices';
 import {addAttachment} from '../../../domain/attachments/addAttachment';
 import {getAttachmentFile} from '../../../domain/attachments/endpoints';
-import {checkHealth} from '../../../domain/auth/endpoints';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
 import {API_MARKER_HEADER, pullChanges} from '../../../domain/sync/endpoints';
+import {STALL_TIMEOUT_MS} from '../../device/FileTransfer';
 import {createHttpApi} from '../createHttpApi';
 
 interface Reply {
@@ -151,11 +155,44 @@ describe.each<[string, Reply]>([
   });
 });
 
-test('an unanswered request times out', async () => {
-  reply = null;
+describe('timeouts', () => {
+  /** Starts a request that the test answers itself. */
+  async function startRequest() {
+    reply = null;
+    const outcome = api.sendWrite(connection, updateCustomer, message);
+    const [, response] = await once(server, 'request');
+    return {outcome, response: response as ServerResponse};
+  }
 
-  expect(await api.call(connection, checkHealth, {}, {timeoutMs: 20})).toEqual({
-    ok: false,
-    problem: {code: 'timeout'},
+  beforeEach(() => {
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
+  });
+
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+  });
+
+  test('a request times out after 20 s without a response', async () => {
+    const {outcome} = await startRequest();
+    jest.advanceTimersByTime(20_000);
+
+    expect(await outcome).toEqual({ok: false, problem: {code: 'timeout'}});
+  });
+
+  test('a response that takes 30 s does not time out while bytes arrive', async () => {
+    const {outcome, response} = await startRequest();
+    jest.advanceTimersByTime(15_000);
+    const {mock} = jest.spyOn(globalThis, 'setTimeout');
+    response.writeHead(200, MARKER).write(WRITE_BODY.slice(0, 10));
+    while (!mock.calls.some(([, delayMs]) => delayMs === STALL_TIMEOUT_MS)) {
+      await new Promise(resolve => setImmediate(resolve));
+    }
+    jest.advanceTimersByTime(15_000);
+    response.end(WRITE_BODY.slice(10));
+
+    expect(await outcome).toMatchObject({ok: true});
   });
 });
