@@ -16,6 +16,7 @@ import type {
 import type {WriteResponse} from '../../domain/core/defineWrite';
 import type {Actor} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
+import {listNotifications} from '../../domain/notifications/endpoints';
 import {getArchivePage, pullChanges} from '../../domain/sync/endpoints';
 import type {TemporaryFile} from '../../src/device/FileStore';
 import {readArchivePage, readSyncPage} from './memoryPages';
@@ -82,6 +83,18 @@ export const HANDLERS: readonly Handler[] = [
   implementEndpoint(getArchivePage, async ({server, actor, input}) =>
     readArchivePage(server.createPageContext(actor), input),
   ),
+
+  implementEndpoint(listNotifications, async ({server, actor, input}) => {
+    const {database} = server;
+    const {since = ''} = input;
+    const rows = await database.find(
+      'notifications',
+      'operatorId',
+      actor.operatorId,
+    );
+    const items = rows.filter(({createdAt}) => createdAt > since);
+    return accept({items, next: null});
+  }),
 
   implementEndpoint(getAttachmentFile, async ({server, actor, input}) => {
     const attachment = await server.database.get('attachments', input.id);
