@@ -1,0 +1,179 @@
+import type {Permission} from '../../../../domain/core/permissions';
+import {buildCustomer} from '../../../../server/__tests__/support/buildRecords';
+import type {ServerContext} from '../../../../server/context';
+import {changeRecords} from '../../../../server/database/changeRecords';
+import {runTransaction} from '../../../../server/database/transaction';
+import {insertRows} from '../../../../server/database/writeRows';
+import {flushPromises} from '../../../../src/sync/__tests__/support/TestApp';
+import {findSendableChange} from '../../../../src/sync/outbox/queueTransitions';
+import {getDemoOperatorId} from '../../../demo/admin';
+import type {Ledger} from './Ledger';
+import type {Action, Step} from './schedules';
+import type {SimulatedDevice} from './SimulatedDevice';
+import type {World} from './startWorld';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MAX_DRAIN_ROUNDS = 10;
+const ORIGIN = {action: 'simulation', operatorId: null};
+
+export interface Run {
+  context: ServerContext;
+  ledger: Ledger;
+  devices: SimulatedDevice[];
+  commitSlowTransaction?: () => Promise<void>;
+}
+
+/** Inserts a row in a transaction that commits after later ones, and after pulls. */
+function beginSlowTransaction(context: ServerContext) {
+  return new Promise<() => Promise<void>>((resolve, reject) => {
+    const committed = runTransaction(context, async transaction => {
+      await insertRows(transaction, 'customers', [buildCustomer()]);
+      await new Promise<void>(commit =>
+        resolve(() => {
+          commit();
+          return committed;
+        }),
+      );
+    }).catch(reject);
+  });
+}
+
+async function toggleSlowTransaction(run: Run) {
+  if (run.commitSlowTransaction) {
+    await run.commitSlowTransaction();
+    run.commitSlowTransaction = undefined;
+  } else {
+    run.commitSlowTransaction = await beginSlowTransaction(run.context);
+  }
+}
+
+function togglePermission(
+  {context}: Run,
+  operatorId: string,
+  permission: Permission,
+) {
+  return changeRecords(context, ORIGIN, async reader => {
+    const {groupId} = await reader.getRequired('operators', operatorId);
+    const group = await reader.getRequired('permission-groups', groupId);
+    const perms = group.perms.includes(permission)
+      ? group.perms.filter(name => name !== permission)
+      : [...group.perms, permission];
+    return {'permission-groups': [{...group, perms}]};
+  });
+}
+
+/** Takes the action on the first change that offers it. */
+async function resolveChange(
+  {ledger}: Run,
+  device: SimulatedDevice,
+  kind: 'retry' | 'discard' | 'reapply',
+) {
+  const statuses = {
+    retry: ['error'],
+    reapply: ['conflict'],
+    discard: ['error', 'conflict'],
+  }[kind];
+  const change = device.queue.find(({status}) => statuses.includes(status));
+  if (!change) {
+    return;
+  }
+  const entry = ledger.entries.get(change.id)!;
+  entry.discard = kind === 'discard' ? 'requested' : undefined;
+  const outcome = await device.workspace!.changeActions[kind](change.id);
+  entry.discard = kind === 'discard' && outcome.ok ? 'confirmed' : undefined;
+}
+
+async function runAction(run: Run, device: SimulatedDevice, action: Action) {
+  const operatorId = getDemoOperatorId(device.role);
+  switch (action.kind) {
+    case 'save':
+      for (const write of action.writes) {
+        const submission = await device.fillForm(write);
+        await (submission && device.workspace!.submitWrites([submission]));
+      }
+      for (let round = 0; round < action.roundCount; round++) {
+        await device.sync();
+      }
+      return undefined;
+    case 'saveFormOpenedBeforeSync': {
+      const submission = await device.fillForm(action.write);
+      await device.sync();
+      return submission && device.workspace?.submitWrites([submission]);
+    }
+    case 'retry':
+    case 'discard':
+    case 'reapply':
+      return resolveChange(run, device, action.kind);
+    case 'togglePermission':
+      return togglePermission(run, operatorId, action.permission);
+    case 'shiftClock':
+      device.hardware.clock.time += action.dayCount * DAY_MS;
+      return undefined;
+    case 'revokeSession':
+      return run.context.database
+        .deleteFrom('sessions')
+        .where('operatorId', '=', operatorId)
+        .execute();
+    case 'signOut':
+      return device.engine.sessionActions.signOut();
+    case 'restart':
+      return device.hardware.process.kill();
+    case 'toggleSlowTransaction':
+      return toggleSlowTransaction(run);
+  }
+}
+
+async function runStep(
+  run: Run,
+  {role, action, requestFaults, deviceFault}: Step,
+) {
+  const device = run.devices.find(candidate => candidate.role === role)!;
+  await device.openApp();
+  const {process, storage} = device.hardware;
+  device.requestFaults = requestFaults;
+  storage.isFull = deviceFault === 'full_disk';
+  process.remainingCallCount =
+    typeof deviceFault === 'number' ? deviceFault : Infinity;
+
+  await Promise.race([runAction(run, device, action), process.killed]);
+  await flushPromises();
+  await device.waitForRequests();
+
+  device.requestFaults = [];
+  storage.isFull = false;
+  process.remainingCallCount = Infinity;
+}
+
+/** Syncs without faults until nothing more can be sent. */
+async function drainQueue(device: SimulatedDevice) {
+  for (let round = 0; round < MAX_DRAIN_ROUNDS; round++) {
+    await device.openApp();
+    const outcome = await device.sync();
+    if (outcome?.ok && !findSendableChange(device.queue, new Set())) {
+      return;
+    }
+  }
+  throw new Error(
+    `Device ${device.role} did not settle in ${MAX_DRAIN_ROUNDS} rounds`,
+  );
+}
+
+/** Runs `steps` from the initial state, then lets every device push and pull without faults. */
+export async function runSchedule(world: World, steps: Step[]): Promise<Run> {
+  const run: Run = {context: world.server.context, ...(await world.reset())};
+  try {
+    for (const step of steps) {
+      await runStep(run, step);
+    }
+    for (const device of run.devices) {
+      await device.openApp();
+      if (device.queue.length > 0) {
+        await drainQueue(device);
+      }
+    }
+  } finally {
+    await run.commitSlowTransaction?.();
+  }
+  await Promise.all(run.devices.map(drainQueue));
+  return run;
+}
