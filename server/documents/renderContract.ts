@@ -24,7 +24,7 @@ export function renderContract({
 }: ContractContent): Promise<Buffer> {
   const locale = createDocumentLocale(terms);
   const {t} = locale;
-  const ticketLabel = t('common.ticket', {number: ticketNumber});
+  const ticketLabel = t('common.ticket', {number: ticketNumber ?? ''});
   const options = {
     title: `${t('contract.title')} · ${ticketLabel}`,
     author: terms.companyName,

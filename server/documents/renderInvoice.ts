@@ -107,7 +107,7 @@ export function renderInvoice(
 ): Promise<Buffer> {
   const {company, logo, customer, invoice, status} = content;
   const {t, formatDate, formatDay} = locale;
-  const numberLabel = t('invoice.number', {number: invoice.number});
+  const numberLabel = t('invoice.number', {number: invoice.number ?? ''});
   const options = {
     title: `${t('invoice.title')} ${numberLabel}`,
     author: company.name,

@@ -107,7 +107,7 @@ export function renderVisitReport(
 ): Promise<Buffer> {
   const {company, logo, customer, ticket, closedAt, signature} = content;
   const {t, formatDateTime} = locale;
-  const ticketLabel = t('common.ticket', {number: ticket.number});
+  const ticketLabel = t('common.ticket', {number: ticket.number ?? ''});
   const options = {
     title: `${t('report.title')} · ${ticketLabel}`,
     author: company.name,

@@ -3,6 +3,7 @@
  * whatever does not fit continues on the next page.
  */
 import {toPrintableText} from './fonts';
+import {exceedsPixelLimit} from './images';
 import {COLORS, TEXT_STYLES, type TextStyleName} from './styles';
 
 const LINE_GAP = 2.5;
@@ -114,7 +115,7 @@ export class PdfWriter {
 
   /** Fits `image` into `box`. Returns false if it is missing or damaged. */
   drawImage(image: Buffer | undefined, box: Box, align?: 'center'): boolean {
-    if (!image || this.damagedImages.has(image)) {
+    if (!image || exceedsPixelLimit(image) || this.damagedImages.has(image)) {
       return false;
     }
     try {

@@ -1,4 +1,5 @@
 /** The blocks that the invoice, the contract and the visit report are made of. */
+import {prepareLogo} from './images';
 import type {Cell, Paragraph, PdfWriter} from './PdfWriter';
 import {COLORS, TONES, type Tone} from './styles';
 
@@ -47,7 +48,7 @@ function drawStatusPill(
 export function drawLetterhead(writer: PdfWriter, letterhead: Letterhead) {
   const {document, left} = writer;
   const top = document.y;
-  const hasLogo = writer.drawImage(letterhead.logo, {
+  const hasLogo = writer.drawImage(prepareLogo(letterhead.logo), {
     x: left,
     y: top,
     ...LOGO_SIZE,

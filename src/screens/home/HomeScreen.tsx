@@ -3,6 +3,8 @@ import {ListScreen, Row} from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useCompany, useOperator, usePermission} from '../../store/hooks';
 import {useCompanyTime, useToday} from '../invoices/hooks/useCompanyTime';
+import {NotificationBell} from '../notifications/components/NotificationBell';
+import {MyDaySection} from '../tickets/components/MyDaySection';
 import {CustomersPanel} from './components/CustomersPanel';
 import {InvoicesPanel} from './components/InvoicesPanel';
 import {TicketsPanel} from './components/TicketsPanel';
@@ -39,9 +41,11 @@ export function HomeScreen() {
   return (
     <ListScreen
       scroll
+      headerAction={<NotificationBell />}
       title={t(`home.greetings.${dayPeriod}`, {name: firstName})}
       subtitle={`${company.name} · ${formatDatePattern(today, 'EEE d MMM')}`}>
       {canViewDashboard && <Indicators today={today} />}
+      <MyDaySection />
     </ListScreen>
   );
 }

@@ -13,15 +13,10 @@ import {
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
+import {STATUS_TONES} from '../../customers/statusTones';
 import {useStyles} from '../HomeScreen.styles';
 import {DonutChart} from './charts';
 import {LegendPill} from './LegendPill';
-
-const STATUS_TONES = {
-  active: 'green',
-  suspended: 'amber',
-  cancelled: 'slate',
-} as const;
 
 const selectCounts = weakMapMemoize(countCustomers);
 

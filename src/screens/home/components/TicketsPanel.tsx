@@ -15,15 +15,9 @@ import {
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
+import {STATE_TONES} from '../../workOrders/describeState';
 import {useStyles} from '../HomeScreen.styles';
 import {ColumnChart, getColumnHeight} from './charts';
-
-const STATE_TONES = {
-  open: 'amber',
-  assigned: 'violet',
-  in_progress: 'blue',
-  on_hold: 'slate',
-} as const;
 
 const selectCounts = weakMapMemoize(countOpenTickets);
 
