@@ -22,6 +22,8 @@ const originSchema = z
 const trustProxySchema = z.union(
   [
     z.string().regex(/^\d+$/).transform(Number),
+    // In Express `true` trusts every hop, which lets a client forge its address.
+    z.stringbool().transform(Number),
     z
       .string()
       .transform(text => text.split(/\s*,\s*/))

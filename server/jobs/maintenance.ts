@@ -22,8 +22,7 @@ async function releaseAbandonedJobs(database: Database) {
   await sql`
     with dead_runners as (
       delete from job_runners
-      where greatest(seen_at, pg_postmaster_start_time())
-        < now() - interval '1 minute'
+      where seen_at < now() - interval '1 minute'
       returning id
     )
     select graphile_worker.force_unlock_workers(array_agg(id))

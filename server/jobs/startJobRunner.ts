@@ -77,13 +77,25 @@ export async function startJobRunner(
     await recordHeartbeat(database, runnerId);
   }
 
+  let hasJustFailed = false;
+  async function runPeriodicWork() {
+    try {
+      await keepRunnerAlive();
+      // After an outage, the other runners get one interval to show that they are alive.
+      if (!hasJustFailed) {
+        await runMaintenance(context);
+      }
+      hasJustFailed = false;
+    } catch (err) {
+      hasJustFailed = true;
+      logger.warn({err}, 'Periodic maintenance failed');
+    }
+  }
+
   await keepRunnerAlive();
   let maintenance = Promise.resolve();
   const timer = setInterval(() => {
-    maintenance = maintenance
-      .then(keepRunnerAlive)
-      .then(() => runMaintenance(context))
-      .catch(err => logger.warn({err}, 'Periodic maintenance failed'));
+    maintenance = maintenance.then(runPeriodicWork);
   }, MAINTENANCE_INTERVAL_MS);
 
   return {
