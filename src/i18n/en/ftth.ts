@@ -82,7 +82,7 @@ export const ftth = {
     add: 'Add meter reading',
     title: 'Power-meter reading',
     signal: 'Signal',
-    hint: 'As the meter shows it at the ONU, with its minus sign',
+    hint: 'Measured at the ONU, with its minus sign',
   },
   ports: {
     title: 'Ports',
@@ -90,7 +90,7 @@ export const ftth = {
     used: 'Port {{port}}, used',
     free: 'Port {{port}}, free',
     hint: 'Outlined ports are free. Tap a used one to see who has it.',
-    release: 'Free port {{port}}',
+    release: 'Free up port {{port}}',
     heldTitle: '{{customerName}} has port {{port}}',
     heldMessage:
       'Free it only if their drop is no longer connected to it. Their service leaves this box at once.',
