@@ -9,6 +9,7 @@ export const stock = {
   product: 'Product',
   onHand: 'On hand',
   onHandCount: '{{quantity}} on hand',
+  inGroup: 'in {{name}}',
   outOfStock: 'Out of stock',
   trackedBySerial: 'Tracked by serial',
   faulty: 'Faulty',

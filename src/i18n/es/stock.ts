@@ -11,6 +11,7 @@ export const stock: typeof english = {
   product: 'Producto',
   onHand: 'En inventario',
   onHandCount: '{{quantity}} en inventario',
+  inGroup: 'en {{name}}',
   outOfStock: 'Agotado',
   trackedBySerial: 'Control por serie',
   faulty: 'Averiado',

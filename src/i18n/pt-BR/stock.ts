@@ -11,6 +11,7 @@ export const stock: typeof english = {
   product: 'Produto',
   onHand: 'Em estoque',
   onHandCount: '{{quantity}} em estoque',
+  inGroup: 'em {{name}}',
   outOfStock: 'Esgotado',
   trackedBySerial: 'Controle por serial',
   faulty: 'Com defeito',

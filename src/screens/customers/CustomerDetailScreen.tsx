@@ -30,13 +30,13 @@ export function CustomerDetailScreen({route}: ScreenProps<'CustomerDetail'>) {
         <>
           <LoansCard customerId={customerId} />
           <CustomerInvoicesCard customerId={customerId} />
-          <CustomerTicketsCard customerId={customerId} />
         </>
       }>
       <SyncNotice collection="customers" id={customerId} />
       <CustomerProfileCard customer={customer} />
       <CustomerContactCard customer={customer} />
       <CustomerServicesCard customerId={customerId} />
+      <CustomerTicketsCard customerId={customerId} />
     </DetailScreen>
   );
 }

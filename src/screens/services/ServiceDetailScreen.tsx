@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
+import {
+  DetailScreen,
+  IconButton,
+  MissingRecordScreen,
+  SyncNotice,
+} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
-import {useRecord} from '../../store/hooks';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {usePermission, useRecord} from '../../store/hooks';
 import {STATUS_TONES} from '../customers/statusTones';
 import {FtthCard} from '../ftth/components/FtthCard';
 import {LoansCard} from '../loans/components/LoansCard';
@@ -11,6 +17,8 @@ import {ServicePlanCard} from './components/ServicePlanCard';
 
 export function ServiceDetailScreen({route}: ScreenProps<'ServiceDetail'>) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const canEdit = usePermission('service.edit');
   const {serviceId} = route.params;
   const {data: service, isLoading} = useRecord('services', serviceId);
   const {data: customer} = useRecord('customers', service?.customerId);
@@ -26,6 +34,20 @@ export function ServiceDetailScreen({route}: ScreenProps<'ServiceDetail'>) {
         label: t(`values.services.status.${service.status}`),
         tone: STATUS_TONES[service.status],
       }}
+      headerAction={
+        canEdit && (
+          <IconButton
+            icon="edit"
+            label={t('services.editService')}
+            onPress={() =>
+              navigation.navigate('ServiceForm', {
+                customerId: service.customerId,
+                serviceId,
+              })
+            }
+          />
+        )
+      }
       aside={
         <>
           <InstallLocationCard service={service} customer={customer} />

@@ -47,7 +47,11 @@ export function ProductDetailScreen({route}: ScreenProps<'ProductDetail'>) {
             <Text variant="figure" testID="product-quantity">
               {formatNumber(product.quantity)}
             </Text>
-            <Text variant="value">{stockGroup?.name}</Text>
+            {stockGroup && (
+              <Text variant="value">
+                {t('stock.inGroup', {name: stockGroup.name})}
+              </Text>
+            )}
             <ProductWarning product={product} />
           </Row>
         </GradientPanel>

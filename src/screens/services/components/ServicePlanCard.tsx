@@ -22,17 +22,7 @@ export function ServicePlanCard({service, customerName}: ServicePlanCardProps) {
   const {id, customerId} = service;
 
   return (
-    <SectionCard
-      icon="wifi"
-      title={t('services.service')}
-      action={
-        canEdit && {
-          label: t('common.edit'),
-          accessibilityLabel: t('services.editService'),
-          onPress: () =>
-            navigation.navigate('ServiceForm', {customerId, serviceId: id}),
-        }
-      }>
+    <SectionCard icon="wifi" title={t('services.service')}>
       <FactList>
         <FactRow label={t('fields.services.plan')} value={service.plan} />
         <FactRow

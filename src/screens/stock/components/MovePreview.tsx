@@ -17,19 +17,19 @@ export function MovePreview({product, values}: MovePreviewProps) {
   const {type, qty} = toStockMoveInput(values, product);
   const resultingQuantity =
     product.quantity + getSignedQuantity({type, qty: qty || 0});
+  const onHand = formatNumber(product.quantity);
+  const faultyCount = t('stock.faultyCount', {
+    quantity: formatNumber(product.faultyQuantity),
+  });
 
   return (
     <FactList>
       <FactRow
         label={t('stock.onHand')}
-        value={formatNumber(product.quantity)}
+        value={
+          product.faultyQuantity > 0 ? `${onHand} (${faultyCount})` : onHand
+        }
       />
-      {product.faultyQuantity > 0 && (
-        <FactRow
-          label={t('stock.faulty')}
-          value={formatNumber(product.faultyQuantity)}
-        />
-      )}
       <FactRow
         label={t('stock.form.afterMovement')}
         value={formatNumber(resultingQuantity)}
