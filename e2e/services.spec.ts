@@ -1,0 +1,92 @@
+import {changeRecords} from '../server/database/changeRecords';
+import {findDemoCustomer, pickOption} from './support/customers';
+import {goOffline, goOnline} from './support/device';
+import {expect, test} from './support/test';
+
+test('Acceptance check 12: Copy password', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const {service} = await findDemoCustomer(server, 'Camila Núñez');
+  const readClipboard = () =>
+    page.evaluate(() => navigator.clipboard.readText());
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.clock.install();
+  await signIn('technician');
+  await page.goto(`services/${service.id}`);
+  await expect(page.getByRole('group', {name: 'PPPoE'})).toContainText(
+    '••••••••',
+  );
+  await goOffline(page);
+
+  await page.getByRole('button', {name: 'Copy password'}).click();
+
+  await expect(
+    page.getByRole('alert').filter({hasText: 'Password copied'}),
+  ).toBeVisible();
+  expect(await readClipboard()).toBe(service.pppoePass);
+
+  await page.clock.fastForward('01:00');
+
+  await expect.poll(readClipboard).toBe('');
+});
+
+test('a group without service.credentials sees no password', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const {service} = await findDemoCustomer(server, 'Camila Núñez');
+  const groups = await server.context.records.list('permission-groups');
+  const group = groups.find(({name}) => name === 'Technician')!;
+  const perms = group.perms.filter(name => name !== 'service.credentials');
+  await changeRecords(
+    server.context,
+    {action: 'test', operatorId: null},
+    async reader => ({
+      'permission-groups': [
+        {...(await reader.getRequired('permission-groups', group.id)), perms},
+      ],
+    }),
+  );
+  await signIn('technician');
+
+  await page.goto(`services/${service.id}`);
+
+  const card = page.getByRole('group', {name: 'PPPoE'});
+  await expect(card).toContainText('c.nunez');
+  await expect(card).not.toContainText('Password');
+});
+
+test('a service created and activated offline reaches the server', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const {customer} = await findDemoCustomer(server, 'Camila Núñez');
+  await signIn('technician');
+  await page.goto(`customers/${customer.id}`);
+  await page.getByRole('button', {name: 'Add service'}).click();
+  await goOffline(page);
+
+  await page.getByRole('textbox', {name: 'Plan'}).fill('Shop 600');
+  await page.getByLabel('Password', {exact: true}).fill('s3cret');
+  await page.getByRole('button', {name: 'Save'}).click();
+  await expect(page.getByRole('heading', {name: 'Shop 600'})).toBeVisible();
+  await pickOption(page, 'Status', 'Active');
+  await goOnline(page);
+
+  await expect
+    .poll(() =>
+      server.context.records.find('services', 'customerId', customer.id),
+    )
+    .toContainEqual(
+      expect.objectContaining({
+        plan: 'Shop 600',
+        status: 'active',
+        pppoePass: 's3cret',
+      }),
+    );
+});
