@@ -177,6 +177,7 @@ export function createHuaweiCli(plant: SimulatedPlant): SimulatedCli {
 
   return {
     banner: '  Huawei Integrated Access Software (simulated).',
+    bannerQuestion: '  Authorized users only. Continue? (YES/NO): ',
     pagerPrompt: "---- More ( Press 'Q' to break ) ----",
     pagerEraser: `\x1b[37D${' '.repeat(37)}\x1b[37D`,
     sessionLimitMessage: '  Reenter times have reached the upper limit.',

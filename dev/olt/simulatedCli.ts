@@ -1,6 +1,8 @@
 /** One login's command line on a simulated OLT. */
 export interface SimulatedCli {
   banner: string;
+  /** Follows the banner. Any answer but `yes` ends the session. */
+  bannerQuestion?: string;
   pagerPrompt: string;
   /** The control characters that erase `pagerPrompt`. */
   pagerEraser: string;

@@ -14,7 +14,7 @@ export interface TerminalBehavior {
   replyDelayMs: number;
   /** Output is sent in pieces of at most this many characters. */
   chunkLength: number;
-  /** The pager interrupts a reply after this many lines. */
+  /** The pager interrupts a reply after this many lines, even once paging is turned off. */
   pageLineCount: number;
   sessionLimit: number;
   findFault(commandLine: string): CommandFault | null;
@@ -84,6 +84,12 @@ export async function serveTerminal(
   }
 
   await printText(`\n${cli.banner}\n`);
+  if (cli.bannerQuestion) {
+    await printText(cli.bannerQuestion);
+    if ((await readLine()) !== 'yes') {
+      return;
+    }
+  }
   for (;;) {
     await printText(`\n${cli.getPrompt()}`);
     const commandLine = await readLine();

@@ -157,6 +157,7 @@ async function handleFailure(
   throw error;
 }
 
+/** Jobs of one OLT share a queue, so a request never runs twice at the same time. */
 export const provisionTask = defineTask({
   name: 'provision_service',
   payload: z.object({serviceId: idSchema, requestId: idSchema}),

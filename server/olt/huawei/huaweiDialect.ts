@@ -38,5 +38,6 @@ export const huaweiDialect: ShellDialect = {
     {pattern: /-{4} More \( Press 'Q' to break \) -{4} *$/, answer: ' '},
     {pattern: /\{ *<cr>[^}]*\}: *$/, answer: '\r'},
   ],
+  loginInteractions: [{pattern: /YES.NO.*$/, answer: 'yes\r'}],
   findFailure,
 };

@@ -40,8 +40,8 @@ export class HuaweiDriver implements OltDriver {
       await shell.run(command`enable`);
     }
     // Stops alarms from being printed in the middle of this session's replies.
-    await shell.run(command`infoswitch cli OFF`);
-    await shell.run(command`scroll 512`);
+    await shell.runOptional(command`infoswitch cli OFF`);
+    await shell.runOptional(command`scroll 512`);
     await shell.run(command`config`);
     return new HuaweiDriver(shell, settings);
   }

@@ -4,10 +4,17 @@ import {stripVTControlCharacters} from 'node:util';
 import {assertReply, OltError} from '../oltError';
 import type {Command} from './command';
 
+/** A pager or question, matched at the end of the output, and its answer. */
+interface Interaction {
+  pattern: RegExp;
+  answer: string;
+}
+
 /** What differs between the vendors' command lines. */
 export interface ShellDialect {
-  /** Pagers and questions, matched at the end of the output, with their answers. */
-  interactions: {pattern: RegExp; answer: string}[];
+  interactions: Interaction[];
+  /** Answered only before the first prompt, so they can never confirm a command. */
+  loginInteractions?: Interaction[];
   /** Returns the failure that `reply` reports, if any. */
   findFailure(reply: string): OltError | null;
 }
@@ -61,6 +68,19 @@ export class ShellSession {
     assertReply(reply.trim() === '', commandLine);
   }
 
+  /** Runs a terminal setting that some accounts and firmware versions refuse. */
+  async runOptional(commandLine: Command): Promise<void> {
+    try {
+      await this.run(commandLine);
+    } catch (error) {
+      if (
+        !(error instanceof OltError && error.code === 'olt_command_refused')
+      ) {
+        throw error;
+      }
+    }
+  }
+
   private throwReportedFailure(reply: string): void {
     const failure = this.dialect.findFailure(reply);
     if (failure) {
@@ -98,7 +118,12 @@ export class ShellSession {
   /** Answers a pager or question that ends `output`, and removes its text. */
   private answerInteraction(output: string): string {
     const outputEnd = output.slice(-INTERACTION_WINDOW_LENGTH);
-    for (const {pattern, answer} of this.dialect.interactions) {
+    const {interactions, loginInteractions = []} = this.dialect;
+    const candidates =
+      this.hostName === null
+        ? [...interactions, ...loginInteractions]
+        : interactions;
+    for (const {pattern, answer} of candidates) {
       const match = pattern.exec(outputEnd);
       if (match) {
         this.stream.write(answer);

@@ -43,7 +43,7 @@ export class ZteDriver implements OltDriver {
     if (!shell.isPrivileged) {
       await shell.run(command`enable`);
     }
-    await shell.run(command`terminal length 0`);
+    await shell.runOptional(command`terminal length 0`);
     return new ZteDriver(shell, settings);
   }
 
