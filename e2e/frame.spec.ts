@@ -1,5 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
+import {
+  buildOperator,
+  buildPermissionGroup,
+  buildStockGroup,
+} from '../server/__tests__/support/buildRecords';
 import {DESK_VIEWPORT, goOffline} from './support/device';
 import {signInWithCode} from './support/session';
 import {expect, test} from './support/test';
@@ -34,7 +39,18 @@ test('a group sees only its own tabs and is refused the URLs of others', async (
   page,
   server,
 }) => {
-  const {operator} = await server.signInWith(['ticket.view']);
+  const group = buildPermissionGroup({perms: ['ticket.view']});
+  const stockGroup = buildStockGroup();
+  const operator = buildOperator({
+    groupId: group.id,
+    stockGroupId: stockGroup.id,
+  });
+  await server.insert({
+    'permission-groups': [group],
+    'stock-groups': [stockGroup],
+    operators: [operator],
+  });
+
   await signInWithCode(page, server.inbox, operator.email);
   await expect(page.getByRole('tab')).toHaveText([/Home/, /Tickets/, /More/]);
 
@@ -100,6 +116,23 @@ test('an offline change is listed in Sync and counted at sign-out', async ({
   await expect(page.getByRole('dialog')).toContainText(
     '1 change has not reached the server',
   );
+});
+
+test('a refused form scrolls to its first invalid field', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('office');
+  await page.setViewportSize({width: 360, height: 560});
+  await page.goto('tickets/form');
+  await page.getByRole('radio', {name: 'High'}).click();
+  await page.getByRole('group', {name: 'Visit'}).scrollIntoViewIfNeeded();
+  const customerField = page.getByRole('button', {name: /^Customer:/});
+  await expect(customerField).not.toBeInViewport();
+
+  await page.getByRole('button', {name: 'Open ticket'}).click();
+
+  await expect(customerField).toBeInViewport();
 });
 
 test('the theme and language survive a reload', async ({page, signIn}) => {

@@ -1,5 +1,10 @@
 import {createContext, useContext, type ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  View,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import type {Tone} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
@@ -8,6 +13,7 @@ import {Icon, type IconName} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
+import {isDoubleTap, type Tap} from './isDoubleTap';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
 export interface ButtonProps extends PressProps {
@@ -22,6 +28,12 @@ export interface ButtonProps extends PressProps {
 }
 
 const IsInButtonRowContext = createContext(false);
+
+/**
+ * Shared by all buttons, because a save is quicker than a double tap: the second
+ * tap lands on whichever button has replaced the first, such as the next state's.
+ */
+let previousTap: Tap | undefined;
 
 /** Shares one row between its buttons, and wraps when their labels do not fit. */
 export function ButtonRow({children}: {children: ReactNode}) {
@@ -50,12 +62,19 @@ export function Button({
   const enabledColor = variant === 'filled' ? colors.onPrimary : foreground;
   const color = isDisabled ? colors.label : enabledColor;
 
+  function handleTap(event?: GestureResponderEvent) {
+    const tap = event?.nativeEvent;
+    const isRepeat = tap && isDoubleTap(tap, previousTap);
+    previousTap = tap;
+    return isRepeat ? undefined : handlePress();
+  }
+
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={handlePress}
+      onPress={handleTap}
       style={[
         styles.button,
         variant === 'filled' && {backgroundColor: solid},

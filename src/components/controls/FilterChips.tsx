@@ -1,9 +1,13 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {createStyles} from '../../theme/createStyles';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import type {ChoiceProps} from './Option';
+
+/** Scrolling to the selected chip also reveals part of the next one. */
+const NEXT_CHIP_MARGIN = 72;
 
 interface FilterChipsProps<Value extends string> extends ChoiceProps<Value> {
   /** Wraps instead of scrolling sideways. Always so at the desk, where a mouse cannot swipe. */
@@ -19,6 +23,19 @@ export function FilterChips<Value extends string>({
 }: FilterChipsProps<Value>) {
   const styles = useStyles();
   const shouldWrap = useIsDesk() || wrap;
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [chipEnds, setChipEnds] = useState<Record<string, number>>({});
+  const selectedEnd = chipEnds[value ?? ''];
+
+  useEffect(() => {
+    if (selectedEnd && viewportWidth > 0) {
+      scrollRef.current?.scrollTo({
+        x: Math.max(0, selectedEnd + NEXT_CHIP_MARGIN - viewportWidth),
+      });
+    }
+  }, [selectedEnd, viewportWidth]);
+
   const chips = (
     <View
       role="radiogroup"
@@ -32,6 +49,12 @@ export function FilterChips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({nativeEvent: {layout}}) =>
+              setChipEnds(ends => ({
+                ...ends,
+                [option.value]: layout.x + layout.width,
+              }))
+            }
             style={styles.target}>
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
               <Text variant="value" color={isSelected ? 'onPrimary' : 'label'}>
@@ -48,7 +71,9 @@ export function FilterChips<Value extends string>({
     chips
   ) : (
     <ScrollView
+      ref={scrollRef}
       horizontal
+      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}

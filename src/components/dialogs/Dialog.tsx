@@ -1,3 +1,4 @@
+import {ScrollToFieldContext} from '../frames/useScrollToField';
 import {ConfirmOutlet} from './confirmation';
 import {DialogFrame, type DialogFrameProps} from './DialogFrame';
 
@@ -12,7 +13,7 @@ export function Dialog({visible = true, children, ...frameProps}: DialogProps) {
   }
   return (
     <DialogFrame {...frameProps}>
-      {children}
+      <ScrollToFieldContext value={null}>{children}</ScrollToFieldContext>
       <ConfirmOutlet />
     </DialogFrame>
   );

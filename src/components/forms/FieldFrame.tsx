@@ -1,9 +1,11 @@
-import type {ReactNode} from 'react';
+import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {createStyles} from '../../theme/createStyles';
 import {Icon} from '../basics/Icon';
-import {Column, Row} from '../basics/layout';
+import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
+import {ScrollToFieldContext} from '../frames/useScrollToField';
 
 export interface FieldFrameProps {
   label: string;
@@ -25,9 +27,18 @@ export function FieldFrame({
 }: FieldFrameProps & {children: ReactNode}) {
   const {t} = useTranslation();
   const styles = useFieldStyles();
+  const scrollToField = useContext(ScrollToFieldContext);
+  const frameRef = useRef<View>(null);
+  const hasError = Boolean(error);
+
+  useEffect(() => {
+    if (hasError && frameRef.current) {
+      scrollToField?.(frameRef.current);
+    }
+  }, [hasError, scrollToField]);
 
   return (
-    <Column style={styles.frame}>
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       {!isLabelHidden && (
         <Row>
           <Text variant="value" color="label" style={styles.fill}>
@@ -54,7 +65,7 @@ export function FieldFrame({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import {Dimensions, ScrollView, View} from 'react-native';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Column} from '../basics/layout';
+import {ScrollToFieldContext, useScrollToField} from './useScrollToField';
 
 const TWO_COLUMN_MIN_WIDTH = 640;
 
@@ -32,6 +33,7 @@ export function ScreenBody({
       Dimensions.get('window').width - sizes.sideBar - sizes.listPane >=
       TWO_COLUMN_MIN_WIDTH,
   );
+  const {scrollRef, contentRef, scrollToField} = useScrollToField();
   const hasTwoColumns = isWide && Boolean(aside);
 
   if (!scroll) {
@@ -45,24 +47,34 @@ export function ScreenBody({
   }
   return (
     <ScrollView
+      ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onLayout={({nativeEvent: {layout}}) =>
         layout.width > 0 && setIsWide(layout.width >= TWO_COLUMN_MIN_WIDTH)
       }
       style={styles.body}
-      contentContainerStyle={[
-        styles.content,
-        hasTwoColumns && styles.columns,
-        {paddingBottom},
-      ]}>
-      <Column
-        style={hasTwoColumns ? styles.mainColumn : !aside && styles.onlyColumn}>
-        {children}
-      </Column>
-      {aside ? (
-        <Column style={hasTwoColumns && styles.asideColumn}>{aside}</Column>
-      ) : null}
+      contentContainerStyle={styles.growing}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[
+          styles.content,
+          hasTwoColumns && styles.columns,
+          {paddingBottom},
+        ]}>
+        <ScrollToFieldContext value={scrollToField}>
+          <Column
+            style={
+              hasTwoColumns ? styles.mainColumn : !aside && styles.growing
+            }>
+            {children}
+          </Column>
+          {aside ? (
+            <Column style={hasTwoColumns && styles.asideColumn}>{aside}</Column>
+          ) : null}
+        </ScrollToFieldContext>
+      </View>
     </ScrollView>
   );
 }
@@ -76,7 +88,7 @@ const useStyles = createStyles(({spacing}) => ({
     paddingTop: spacing.md,
   },
   columns: {flexDirection: 'row', alignItems: 'flex-start'},
-  onlyColumn: {flexGrow: 1},
+  growing: {flexGrow: 1},
   mainColumn: {flex: 4},
   asideColumn: {flex: 3},
 }));

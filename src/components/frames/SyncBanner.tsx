@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useIsDesk} from '../../navigation/LayoutProvider';
 import {useIsOnline, useSyncStatus} from '../../store/hooks';
 import {createStyles} from '../../theme/createStyles';
 import {Column} from '../basics/layout';
@@ -7,15 +8,16 @@ import {Text} from '../basics/Text';
 import {Notice} from '../feedback/Notice';
 import {ProgressBar} from '../feedback/ProgressBar';
 
-/** The offline notice or the first sync's progress, on the focused screen only. */
+/** The offline notice or the first sync's progress, shown once where two panes are visible. */
 export function SyncBanner() {
   const {t} = useTranslation();
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const isDesk = useIsDesk();
   const isOnline = useIsOnline();
   const {progress} = useSyncStatus();
 
-  if (!isFocused || (isOnline && progress === null)) {
+  if ((isDesk && !isFocused) || (isOnline && progress === null)) {
     return null;
   }
   return (
