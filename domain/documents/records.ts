@@ -68,6 +68,7 @@ export const emailRecordSchema = z.object({
   documentId: idSchema,
   to: z.string(),
   state: z.enum(['waiting', 'sent', 'failed']),
+  /** The SMTP reply to the last failed attempt, empty if there was none. Null before any failure. */
   error: z.string().nullable(),
   operatorId: idSchema,
   requestedAt: instantSchema,

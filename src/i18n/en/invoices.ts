@@ -20,7 +20,7 @@ export const invoices = {
     month: 'This month',
     due: 'Due',
     overdue: 'Overdue',
-    arrears: 'Older arrears',
+    arrears: 'Older',
     paid: 'All',
     paid_month: 'This month',
     void: 'All',

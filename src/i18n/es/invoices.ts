@@ -22,7 +22,7 @@ export const invoices: typeof english = {
     month: 'Este mes',
     due: 'Por vencer',
     overdue: 'Vencidas',
-    arrears: 'Deuda anterior',
+    arrears: 'Anteriores',
     paid: 'Todas',
     paid_month: 'Este mes',
     void: 'Todas',

@@ -22,7 +22,7 @@ export const invoices: typeof english = {
     month: 'Este mês',
     due: 'A vencer',
     overdue: 'Vencidas',
-    arrears: 'Atrasos anteriores',
+    arrears: 'Anteriores',
     paid: 'Todas',
     paid_month: 'Este mês',
     void: 'Todas',

@@ -2,7 +2,7 @@ import {createStyles} from '../../theme/createStyles';
 
 export const DONUT_SIZE = 120;
 export const DONUT_THICKNESS = 18;
-export const COLUMN_CHART_HEIGHT = 64;
+export const COLUMN_CHART_HEIGHTS = {phone: 58, desk: 140};
 export const STACKED_BAR_HEIGHT = 10;
 
 const MIN_PANEL_WIDTH = 320;
@@ -28,10 +28,7 @@ export const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
   chartLayer: {position: 'absolute', pointerEvents: 'none'},
   columnChart: {top: COLUMN_COUNT_HEIGHT, left: 0, right: 0},
   column: {flex: 1, gap: spacing.xs, borderRadius: radius.inset},
-  columnPlot: {
-    height: COLUMN_COUNT_HEIGHT + COLUMN_CHART_HEIGHT,
-    justifyContent: 'flex-end',
-  },
+  columnCount: {height: COLUMN_COUNT_HEIGHT},
   legendTarget: {
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
@@ -43,5 +40,15 @@ export const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.panelInset,
   },
+  // Negative margins keep the 48-point target from making its row taller.
+  inlineLegend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+    marginLeft: 'auto',
+  },
+  leadFigure: {flexShrink: 1},
   legendDot: {width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill},
 }));

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {ListScreen, Row} from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useIsDesk} from '../../navigation/LayoutProvider';
 import {useCompany, useOperator, usePermission} from '../../store/hooks';
 import {useCompanyTime, useToday} from '../invoices/hooks/useCompanyTime';
 import {NotificationBell} from '../notifications/components/NotificationBell';
+import {useNotifications} from '../notifications/hooks/useNotifications';
 import {MyDaySection} from '../tickets/components/MyDaySection';
 import {CustomersPanel} from './components/CustomersPanel';
 import {InvoicesPanel} from './components/InvoicesPanel';
@@ -29,6 +31,13 @@ function Indicators({today}: {today: string}) {
   );
 }
 
+/** A phone's header is narrow, so it shows the bell only while a notification is unread. */
+function HeaderBell() {
+  const isDesk = useIsDesk();
+  const {unreadCount} = useNotifications();
+  return isDesk || unreadCount > 0 ? <NotificationBell /> : null;
+}
+
 export function HomeScreen() {
   const {t} = useTranslation();
   const {formatDatePattern} = useFormatter();
@@ -41,7 +50,7 @@ export function HomeScreen() {
   return (
     <ListScreen
       scroll
-      headerAction={<NotificationBell />}
+      headerAction={<HeaderBell />}
       title={t(`home.greetings.${dayPeriod}`, {name: firstName})}
       subtitle={`${company.name} · ${formatDatePattern(today, 'EEE d MMM')}`}>
       {canViewDashboard && <Indicators today={today} />}

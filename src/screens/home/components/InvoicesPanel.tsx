@@ -7,6 +7,7 @@ import {
   GradientPanel,
   Row,
   Text,
+  Touchable,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
@@ -14,7 +15,7 @@ import {useCompany, useRecordQuery} from '../../../store/hooks';
 import {queryInvoiceTotals} from '../../invoices/queries';
 import {useStyles} from '../HomeScreen.styles';
 import {StackedBar} from './charts';
-import {LegendPill} from './LegendPill';
+import {LegendDot, LegendPill} from './LegendPill';
 
 const MONTH_SERIES = [
   {filter: 'paid_month', tone: 'green'},
@@ -23,7 +24,8 @@ const MONTH_SERIES = [
 ] as const;
 
 const LEGEND_ENTRIES = [
-  ...MONTH_SERIES,
+  {filter: 'due', tone: 'amber'},
+  {filter: 'overdue', tone: 'red'},
   {filter: 'arrears', tone: 'red', icon: 'history'},
 ] as const;
 
@@ -50,6 +52,13 @@ export function InvoicesPanel({today}: {today: string}) {
       : EMPTY_VALUE;
   }
 
+  function getLegendLabel(
+    filter: 'paid_month' | 'due' | 'overdue' | 'arrears',
+  ): string {
+    const label = t(`home.invoiceLegend.${filter}`);
+    return totals ? `${label} · ${formatNumber(totals[filter].count)}` : label;
+  }
+
   return (
     <GradientPanel
       tone="amber"
@@ -58,9 +67,22 @@ export function InvoicesPanel({today}: {today: string}) {
       summary={totals && formatNumber(totals.month.count)}
       onPress={() => navigation.navigate('Invoices', {filter: 'month'})}
       style={styles.panel}>
-      <Row wrap gap="sm" align="baseline">
-        <Text variant="figure">{formatAmount('month')}</Text>
-        <Text variant="secondary">{t('home.toCollect')}</Text>
+      <Row wrap gap="none">
+        <Row wrap gap="sm" align="baseline" style={styles.leadFigure}>
+          <Text variant="figure">{formatAmount('month')}</Text>
+          <Text variant="secondary">{t('home.toCollect')}</Text>
+        </Row>
+        <Touchable
+          aria-label={`${getLegendLabel('paid_month')}: ${formatAmount(
+            'paid_month',
+          )}`}
+          onPress={() =>
+            navigation.navigate('Invoices', {filter: 'paid_month'})
+          }
+          style={styles.inlineLegend}>
+          <LegendDot tone="green" />
+          <Text variant="caption">{getLegendLabel('paid_month')}</Text>
+        </Touchable>
       </Row>
       <StackedBar
         values={MONTH_SERIES.map(({filter, tone}) => ({
@@ -69,22 +91,15 @@ export function InvoicesPanel({today}: {today: string}) {
         }))}
       />
       <Column gap="none">
-        {LEGEND_ENTRIES.map(({filter, ...mark}) => {
-          const label = t(`home.invoiceLegend.${filter}`);
-          return (
-            <LegendPill
-              key={filter}
-              {...mark}
-              label={
-                totals
-                  ? `${label} · ${formatNumber(totals[filter].count)}`
-                  : label
-              }
-              figure={formatAmount(filter)}
-              onPress={() => navigation.navigate('Invoices', {filter})}
-            />
-          );
-        })}
+        {LEGEND_ENTRIES.map(({filter, ...mark}) => (
+          <LegendPill
+            key={filter}
+            {...mark}
+            label={getLegendLabel(filter)}
+            figure={formatAmount(filter)}
+            onPress={() => navigation.navigate('Invoices', {filter})}
+          />
+        ))}
       </Column>
     </GradientPanel>
   );

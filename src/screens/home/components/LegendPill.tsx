@@ -19,6 +19,14 @@ interface LegendPillProps {
   onPress: () => void;
 }
 
+export function LegendDot({tone}: {tone: Tone}) {
+  const styles = useStyles();
+  const {tones} = useTheme();
+  return (
+    <View style={[styles.legendDot, {backgroundColor: tones[tone].accent}]} />
+  );
+}
+
 export function LegendPill({
   label,
   figure,
@@ -27,7 +35,6 @@ export function LegendPill({
   onPress,
 }: LegendPillProps) {
   const styles = useStyles();
-  const {tones} = useTheme();
   return (
     <Touchable
       aria-label={`${label}: ${figure}`}
@@ -37,9 +44,7 @@ export function LegendPill({
         {icon ? (
           <Icon name={icon} size={16} tone={tone} />
         ) : (
-          <View
-            style={[styles.legendDot, {backgroundColor: tones[tone].accent}]}
-          />
+          <LegendDot tone={tone} />
         )}
         <Row fill wrap gap="none" justify="space-between">
           <Text variant="value">{label}</Text>

@@ -13,10 +13,11 @@ import {
   Touchable,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useIsDesk} from '../../../navigation/LayoutProvider';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
 import {STATE_TONES} from '../../workOrders/describeState';
-import {useStyles} from '../HomeScreen.styles';
+import {COLUMN_CHART_HEIGHTS, useStyles} from '../HomeScreen.styles';
 import {ColumnChart, getColumnHeight} from './charts';
 
 const selectCounts = weakMapMemoize(countOpenTickets);
@@ -26,6 +27,7 @@ export function TicketsPanel() {
   const styles = useStyles();
   const {formatNumber} = useFormatter();
   const navigation = useAppNavigation();
+  const height = COLUMN_CHART_HEIGHTS[useIsDesk() ? 'desk' : 'phone'];
   const {data: counts} = useRecordQuery(
     async reader => selectCounts(await reader.listSummaries('tickets')),
     [],
@@ -39,6 +41,11 @@ export function TicketsPanel() {
     figure: counts ? formatNumber(counts[state]) : EMPTY_VALUE,
   }));
 
+  function getCountMargins(value: number) {
+    const columnHeight = getColumnHeight(value, {values, height});
+    return {marginTop: height - columnHeight, marginBottom: columnHeight};
+  }
+
   return (
     <GradientPanel
       tone="violet"
@@ -49,25 +56,20 @@ export function TicketsPanel() {
       style={styles.panel}>
       <View style={styles.panelContent}>
         <Row gap="none" align="flex-start">
-          <ColumnChart values={values} />
+          <ColumnChart values={values} height={height} />
           {values.map(({state, value, label, figure}) => (
             <Touchable
               key={state}
               aria-label={`${label}: ${figure}`}
               onPress={() => navigation.navigate('Tickets', {filter: state})}
               style={styles.column}>
-              <View
-                style={[
-                  styles.columnPlot,
-                  {paddingBottom: getColumnHeight(value, {values})},
-                ]}>
-                <Text
-                  variant="button"
-                  align="center"
-                  maxFontSizeMultiplier={1.2}>
-                  {figure}
-                </Text>
-              </View>
+              <Text
+                variant="button"
+                align="center"
+                maxFontSizeMultiplier={1.15}
+                style={[styles.columnCount, getCountMargins(value)]}>
+                {figure}
+              </Text>
               <Text variant="caption" align="center">
                 {label}
               </Text>

@@ -8,7 +8,6 @@ import {VictoryBar, VictoryPie} from 'victory-native';
 import type {Tone} from '../../../components';
 import {useTheme} from '../../../theme/useTheme';
 import {
-  COLUMN_CHART_HEIGHT,
   DONUT_SIZE,
   DONUT_THICKNESS,
   STACKED_BAR_HEIGHT,
@@ -23,6 +22,10 @@ const SEGMENT_GAP = 2;
 
 interface ChartProps {
   values: {value: number; tone: Tone}[];
+}
+
+interface ColumnChartProps extends ChartProps {
+  height: number;
 }
 
 const MARK_STYLE = {
@@ -64,21 +67,24 @@ export function DonutChart(props: ChartProps) {
 }
 
 /** A value above zero is always tall enough to show its rounded top. */
-export function getColumnHeight(value: number, {values}: ChartProps): number {
+export function getColumnHeight(
+  value: number,
+  {values, height}: ColumnChartProps,
+): number {
   if (value === 0) {
     return 0;
   }
   const maxValue = Math.max(...values.map(entry => entry.value));
-  return Math.max(COLUMN_RADIUS, (value / maxValue) * COLUMN_CHART_HEIGHT);
+  return Math.max(COLUMN_RADIUS, (value / maxValue) * height);
 }
 
-export function ColumnChart({values}: ChartProps) {
+export function ColumnChart({values, height}: ColumnChartProps) {
   const styles = useStyles();
   const {tones} = useTheme();
   const columns = values
     .map(({value, tone}, index) => ({
       x: index + 0.5,
-      y: getColumnHeight(value, {values}),
+      y: getColumnHeight(value, {values, height}),
       fill: tones[tone].accent,
     }))
     .filter(({y}) => y > 0);
@@ -86,15 +92,15 @@ export function ColumnChart({values}: ChartProps) {
     <View aria-hidden style={[styles.chartLayer, styles.columnChart]}>
       <Svg
         width="100%"
-        height={COLUMN_CHART_HEIGHT}
-        viewBox={`0 0 ${VIEW_BOX_WIDTH} ${COLUMN_CHART_HEIGHT}`}
+        height={height}
+        viewBox={`0 0 ${VIEW_BOX_WIDTH} ${height}`}
         preserveAspectRatio="none">
         <VictoryBar
           standalone={false}
           width={VIEW_BOX_WIDTH}
-          height={COLUMN_CHART_HEIGHT}
+          height={height}
           padding={0}
-          domain={{x: [0, values.length], y: [0, COLUMN_CHART_HEIGHT]}}
+          domain={{x: [0, values.length], y: [0, height]}}
           barWidth={COLUMN_WIDTH}
           cornerRadius={{top: COLUMN_RADIUS}}
           data={columns}

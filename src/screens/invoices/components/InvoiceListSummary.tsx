@@ -25,7 +25,11 @@ export function InvoiceListSummary({
       tone="amber"
       icon="payments"
       title={t(`invoices.totals.${filter}`)}>
-      <Row wrap align="baseline" justify="space-between">
+      <Row
+        testID="invoice-summary"
+        wrap
+        align="baseline"
+        justify="space-between">
         <Text variant="figure">{formatMoney(amount, company)}</Text>
         <Text variant="value" color="label">
           {t('invoices.count', {count, formattedCount: formatNumber(count)})}
