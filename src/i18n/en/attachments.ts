@@ -7,6 +7,8 @@ export const attachments = {
     gallery: 'Gallery',
     previous: 'Previous photo',
     next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     deniedTitle: 'Camera access is off',
     denied: 'Allow Lastspan to use the camera and photos, then try again.',
     unavailable: 'Could not open the camera or gallery',
@@ -15,7 +17,7 @@ export const attachments = {
   },
   signature: {
     pad: 'Signature pad',
-    instruction: 'Sign in the white area',
+    instruction: 'Sign on the line',
     tapToSign: 'Tap to sign',
     signAgain: 'Sign again',
     clear: 'Clear',
@@ -29,6 +31,7 @@ export const attachments = {
   },
   problems: {
     too_many_photos: 'At most {{max}} photos can be attached',
+    unsupported_image: 'Choose a JPEG or PNG image',
     location_required: 'A contract signature needs its location',
     contract_needs_ticket: 'A contract can only be signed on a ticket',
   },

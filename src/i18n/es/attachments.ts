@@ -9,6 +9,8 @@ export const attachments: typeof english = {
     gallery: 'Galería',
     previous: 'Foto anterior',
     next: 'Foto siguiente',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
     deniedTitle: 'El acceso a la cámara está desactivado',
     denied:
       'Permite que Lastspan use la cámara y las fotos e inténtalo de nuevo.',
@@ -18,7 +20,7 @@ export const attachments: typeof english = {
   },
   signature: {
     pad: 'Área de firma',
-    instruction: 'Firme en el área blanca',
+    instruction: 'Firme sobre la línea',
     tapToSign: 'Toca para firmar',
     signAgain: 'Firmar de nuevo',
     clear: 'Borrar',
@@ -32,6 +34,7 @@ export const attachments: typeof english = {
   },
   problems: {
     too_many_photos: 'Se pueden adjuntar {{max}} fotos como máximo',
+    unsupported_image: 'Elige una imagen JPEG o PNG',
     location_required: 'La firma del contrato necesita su ubicación',
     contract_needs_ticket: 'Un contrato solo se firma en un ticket',
   },

@@ -9,6 +9,8 @@ export const attachments: typeof english = {
     gallery: 'Galeria',
     previous: 'Foto anterior',
     next: 'Próxima foto',
+    zoomIn: 'Ampliar',
+    zoomOut: 'Reduzir',
     deniedTitle: 'O acesso à câmera está desativado',
     denied: 'Permita que o Lastspan use a câmera e as fotos e tente de novo.',
     unavailable: 'Não foi possível abrir a câmera ou a galeria',
@@ -17,7 +19,7 @@ export const attachments: typeof english = {
   },
   signature: {
     pad: 'Área de assinatura',
-    instruction: 'Assine na área branca',
+    instruction: 'Assine sobre a linha',
     tapToSign: 'Toque para assinar',
     signAgain: 'Assinar de novo',
     clear: 'Limpar',
@@ -31,6 +33,7 @@ export const attachments: typeof english = {
   },
   problems: {
     too_many_photos: 'É possível anexar no máximo {{max}} fotos',
+    unsupported_image: 'Escolha uma imagem JPEG ou PNG',
     location_required: 'A assinatura do contrato precisa da localização',
     contract_needs_ticket: 'Um contrato só pode ser assinado em um chamado',
   },

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {addAttachment} from '../../../domain/attachments/addAttachment';
 import type {AttachmentKind} from '../../../domain/attachments/records';
-import {contractTermsSchema} from '../../../domain/documents/records';
+import type {ContractTerms} from '../../../domain/documents/records';
 import {
   getParentFields,
   type WorkOrder,
@@ -19,8 +19,8 @@ export const capturedSignatureSchema = z.object({
   fix: z
     .object({lat: z.number(), lng: z.number(), accuracyMeters: z.number()})
     .nullable(),
-  /** With a contract signature: exactly what the customer was shown. */
-  terms: contractTermsSchema.optional(),
+  /** With a contract signature: exactly what the customer was shown. The write validates it. */
+  terms: z.custom<ContractTerms>().optional(),
 });
 export type CapturedSignature = z.output<typeof capturedSignatureSchema>;
 

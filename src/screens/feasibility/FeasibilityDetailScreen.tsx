@@ -4,12 +4,11 @@ import {toWorkOrder} from '../../../domain/workOrders/workOrder';
 import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {usePermission} from '../../store/hooks';
+import {usePermission, useRecordOrFetch} from '../../store/hooks';
 import {PhotosCard} from '../attachments/components/PhotosCard';
 import {SignatureCard} from '../attachments/components/SignatureCard';
 import {HistoryCard} from '../workOrders/components/HistoryCard';
 import {describeState} from '../workOrders/describeState';
-import {useWorkOrderRecord} from '../workOrders/hooks/useWorkOrderRecord';
 import {ConversionCard} from './components/ConversionCard';
 import {FeasibilityContactCard} from './components/FeasibilityContactCard';
 import {FeasibilityFactsCard} from './components/FeasibilityFactsCard';
@@ -53,7 +52,7 @@ function FeasibilityDetail({feasibility}: {feasibility: Feasibility}) {
 export function FeasibilityDetailScreen({
   route,
 }: ScreenProps<'FeasibilityDetail'>) {
-  const {data: feasibility, isLoading} = useWorkOrderRecord(
+  const {data: feasibility, isLoading} = useRecordOrFetch(
     'feasibilities',
     route.params.feasibilityId,
   );

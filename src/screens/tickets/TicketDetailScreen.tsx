@@ -9,6 +9,7 @@ import {
   Text,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
+import {useRecordOrFetch} from '../../store/hooks';
 import {PhotosCard} from '../attachments/components/PhotosCard';
 import {SignatureCard} from '../attachments/components/SignatureCard';
 import {TicketDocumentsCard} from '../documents/components/TicketDocumentsCard';
@@ -16,7 +17,6 @@ import {CollectedInfoCard} from '../ftth/components/CollectedInfoCard';
 import {TicketMaterialsCard} from '../stock/components/TicketMaterialsCard';
 import {HistoryCard} from '../workOrders/components/HistoryCard';
 import {describeState} from '../workOrders/describeState';
-import {useWorkOrderRecord} from '../workOrders/hooks/useWorkOrderRecord';
 import {joinFacts} from '../workOrders/joinFacts';
 import {TicketCustomerCard} from './components/TicketCustomerCard';
 import {TicketFactsCard} from './components/TicketFactsCard';
@@ -61,7 +61,7 @@ function TicketDetail({ticket}: {ticket: Ticket}) {
 }
 
 export function TicketDetailScreen({route}: ScreenProps<'TicketDetail'>) {
-  const {data: ticket, isLoading} = useWorkOrderRecord(
+  const {data: ticket, isLoading} = useRecordOrFetch(
     'tickets',
     route.params.ticketId,
   );

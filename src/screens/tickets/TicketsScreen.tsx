@@ -13,6 +13,7 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const canViewRequests = usePermission('feasibility.view');
+  const isDispatcher = usePermission('ticket.assign');
   const {filter, segment} = route.params ?? {};
   const showsRequests = canViewRequests && segment === 'feasibility';
   const segments = canViewRequests && (
@@ -37,6 +38,7 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
       type="ticket"
       title={t('tickets.title')}
       states={TICKET_STATES}
+      defaultFilter={isDispatcher ? 'unfinished' : 'mine'}
       filterParam={filter}
       headerContent={segments}
       addAction={{

@@ -12,3 +12,4 @@ export * from './sessionHooks';
 export * from './syncHooks';
 export * from './useDraft';
 export * from './writeHooks';
+export {useRecordOrFetch} from './useRecordOrFetch';

@@ -26,7 +26,7 @@ export function AttachmentImage({attachment, label}: AttachmentImageProps) {
         accessible={!isThumbnail}
         aria-label={label}
         resizeMode={isThumbnail ? 'cover' : 'contain'}
-        style={styles.image}
+        style={styles.fill}
       />
     );
   }

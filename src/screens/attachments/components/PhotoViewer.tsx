@@ -1,11 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Attachment} from '../../../../domain/attachments/records';
-import {Dialog, IconButton, Row, Text, Column} from '../../../components';
+import {Column, Dialog, IconButton, Row, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useOperatorNames} from '../../workOrders/hooks/useOperatorNames';
 import {joinFacts} from '../../workOrders/joinFacts';
 import {AttachmentImage} from './AttachmentImage';
+import {ZoomView} from './ZoomView';
+
+const ZOOM_SCALE = 3;
 
 interface PhotoViewerProps {
   photos: readonly Attachment[];
@@ -22,6 +25,7 @@ export function PhotoViewer({
   const {formatDateTime} = useFormatter();
   const getOperatorName = useOperatorNames();
   const [index, setIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
   const photo = photos[index];
   const label = t('attachments.photos.label', {
     position: index + 1,
@@ -33,8 +37,10 @@ export function PhotoViewer({
   }
   return (
     <Dialog size="large" scroll={false} title={label} onDismiss={onDismiss}>
-      <AttachmentImage key={photo.id} attachment={photo} label={label} />
-      <Row>
+      <ZoomView scale={isZoomed ? ZOOM_SCALE : 1}>
+        <AttachmentImage key={photo.id} attachment={photo} label={label} />
+      </ZoomView>
+      <Row gap="none">
         <IconButton
           icon="chevron-left"
           label={t('attachments.photos.previous')}
@@ -49,6 +55,15 @@ export function PhotoViewer({
             )}
           </Text>
         </Column>
+        <IconButton
+          icon={isZoomed ? 'zoom-out' : 'zoom-in'}
+          label={t(
+            isZoomed
+              ? 'attachments.photos.zoomOut'
+              : 'attachments.photos.zoomIn',
+          )}
+          onPress={() => setIsZoomed(!isZoomed)}
+        />
         <IconButton
           icon="chevron-right"
           label={t('attachments.photos.next')}

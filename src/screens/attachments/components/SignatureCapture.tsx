@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {createId} from '../../../../domain/core/ids';
 import {refuse} from '../../../../domain/core/result';
 import type {Outcome} from '../../../api/failures';
@@ -21,7 +21,10 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {CapturedSignature} from '../capturedSignature';
 import {useCurrentLocation} from '../hooks/useCurrentLocation';
 import {useStyles} from './attachments.styles';
-import {SigningLocationStatus} from './SigningLocationCard';
+import {SigningLocationCard} from './SigningLocationCard';
+
+const MAX_PAD_HEIGHT = 260;
+const MAX_PAD_WINDOW_FRACTION = 0.45;
 
 interface SignatureCaptureProps {
   title: string;
@@ -42,6 +45,10 @@ export function SignatureCapture({
   const {setOptions} = useNavigation();
   const {goBack} = useAppNavigation();
   const currentLocation = useCurrentLocation();
+  const padHeight = Math.min(
+    MAX_PAD_HEIGHT,
+    useWindowDimensions().height * MAX_PAD_WINDOW_FRACTION,
+  );
   const padRef = useRef<SignaturePadHandle>(null);
 
   useLayoutEffect(() => setOptions({gestureEnabled: false}), [setOptions]);
@@ -90,19 +97,27 @@ export function SignatureCapture({
         </>
       }>
       <Column style={styles.padScreen}>
-        <Text color="label" align="center">
-          {t('attachments.signature.instruction')}
-        </Text>
-        <View style={[styles.signatureFrame, styles.pad]}>
+        <View style={[styles.signatureFrame, {height: padHeight}]}>
           <views.SignaturePad
             ref={padRef}
             accessibilityLabel={t('attachments.signature.pad')}
             onChange={onChange}
-            style={styles.image}
+            style={styles.fill}
           />
+          <View style={styles.signingLine} />
         </View>
-        <FormError form={form} />
-        <SigningLocationStatus location={currentLocation.result} />
+        <ScrollView tabIndex={0}>
+          <Column>
+            <FormError form={form} />
+            <Text color="label" align="center">
+              {t('attachments.signature.instruction')}
+            </Text>
+            <SigningLocationCard
+              location={currentLocation.result}
+              onRefresh={currentLocation.refreshLocation}
+            />
+          </Column>
+        </ScrollView>
       </Column>
     </DetailScreen>
   );

@@ -51,7 +51,7 @@ export function SignaturePreview({
           aria-label={label}
           source={{uri}}
           resizeMode="contain"
-          style={styles.image}
+          style={styles.fill}
         />
       )}
     </View>

@@ -18,7 +18,7 @@ export type SigningLocation =
   | LocationFailure;
 
 /** `location` is undefined while the first fix is pending. */
-export function SigningLocationStatus({
+function SigningLocationStatus({
   location,
 }: {
   location: SigningLocation | undefined;
@@ -75,7 +75,7 @@ export function SigningLocationStatus({
 
 interface SigningLocationCardProps {
   location: SigningLocation | undefined;
-  onRefresh: () => Promise<void>;
+  onRefresh: () => Promise<unknown>;
 }
 
 export function SigningLocationCard({

@@ -1,7 +1,8 @@
+import {lightColors} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 
 export const useStyles = createStyles(({colors, radius, spacing}) => ({
-  image: {flex: 1},
+  fill: {flex: 1},
   centered: {
     flex: 1,
     alignItems: 'center',
@@ -14,6 +15,8 @@ export const useStyles = createStyles(({colors, radius, spacing}) => ({
     height: 74,
     overflow: 'hidden',
     borderRadius: radius.inset,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.inset,
   },
   /** White in both themes, like the image in it. */
@@ -26,6 +29,21 @@ export const useStyles = createStyles(({colors, radius, spacing}) => ({
   },
   signaturePreview: {height: 132},
   emptySignature: {borderStyle: 'dashed'},
-  padScreen: {flex: 1, padding: spacing.lg},
-  pad: {flex: 1, maxHeight: 280},
+  padScreen: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 600,
+    alignSelf: 'center',
+    padding: spacing.lg,
+    paddingBottom: 0,
+  },
+  signingLine: {
+    position: 'absolute',
+    right: spacing.xxl,
+    bottom: '22%',
+    left: spacing.xxl,
+    height: 1,
+    backgroundColor: lightColors.inputBorder,
+    pointerEvents: 'none',
+  },
 }));

@@ -24,6 +24,7 @@ export function FeasibilityList(listProps: FeasibilityListProps) {
       type="feasibility"
       title={t('feasibility.title')}
       states={FEASIBILITY_STATES}
+      defaultFilter="unfinished"
       addAction={{
         label: t('feasibility.newRequest'),
         onPress: () => navigation.navigate('FeasibilityForm'),

@@ -35,8 +35,9 @@ interface WorkOrderListProps<Item> {
   type: ParentType;
   title: string;
   states: readonly WorkOrderState[];
-  /** The route's `filter` param. An absent or unknown value selects the default. */
+  /** The route's `filter` param. An absent or unknown value selects `defaultFilter`. */
   filterParam: string | undefined;
+  defaultFilter: WorkOrderFilter;
   headerContent?: ReactNode;
   addAction: {label: string; onPress: () => void};
   empty: {icon: IconName; title: string};
@@ -51,6 +52,7 @@ export function WorkOrderList<Item extends {id: string}>({
   title,
   states,
   filterParam,
+  defaultFilter,
   headerContent,
   addAction,
   empty,
@@ -62,7 +64,7 @@ export function WorkOrderList<Item extends {id: string}>({
   const toast = useToast();
   const {operatorId} = useActor();
   const canCreate = usePermission(`${type}.create`);
-  const defaultFilter = usePermission('ticket.assign') ? 'unfinished' : 'mine';
+
   const collection = PARENT_COLLECTIONS[type];
   const filterOptions: {value: WorkOrderFilter; label: string}[] = [
     {value: 'mine', label: t('tickets.list.mine')},
