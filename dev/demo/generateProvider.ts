@@ -6,6 +6,7 @@ import {generateFeasibilities} from './feasibility';
 import {generateFtth, generateOlts} from './ftth';
 import {generateInvoices} from './invoices';
 import {generateMapFeatures} from './map';
+import {generateNotifications} from './notifications';
 import {generateLoans, generateStock} from './stock';
 import {generateTickets} from './tickets';
 
@@ -37,6 +38,7 @@ export function generateProvider({
   generateLoans(demo);
   generateTickets(demo, monthCount);
   generateFeasibilities(demo);
+  generateNotifications(demo);
   generateInvoices(demo, monthCount);
   return {records: demo.records};
 }
