@@ -1,5 +1,2 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
-};
+// Extends React Native's transforms with the constants that Expo modules expect.
+module.exports = {presets: ['babel-preset-expo']};

@@ -24,6 +24,23 @@ const REACT_NATIVE_PACKAGES = [
   'victory',
 ];
 
+/** Packages without Flow or native component specs, so they do not need Babel. */
+const SWC_PACKAGES = [
+  ...ESM_PACKAGES,
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-native-paper',
+  'react-redux',
+  'victory',
+];
+
+const swcTransformer = [
+  '@swc/jest',
+  {jsc: {transform: {react: {runtime: 'automatic'}}}},
+];
+
 function ignoreAllExcept(packageNames) {
   return [`node_modules/(?!(.*/node_modules/)?(${packageNames.join('|')}))`];
 }
@@ -44,6 +61,12 @@ module.exports = {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/{__tests__,src,dev}/**/*.test.tsx'],
+      // SWC is much faster. The preset's Babel transform takes the remaining files.
+      transform: {
+        '^(?!.*node_modules).+\\.tsx?$': swcTransformer,
+        [`node_modules/(${SWC_PACKAGES.join('|')}).+\\.[jt]sx?$`]:
+          swcTransformer,
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
       transformIgnorePatterns: ignoreAllExcept([
         ...ESM_PACKAGES,
