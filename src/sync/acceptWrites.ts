@@ -1,5 +1,4 @@
 import {
-  buildRecordSet,
   flattenRecordSet,
   type CollectionName,
   type RecordEntry,
@@ -10,6 +9,7 @@ import type {
 } from '../../domain/core/defineWrite';
 import {getBases, type PendingChange, type Queue} from './outbox/PendingChange';
 import type {Replica} from './Replica';
+import {selectCacheableRecords} from './selectCacheableRecords';
 
 /** A write of this device that the server has applied. */
 export interface AcceptedWrite {
@@ -56,6 +56,9 @@ export function dequeueAcceptedWrites(
 export function storeAcceptedWrite(replica: Replica, write: AcceptedWrite) {
   return replica.update({
     editQueue: queue => dequeueAcceptedWrites(replica, queue, [write]),
-    records: {changed: buildRecordSet(listResponseRecords(write))},
+    records: selectCacheableRecords(
+      replica.profile,
+      listResponseRecords(write),
+    ),
   });
 }

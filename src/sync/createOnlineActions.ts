@@ -17,6 +17,7 @@ import {fail, SUCCESS, type Outcome} from '../api/failures';
 import {getEntryKey} from './outbox/overlay';
 import type {Queue} from './outbox/PendingChange';
 import {pushQueue} from './push';
+import {selectCacheableRecords} from './selectCacheableRecords';
 import type {SyncContext} from './SyncContext';
 import type {SyncRounds} from './SyncRounds';
 
@@ -112,12 +113,11 @@ export function createOnlineActions(context: SyncContext, rounds: SyncRounds) {
         if (!page.ok) {
           return page;
         }
-        const {records, next} = page.value;
-        for (const entry of flattenRecordSet(records)) {
-          rounds.retainedKeys.add(getEntryKey(entry));
-        }
-        await replica.update({records: {changed: records}});
-        return accept(next);
+        const entries = flattenRecordSet(page.value.records);
+        entries.forEach(entry => rounds.retainedKeys.add(getEntryKey(entry)));
+        const records = selectCacheableRecords(replica.profile, entries);
+        await replica.update({records});
+        return accept(page.value.next);
       })
       .catch(rounds.handleStorageError);
   }

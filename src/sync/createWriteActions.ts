@@ -94,7 +94,9 @@ async function exchangeWrite(
     return accept({id});
   }
   if (outcome.problem.code === 'conflict') {
-    await replica.update({records: getConflictRecords(outcome.problem)});
+    await replica.update({
+      records: getConflictRecords(replica.profile, outcome.problem),
+    });
   }
   return outcome;
 }

@@ -1,6 +1,6 @@
 /** Sends the queue, one change at a time and in order. */
 import {checkHealth} from '../../domain/auth/endpoints';
-import {buildRecordSet, COLLECTION_NAMES} from '../../domain/core/collections';
+import {COLLECTION_NAMES} from '../../domain/core/collections';
 import {getHttpStatus, isProblemCode} from '../../domain/core/problems';
 import {SUCCESS, type Failure, type Outcome} from '../api/failures';
 import {changeDropped} from '../store/outboxSlice';
@@ -18,6 +18,8 @@ import {
   markPossiblyApplied,
   moveToConflicts,
 } from './outbox/queueTransitions';
+import {selectCacheableRecords} from './selectCacheableRecords';
+import type {Profile} from './session';
 import type {SyncContext} from './SyncContext';
 
 const HEALTH_TIMEOUT_MS = 5000;
@@ -31,10 +33,13 @@ export function isTransientFailure({code}: Failure): boolean {
 }
 
 /** The server's copy that a 409 carries. */
-export function getConflictRecords({current, params}: Failure): CacheUpdate {
+export function getConflictRecords(
+  profile: Profile,
+  {current, params}: Failure,
+): CacheUpdate {
   const collection = COLLECTION_NAMES.find(name => name === params?.collection);
   const entries = collection && current ? [{collection, record: current}] : [];
-  return {changed: buildRecordSet(entries)};
+  return selectCacheableRecords(profile, entries);
 }
 
 async function storeRefusal(
@@ -45,7 +50,7 @@ async function storeRefusal(
   if (failure.code === 'conflict') {
     return replica.update({
       editQueue: queue => moveToConflicts(queue, change.id, failure),
-      records: getConflictRecords(failure),
+      records: getConflictRecords(replica.profile, failure),
     });
   }
   if (failure.code === 'forbidden') {

@@ -14,9 +14,9 @@ import {createStockMove} from '../../../domain/stock/createStockMove';
 import {getArchivePage, pullChanges} from '../../../domain/sync/endpoints';
 import {createTicket} from '../../../domain/tickets/createTicket';
 import {PNG_BYTES} from '../../../server/__tests__/support/buildRecords';
-import {unwrapOutcome} from '../../../src/sync/__tests__/support/TestApp';
 import {generateProvider} from '../../demo/generateProvider';
 import {DEMO_LOGINS} from '../../demo/logins';
+import {unwrapOutcome} from '../../testHelpers';
 import {
   signIn,
   startMemoryBackend,

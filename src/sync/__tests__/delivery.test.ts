@@ -1,3 +1,4 @@
+import {flushPromises} from '../../../dev/testHelpers';
 import {addNote} from '../../../domain/history/addNote';
 import {createStockMove} from '../../../domain/stock/createStockMove';
 import {changeTicketState} from '../../../domain/tickets/changeTicketState';
@@ -11,7 +12,6 @@ import {
   product,
   ticket,
 } from './support/createScenario';
-import {flushPromises} from './support/TestApp';
 
 const moveInput = {productId: product.id, type: 'in', qty: 1} as const;
 

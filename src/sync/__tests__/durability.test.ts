@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {flushPromises} from '../../../dev/testHelpers';
 import {addAttachment} from '../../../domain/attachments/addAttachment';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
 import {addNote} from '../../../domain/history/addNote';
@@ -16,7 +17,7 @@ import {
   START_TIME,
   ticket,
 } from './support/createScenario';
-import {flushPromises, type TestApp} from './support/TestApp';
+import type {TestApp} from './support/TestApp';
 
 const customerEdit = {id: customer.id, name: 'Ana Silva'};
 

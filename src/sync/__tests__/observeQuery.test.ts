@@ -1,7 +1,8 @@
+import {flushPromises} from '../../../dev/testHelpers';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
 import {addNote} from '../../../domain/history/addNote';
 import {createScenario, customer, noteInput} from './support/createScenario';
-import {flushPromises, type TestApp} from './support/TestApp';
+import type {TestApp} from './support/TestApp';
 
 const nameEdit = {id: customer.id, name: 'Ana Silva'};
 

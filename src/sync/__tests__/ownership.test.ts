@@ -1,13 +1,18 @@
 import {z} from 'zod';
+import {flushPromises} from '../../../dev/testHelpers';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
+import {updateService} from '../../../domain/services/updateService';
+import {createStockMove} from '../../../domain/stock/createStockMove';
 import {createTicket} from '../../../domain/tickets/createTicket';
 import {
   attachImage,
   createScenario,
   customer,
+  product,
+  service,
   ticket,
 } from './support/createScenario';
-import {flushPromises, type TestApp} from './support/TestApp';
+import type {TestApp} from './support/TestApp';
 
 const nameEdit = {id: customer.id, name: 'Ana Silva'};
 
@@ -203,5 +208,51 @@ test('settings survive a sign-out and a restart', async () => {
     theme: 'dark',
     language: null,
     notifications: {assigned: true},
+  });
+});
+
+describe('a permission that changes and changes back between two pulls', () => {
+  test('leaves no unreadable record in the cache', async () => {
+    const {app, database, editOnServer} = await createScenario();
+    const {id: groupId, perms} = app.state.session.profile!.group;
+    const otherProduct = (
+      await database.find('products', 'sku', product.sku)
+    ).find(({id}) => id !== product.id)!;
+    await app.save(createStockMove, {
+      productId: product.id,
+      type: 'transfer',
+      qty: 1,
+      toGroupId: otherProduct.stockGroupId,
+    });
+    await editOnServer('permission-groups', groupId, {
+      perms: [...perms, 'admin.manage'],
+    });
+    await app.syncWithFault('pullChanges', 'timeout');
+    await editOnServer('permission-groups', groupId, {perms});
+    await app.sync();
+
+    expect(await app.getRecord('products', otherProduct.id)).toBeUndefined();
+  });
+
+  test('leaves no readable field out of the cache', async () => {
+    const {app, editOnServer, revokePermission} = await createScenario();
+    const {id: groupId, perms} = app.state.session.profile!.group;
+    const bases = {[`services/${service.id}`]: service.updatedAt};
+    await editOnServer('services', service.id, {plan: 'Office plan'});
+    await app.sync();
+    await app.save(
+      updateService,
+      {id: service.id, plan: 'Local plan'},
+      {bases},
+    );
+    await revokePermission('service.credentials');
+    await app.syncWithFault('pullChanges', 'timeout');
+    await editOnServer('permission-groups', groupId, {perms});
+    await app.sync();
+
+    expect(await app.getRecord('services', service.id)).toHaveProperty(
+      'pppoePass',
+      service.pppoePass,
+    );
   });
 });

@@ -1,3 +1,4 @@
+import {flushPromises} from '../../../dev/testHelpers';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
 import {createFeasibility} from '../../../domain/feasibility/createFeasibility';
 import {addNote} from '../../../domain/history/addNote';
@@ -13,7 +14,7 @@ import {
   START_TIME,
   ticket,
 } from './support/createScenario';
-import {flushPromises, type TestApp} from './support/TestApp';
+import type {TestApp} from './support/TestApp';
 
 const nameEdit = {id: customer.id, name: 'Ana Silva'};
 

@@ -12,7 +12,6 @@ import {createId} from '../../../../domain/core/ids';
 import {pullChanges, type SyncPage} from '../../../../domain/sync/endpoints';
 import type {Api, WriteMessage} from '../../../../src/api/Api';
 import {createHttpApi} from '../../../../src/api/createHttpApi';
-import {unwrapOutcome} from '../../../../src/sync/__tests__/support/TestApp';
 import {DEMO_LOGINS, type DemoRole} from '../../../demo/logins';
 import {createNodeTransfer} from '../../../memoryDevice/createNodeTransfer';
 import {MemoryFileStore} from '../../../memoryDevice/memoryServices';
@@ -20,6 +19,7 @@ import {createTemporaryDatabase, dropDatabase} from '../../../server/databases';
 import {startLocalServer} from '../../../server/startLocalServer';
 import {createMemoryApi} from '../../createMemoryApi';
 import {MemoryServer} from '../../MemoryServer';
+import {unwrapOutcome} from '../../../testHelpers';
 
 export interface Backend {
   serverUrl: string;

@@ -7,27 +7,15 @@ import {
 } from '../../../../dev/memoryApi/injectFaults';
 import type {MemoryServer} from '../../../../dev/memoryApi/MemoryServer';
 import {MemoryDevice} from '../../../../dev/memoryDevice/MemoryDevice';
+import {flushPromises, unwrapOutcome} from '../../../../dev/testHelpers';
 import type {CollectionName} from '../../../../domain/core/collections';
 import type {AnyWrite} from '../../../../domain/core/defineWrite';
 import type {Api} from '../../../api/Api';
-import type {Outcome} from '../../../api/failures';
 import {selectSyncStatus} from '../../../store/selectors';
 import {createSyncEngine, type SyncEngine} from '../../createSyncEngine';
 import type {SubmitInput, SubmitOptions} from '../../createWriteActions';
 
 export const SERVER_URL = 'https://lastspan.example';
-
-export function unwrapOutcome<Value>(outcome: Outcome<Value>): Value {
-  if (!outcome.ok) {
-    throw new Error(`Unexpected failure ${JSON.stringify(outcome.problem)}`);
-  }
-  return outcome.value;
-}
-
-/** Resolves when every promise that waits on no timer or real I/O has settled. */
-export function flushPromises(): Promise<void> {
-  return new Promise(resolve => setImmediate(resolve));
-}
 
 /** The sync engine on an in-memory device, connected to an in-memory server. */
 export class TestApp {
