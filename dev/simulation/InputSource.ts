@@ -1,12 +1,9 @@
-import type {
-  CollectionName,
-  RecordOf,
-} from '../../../../domain/core/collections';
-import type {Actor} from '../../../../domain/core/permissions';
-import type {RecordReader} from '../../../../domain/core/RecordReader';
-import {compareText} from '../../../../domain/core/text';
-import {UNSYNCED_VERSION} from '../../../../src/sync/outbox/PendingChange';
-import {DemoContext} from '../../../demo/DemoContext';
+import type {CollectionName, RecordOf} from '../../domain/core/collections';
+import type {Actor} from '../../domain/core/permissions';
+import type {RecordReader} from '../../domain/core/RecordReader';
+import {compareText} from '../../domain/core/text';
+import {UNSYNCED_VERSION} from '../../src/sync/outbox/PendingChange';
+import {DemoContext} from '../demo/DemoContext';
 
 /** Few candidates, so that devices keep meeting on the same records. */
 const CANDIDATE_COUNT = 2;

@@ -1,12 +1,12 @@
-import type {RecordKey} from '../../../../domain/core/collections';
-import type {WriteResponse} from '../../../../domain/core/defineWrite';
-import type {Outcome} from '../../../../src/api/failures';
+import type {RecordKey} from '../../domain/core/collections';
+import type {WriteResponse} from '../../domain/core/defineWrite';
+import type {Outcome} from '../../src/api/failures';
 import {
   getBases,
   type PendingChange,
   type Queue,
-} from '../../../../src/sync/outbox/PendingChange';
-import type {DemoRole} from '../../../demo/logins';
+} from '../../src/sync/outbox/PendingChange';
+import type {DemoRole} from '../demo/logins';
 
 export interface LedgerEntry {
   role: DemoRole;

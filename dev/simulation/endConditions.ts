@@ -1,21 +1,18 @@
 /** What must hold after every schedule. */
-import {isDeepStrictEqual} from 'node:util';
-import {createActor} from '../../../../domain/admin/records';
-import {selectReadableRecords} from '../../../../domain/core/access';
-import {
-  flattenRecordSet,
-  type RecordSet,
-} from '../../../../domain/core/collections';
-import type {RecordReader} from '../../../../domain/core/RecordReader';
-import {getSignedQuantity} from '../../../../domain/stock/StockLedger';
+import assert from 'node:assert/strict';
+import {createActor} from '../../domain/admin/records';
+import {selectReadableRecords} from '../../domain/core/access';
+import {flattenRecordSet, type RecordSet} from '../../domain/core/collections';
+import type {RecordReader} from '../../domain/core/RecordReader';
+import {getSignedQuantity} from '../../domain/stock/StockLedger';
 import {
   createExpiryTest,
   SYNCED_COLLECTIONS,
-} from '../../../../domain/sync/workingSet';
-import {selectActor} from '../../../../src/store/selectors';
-import {unwrapOutcome} from '../../../../src/sync/__tests__/support/TestApp';
-import type {PendingChange} from '../../../../src/sync/outbox/PendingChange';
-import {getDemoOperatorId} from '../../../demo/admin';
+} from '../../domain/sync/workingSet';
+import {selectActor} from '../../src/store/selectors';
+import type {PendingChange} from '../../src/sync/outbox/PendingChange';
+import {getDemoOperatorId} from '../demo/admin';
+import {unwrapOutcome} from '../testHelpers';
 import type {LedgerEntry} from './Ledger';
 import type {Run} from './runSchedule';
 import type {SimulatedDevice} from './SimulatedDevice';
@@ -31,35 +28,35 @@ async function readAllRecords(
 }
 
 /** A correct run gives each saved change exactly one of these. */
-function listFates(
+function listFinalStates(
   {results, wasForbidden, discard}: LedgerEntry,
   queued?: PendingChange,
 ): string[] {
-  const fates = Array.from(results, () => 'applied');
+  const states = Array.from(results, () => 'applied');
   if (queued) {
     // Nothing sendable is left, so a pending change is held back by an error.
-    fates.push(queued.status === 'pending' ? 'held back' : queued.status);
+    states.push(queued.status === 'pending' ? 'held back' : queued.status);
   }
-  if (discard === 'confirmed' || (discard && fates.length === 0)) {
-    fates.push('discarded');
+  if (discard === 'confirmed' || (discard && states.length === 0)) {
+    states.push('discarded');
   }
-  return wasForbidden && fates.length === 0 ? ['dropped'] : fates;
+  return wasForbidden && states.length === 0 ? ['dropped'] : states;
 }
 
 function checkChanges({ledger, devices}: Run): string[] {
   const queued = devices.flatMap(device => device.queue);
-  const allFates = Array.from(ledger.entries, ([changeId, entry]) => {
-    const fates = listFates(
+  const finalStates = Array.from(ledger.entries, ([changeId, entry]) => {
+    const states = listFinalStates(
       entry,
       queued.find(({id}) => id === changeId),
     );
-    if (fates.length !== 1) {
-      ledger.reportViolation(entry, `was ${fates.join(' and ') || 'lost'}`);
+    if (states.length !== 1) {
+      ledger.reportViolation(entry, `was ${states.join(' and ') || 'lost'}`);
     }
-    return fates[0];
+    return states[0]!;
   });
-  expect(ledger.violations).toEqual([]);
-  return allFates;
+  assert.deepEqual(ledger.violations, []);
+  return finalStates;
 }
 
 function checkStock(records: Required<RecordSet>) {
@@ -83,8 +80,8 @@ function checkStock(records: Required<RecordSet>) {
     ...unitsOnHand,
     ...records.loans.filter(loan => loan.state === 'loaned'),
   ].flatMap(holder => holder.serialKey ?? []);
-  expect(unbalancedProducts).toEqual([]);
-  expect(serials).toHaveLength(new Set(serials).size);
+  assert.deepEqual(unbalancedProducts, []);
+  assert.deepEqual(serials, [...new Set(serials)]);
 }
 
 function checkPorts(records: Required<RecordSet>) {
@@ -94,8 +91,8 @@ function checkPorts(records: Required<RecordSet>) {
     const box = records['map-features'].find(({id}) => id === ctoId);
     return !box || box.removedAt !== null || port! > box.ports!;
   });
-  expect(ports).toHaveLength(new Set(ports).size);
-  expect(linesOffTheirBox).toEqual([]);
+  assert.deepEqual(ports, [...new Set(ports)]);
+  assert.deepEqual(linesOffTheirBox, []);
 }
 
 /** Leaves out expired records, which a device evicts only once a day. */
@@ -132,16 +129,13 @@ async function checkCache(
   );
   const actual = indexWorkingSet(await workspace.runQuery(readAllRecords));
 
-  expect(selectActor(device.engine.store.getState())).toEqual(actor);
-  // `toEqual` is much slower, so it runs only to print a difference.
-  if (!isDeepStrictEqual(actual, expected)) {
-    expect(actual).toEqual(expected);
-  }
+  assert.deepEqual(selectActor(device.engine.store.getState()), actor);
+  assert.deepEqual(actual, expected);
 }
 
 /** Throws if a condition is broken. Returns what became of each saved change. */
 export async function checkEndConditions(run: Run): Promise<string[]> {
-  const fates = checkChanges(run);
+  const states = checkChanges(run);
   const records = (await readAllRecords(
     run.context.records,
   )) as Required<RecordSet>;
@@ -150,5 +144,5 @@ export async function checkEndConditions(run: Run): Promise<string[]> {
   for (const device of run.devices) {
     await checkCache(device, records);
   }
-  return fates;
+  return states;
 }

@@ -1,14 +1,14 @@
-import type {Permission} from '../../../../domain/core/permissions';
-import {buildCustomer} from '../../../../server/__tests__/support/buildRecords';
-import type {ServerContext} from '../../../../server/context';
-import {changeRecords} from '../../../../server/database/changeRecords';
-import {runTransaction} from '../../../../server/database/transaction';
-import {insertRows} from '../../../../server/database/writeRows';
-import {flushPromises} from '../../../../src/sync/__tests__/support/TestApp';
-import {findSendableChange} from '../../../../src/sync/outbox/queueTransitions';
-import {getDemoOperatorId} from '../../../demo/admin';
+import {createId} from '../../domain/core/ids';
+import type {Permission} from '../../domain/core/permissions';
+import type {ServerContext} from '../../server/context';
+import {changeRecords} from '../../server/database/changeRecords';
+import {runTransaction} from '../../server/database/transaction';
+import {insertRows} from '../../server/database/writeRows';
+import {findSendableChange} from '../../src/sync/outbox/queueTransitions';
+import {getDemoOperatorId} from '../demo/admin';
+import {flushPromises} from '../testHelpers';
 import type {Ledger} from './Ledger';
-import type {Action, Step} from './schedules';
+import type {Action, Resolution, Step} from './schedules';
 import type {SimulatedDevice} from './SimulatedDevice';
 import type {World} from './startWorld';
 
@@ -26,15 +26,24 @@ export interface Run {
 /** Inserts a row in a transaction that commits after later ones, and after pulls. */
 function beginSlowTransaction(context: ServerContext) {
   return new Promise<() => Promise<void>>((resolve, reject) => {
-    const committed = runTransaction(context, async transaction => {
-      await insertRows(transaction, 'customers', [buildCustomer()]);
-      await new Promise<void>(commit =>
-        resolve(() => {
-          commit();
-          return committed;
-        }),
-      );
-    }).catch(reject);
+    const committed: Promise<void> = runTransaction(
+      context,
+      async transaction => {
+        const id = createId();
+        const stockGroup = {
+          id,
+          name: id,
+          updatedAt: '2020-01-01T00:00:00.000Z',
+        };
+        await insertRows(transaction, 'stock-groups', [stockGroup]);
+        await new Promise<void>(commit =>
+          resolve(() => {
+            commit();
+            return committed;
+          }),
+        );
+      },
+    ).catch(reject);
   });
 }
 
@@ -62,25 +71,23 @@ function togglePermission(
   });
 }
 
-/** Takes the action on the first change that offers it. */
 async function resolveChange(
   {ledger}: Run,
   device: SimulatedDevice,
-  kind: 'retry' | 'discard' | 'reapply',
+  resolution: Resolution,
 ) {
-  const statuses = {
-    retry: ['error'],
-    reapply: ['conflict'],
-    discard: ['error', 'conflict'],
-  }[kind];
-  const change = device.queue.find(({status}) => statuses.includes(status));
-  if (!change) {
+  const change = device.queue.find(({status}) => status !== 'pending');
+  if (!change || !device.workspace) {
+    return;
+  }
+  const {retry, reapply, discard} = device.workspace.changeActions;
+  if (resolution === 'resend') {
+    await (change.status === 'error' ? retry(change.id) : reapply(change.id));
     return;
   }
   const entry = ledger.entries.get(change.id)!;
-  entry.discard = kind === 'discard' ? 'requested' : undefined;
-  const outcome = await device.workspace!.changeActions[kind](change.id);
-  entry.discard = kind === 'discard' && outcome.ok ? 'confirmed' : undefined;
+  entry.discard = 'requested';
+  entry.discard = (await discard(change.id)).ok ? 'confirmed' : undefined;
 }
 
 async function runAction(run: Run, device: SimulatedDevice, action: Action) {
@@ -94,16 +101,12 @@ async function runAction(run: Run, device: SimulatedDevice, action: Action) {
       for (let round = 0; round < action.roundCount; round++) {
         await device.sync();
       }
-      return undefined;
+      return action.resolution && resolveChange(run, device, action.resolution);
     case 'saveFormOpenedBeforeSync': {
       const submission = await device.fillForm(action.write);
       await device.sync();
       return submission && device.workspace?.submitWrites([submission]);
     }
-    case 'retry':
-    case 'discard':
-    case 'reapply':
-      return resolveChange(run, device, action.kind);
     case 'togglePermission':
       return togglePermission(run, operatorId, action.permission);
     case 'shiftClock':
@@ -130,16 +133,16 @@ async function runStep(
   const device = run.devices.find(candidate => candidate.role === role)!;
   await device.openApp();
   const {process, storage} = device.hardware;
-  device.requestFaults = requestFaults;
+  device.network.faults = requestFaults;
   storage.isFull = deviceFault === 'full_disk';
   process.remainingCallCount =
     typeof deviceFault === 'number' ? deviceFault : Infinity;
 
   await Promise.race([runAction(run, device, action), process.killed]);
   await flushPromises();
-  await device.waitForRequests();
+  await device.network.waitForRequests();
 
-  device.requestFaults = [];
+  device.network.faults = [];
   storage.isFull = false;
   process.remainingCallCount = Infinity;
 }

@@ -1,17 +1,20 @@
 /** A schedule is a list of steps, each on one device and under its own faults. */
 import fc from 'fast-check';
-import type {Permission} from '../../../../domain/core/permissions';
-import {findWrite} from '../../../../domain/core/writes';
-import {DEMO_LOGINS, type DemoRole} from '../../../demo/logins';
+import type {Permission} from '../../domain/core/permissions';
+import {findWrite} from '../../domain/core/writes';
+import {DEMO_LOGINS, type DemoRole} from '../demo/logins';
 import {GENERATOR_GROUPS} from './writeGenerators';
 
 export const ROLES = Object.keys(DEMO_LOGINS) as DemoRole[];
 
+/** The `write` faults spare other requests, so `/health` answers and attempts count. */
 const REQUEST_FAULTS = [
   'lost_request',
   'lost_reply',
-  'duplicated_request',
+  'duplicated_write',
   'server_error',
+  'write_error',
+  'lost_write_reply',
   'captive_portal',
   'disk_fills',
 ] as const;
@@ -30,10 +33,18 @@ export interface WriteChoice {
   seed: number;
 }
 
+/** `resend` is Retry for an error and Reapply for a conflict. */
+export type Resolution = 'resend' | 'discard';
+
 export type Action =
-  | {kind: 'save'; writes: WriteChoice[]; roundCount: number}
+  /** Saves `writes`, runs the rounds, then resolves the first error or conflict. */
+  | {
+      kind: 'save';
+      writes: WriteChoice[];
+      roundCount: number;
+      resolution: Resolution | null;
+    }
   | {kind: 'saveFormOpenedBeforeSync'; write: WriteChoice}
-  | {kind: 'retry' | 'discard' | 'reapply'}
   | {kind: 'togglePermission'; permission: Permission}
   | {kind: 'shiftClock'; dayCount: number}
   | {kind: 'revokeSession' | 'signOut' | 'restart' | 'toggleSlowTransaction'};
@@ -67,15 +78,15 @@ function generateAction(writeNames: string[]) {
   const permission = fc.constantFrom(...READ_PERMISSIONS, ...writePermissions);
   return chooseWeighted<Action>(
     [
-      12,
+      16,
       fc.record({
         kind: fc.constant('save'),
         writes: fc.array(write, {maxLength: 3}),
-        roundCount: fc.constantFrom(0, 0, 1, 1, 1, 3),
+        roundCount: fc.constantFrom(0, 0, 0, 1, 1, 3),
+        resolution: fc.constantFrom(null, 'resend', 'discard'),
       }),
     ],
     [2, fc.record({kind: fc.constant('saveFormOpenedBeforeSync'), write})],
-    [4, fc.record({kind: fc.constantFrom('retry', 'discard', 'reapply')})],
     [1, fc.record({kind: fc.constant('togglePermission'), permission})],
     [
       1,
@@ -114,11 +125,11 @@ function generateSteps(writeNames: string[]): fc.Arbitrary<Step[]> {
   return fc
     .tuple(
       fc.shuffledSubarray(ROLES, {minLength: ROLES.length}),
-      fc.array(step, {maxLength: 16, size: 'max'}),
+      fc.array(step, {maxLength: 12, size: 'max'}),
     )
     .map(([roles, steps]) =>
       steps.map(({roleIndex, ...fields}) => ({
-        role: roles[roleIndex],
+        role: roles[roleIndex]!,
         ...fields,
       })),
     );

@@ -1,17 +1,16 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import type {RecordSet} from '../../../../domain/core/collections';
-import {deriveId} from '../../../../domain/core/ids';
-import {buildInvoice} from '../../../../server/__tests__/support/buildRecords';
-import {generateProvider} from '../../../demo/generateProvider';
-import {MemoryDevice} from '../../../memoryDevice/MemoryDevice';
+import type {RecordSet} from '../../domain/core/collections';
+import {deriveId} from '../../domain/core/ids';
+import {generateProvider} from '../demo/generateProvider';
+import {MemoryDevice} from '../memoryDevice/MemoryDevice';
 import {
   createTemporaryDatabase,
   dropDatabase,
   queryOnce,
-} from '../../../server/databases';
-import {startLocalServer} from '../../../server/startLocalServer';
+} from '../server/databases';
+import {startLocalServer} from '../server/startLocalServer';
 import {restoreBaseline, saveBaseline} from './databaseBaseline';
 import {Ledger} from './Ledger';
 import {ROLES} from './schedules';
@@ -30,7 +29,8 @@ function buildRecords(): RecordSet {
     timeZone: 'UTC',
   });
   const now = new Date().toISOString();
-  const [{id: parentId, customerId}] = records.tickets!;
+  const parentId = records.tickets![0]!.id;
+  const unpaidInvoice = records.invoices!.find(({finishedAt}) => !finishedAt)!;
   const payment = {
     paid: true,
     paidAt: now,
@@ -39,14 +39,12 @@ function buildRecords(): RecordSet {
   } as const;
   return {
     ...records,
-    invoices: [{}, {}, payment].map((fields, index) =>
-      buildInvoice({
-        ...fields,
-        id: deriveId('invoice', String(index)),
-        number: index + 1,
-        customerId,
-      }),
-    ),
+    invoices: [{}, {}, payment].map((fields, index) => ({
+      ...unpaidInvoice,
+      ...fields,
+      id: deriveId('invoice', String(index)),
+      number: index + 1,
+    })),
     notifications: records.operators!.map(({id: operatorId}) => ({
       id: deriveId('notification', operatorId),
       operatorId,
@@ -68,7 +66,7 @@ async function startCaptivePortal() {
   const statuses = [200, 401, 403];
   let requestCount = 0;
   const portal = createServer((request, response) => {
-    response.statusCode = statuses[requestCount++ % statuses.length];
+    response.statusCode = statuses[requestCount++ % statuses.length]!;
     request.resume().on('end', () => response.end('<p>Log in to continue</p>'));
   });
   await once(portal.listen(0, '127.0.0.1'), 'listening');

@@ -6,19 +6,21 @@ type Generator = (source: InputSource) => Promise<Record<string, unknown>>;
 /** Writes without `requiresConnection` that the app never queues, with the reason. */
 export const EXEMPT_WRITES: Record<string, string> = {};
 
-const NEXT_TICKET_STATES = {
+const NEXT_TICKET_STATES: Record<string, string[]> = {
   open: ['assigned'],
   assigned: ['in_progress'],
   in_progress: ['on_hold', 'closed', 'closed', 'cancelled'],
   on_hold: ['in_progress'],
 };
 
-const NEXT_FEASIBILITY_STATES = {
+const NEXT_FEASIBILITY_STATES: Record<string, string[]> = {
   open: ['in_progress'],
   in_progress: ['feasible', 'not_feasible', 'cancelled'],
 };
 
-const isUnfinished = ({finishedAt}) => finishedAt === null;
+function isUnfinished({finishedAt}: {finishedAt: string | null}): boolean {
+  return finishedAt === null;
+}
 
 async function pickTicketAsParent(source: InputSource) {
   return {
@@ -67,7 +69,7 @@ export const GENERATOR_GROUPS: Record<string, Record<string, Generator>> = {
     }),
     async changeTicketState(source) {
       const {id, state} = await source.pickRecord('tickets', isUnfinished);
-      const to = source.pickItem(NEXT_TICKET_STATES[state]);
+      const to = source.pickItem(NEXT_TICKET_STATES[state]!);
       return {id, to, note: source.pickText(), resolution: source.pickText()};
     },
     addNote: async source => ({
@@ -112,7 +114,7 @@ export const GENERATOR_GROUPS: Record<string, Record<string, Generator>> = {
         'feasibilities',
         isUnfinished,
       );
-      return {id, to: source.pickItem(NEXT_FEASIBILITY_STATES[state])};
+      return {id, to: source.pickItem(NEXT_FEASIBILITY_STATES[state]!)};
     },
     convertFeasibility: async source => ({
       id: await source.pickId(
