@@ -1,9 +1,9 @@
 import '../../web/disableZodJit';
 import {createHttpApi} from '../../src/api/createHttpApi';
-import {createBrowserDevice} from '../../src/device/browser/createBrowserDevice';
-import {renderApp} from '../../web/renderApp';
+import {startApp} from '../../web/startApp';
 import {addStandIns} from '../addStandIns';
 
-const device = createBrowserDevice({googleMapsApiKey: null});
-const api = createHttpApi(device);
-renderApp(addStandIns(device, api), api);
+void startApp(device => {
+  const api = createHttpApi(device);
+  return {device: addStandIns(device, api), api};
+});
