@@ -19,12 +19,20 @@ import {
 
 const POLL_INTERVAL_MS = 700;
 
-/** Polls a running job, and syncs as soon as its step or state differs from the cached one. */
+function getProgressKey({provisionState, provisionJob}: FtthData): string {
+  return [
+    provisionState,
+    provisionJob?.currentStep,
+    provisionJob?.failure?.code,
+  ].join();
+}
+
+/** Polls a running job, and syncs as soon as its progress differs from the cached one. */
 function useProgressPolling(ftth: FtthData, isRunning: boolean) {
   const workspace = useWorkspace();
   const isOnline = useIsOnline();
   const {id} = ftth;
-  const cachedStep = ftth.provisionJob?.currentStep;
+  const cachedProgress = getProgressKey(ftth);
 
   useEffect(() => {
     if (!isRunning || !isOnline) {
@@ -38,16 +46,12 @@ function useProgressPolling(ftth: FtthData, isRunning: boolean) {
       isPolling = true;
       const outcome = await workspace.request(getFtth, {id});
       isPolling = false;
-      if (
-        outcome.ok &&
-        (outcome.value.provisionState !== 'requested' ||
-          outcome.value.provisionJob?.currentStep !== cachedStep)
-      ) {
+      if (outcome.ok && getProgressKey(outcome.value) !== cachedProgress) {
         workspace.requestSync();
       }
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [workspace, id, cachedStep, isRunning, isOnline]);
+  }, [workspace, id, cachedProgress, isRunning, isOnline]);
 }
 
 /** Returns the props of the "Provision" button (false without permission) and its dialog's state. */
