@@ -5,6 +5,7 @@ import {gradeSignal} from '../../domain/ftth/signalGrade';
 import type {HistoryEntry} from '../../domain/history/records';
 import type {Ticket} from '../../domain/tickets/records';
 import type {DocumentLocale} from './createDocumentLocale';
+import {drawSignalGauge} from './drawSignalGauge';
 import {drawSignature, type AttachmentWithImage} from './drawSignature';
 import {
   createFactCell,
@@ -17,6 +18,7 @@ import {
 import type {PdfWriter} from './pdf/PdfWriter';
 import {renderPdf} from './pdf/renderPdf';
 
+const READINGS_MIN_HEIGHT = 110;
 const PHOTO_HEIGHT = 180;
 const PHOTO_ROW_HEIGHT = 210;
 
@@ -44,7 +46,23 @@ function drawReadings(
     minimumFractionDigits: 1,
     maximumFractionDigits: 2,
   });
-  drawHeading(writer, t('report.readings'));
+  const formatSignal = ({signalDbm}: Reading) =>
+    signalDbm === null ? '' : `${signalFormat.format(signalDbm)} dBm`;
+  const formatGrade = (reading: Reading) =>
+    t(`signalGrades.${gradeSignal(reading)}`);
+
+  drawHeading(writer, t('report.readings'), READINGS_MIN_HEIGHT);
+  const lastReading = readings.at(-1);
+  if (lastReading && lastReading.signalDbm !== null) {
+    const params = {
+      signal: formatSignal(lastReading),
+      grade: formatGrade(lastReading),
+    };
+    writer.writeText(t('report.lastReading', params), 'strong');
+    writer.addSpace(4);
+    drawSignalGauge(writer, lastReading.signalDbm);
+    writer.addSpace(12);
+  }
   drawTable(
     writer,
     [
@@ -56,10 +74,8 @@ function drawReadings(
     readings.map(reading => [
       formatDateTime(reading.at),
       t(`readingSources.${reading.source}`),
-      reading.signalDbm === null
-        ? ''
-        : `${signalFormat.format(reading.signalDbm)} dBm`,
-      t(`signalGrades.${gradeSignal(reading)}`),
+      formatSignal(reading),
+      formatGrade(reading),
     ]),
   );
 }

@@ -43,6 +43,7 @@ export const englishTexts = {
   'report.technician': 'Technician',
   'report.resolution': 'Resolution',
   'report.readings': 'Signal readings',
+  'report.lastReading': 'Last reading: {{signal}} · {{grade}}',
   'report.time': 'Time',
   'report.source': 'Source',
   'report.signal': 'Signal',

@@ -45,6 +45,7 @@ export const spanishTexts: typeof englishTexts = {
   'report.technician': 'Técnico',
   'report.resolution': 'Resolución',
   'report.readings': 'Lecturas de señal',
+  'report.lastReading': 'Última lectura: {{signal}} · {{grade}}',
   'report.time': 'Fecha y hora',
   'report.source': 'Origen',
   'report.signal': 'Señal',

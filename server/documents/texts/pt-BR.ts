@@ -45,6 +45,7 @@ export const portugueseTexts: typeof englishTexts = {
   'report.technician': 'Técnico',
   'report.resolution': 'Solução',
   'report.readings': 'Leituras de sinal',
+  'report.lastReading': 'Última leitura: {{signal}} · {{grade}}',
   'report.time': 'Data e hora',
   'report.source': 'Origem',
   'report.signal': 'Sinal',
