@@ -134,7 +134,8 @@ export function createSyncEngine(environment: SyncEnvironment) {
         } else if (!active) {
           await restoreSession();
         }
-      } catch {
+      } catch (error) {
+        console.error('Cannot open the stored session', error);
         await closeSession({status: 'failed'});
       }
     });

@@ -40,6 +40,9 @@ export interface Submission extends SubmitOptions {
 
 type WriteOutcome = Outcome<{id: string}>;
 
+/** After this long, the same input is a new request rather than a retry. */
+const RETRY_WINDOW_MS = 5 * 60 * 1000;
+
 /** Builds a type-checked element for `submitWrites`. */
 export function prepareWrite<Write extends AnyWrite>(
   write: Write,
@@ -104,7 +107,24 @@ async function exchangeWrite(
 export function createWriteActions(context: SyncContext, rounds: SyncRounds) {
   const {environment, replica, server} = context;
   /** The last write, if it got no verdict. Repeating it reuses its idempotency key. */
-  let unansweredWrite: {requestText: string; changeId: string} | undefined;
+  let unansweredWrite:
+    | {requestText: string; changeId: string; expiryTime: number}
+    | undefined;
+
+  function claimChangeId(requestText: string): string {
+    const now = environment.clock.now();
+    const changeId =
+      unansweredWrite?.requestText === requestText &&
+      now < unansweredWrite.expiryTime
+        ? unansweredWrite.changeId
+        : environment.createId();
+    unansweredWrite = {
+      requestText,
+      changeId,
+      expiryTime: now + RETRY_WINDOW_MS,
+    };
+    return changeId;
+  }
 
   /** Sends any write at once, without queueing it, and caches the response. */
   function sendWrite<Write extends AnyWrite>(
@@ -119,10 +139,7 @@ export function createWriteActions(context: SyncContext, rounds: SyncRounds) {
         if (options.changeId) {
           return exchangeWrite(context, submission, options.changeId);
         }
-        if (unansweredWrite?.requestText !== requestText) {
-          unansweredWrite = {requestText, changeId: environment.createId()};
-        }
-        const {changeId} = unansweredWrite;
+        const changeId = claimChangeId(requestText);
         const outcome = await exchangeWrite(context, submission, changeId);
         if (outcome.ok || !isTransientFailure(outcome.problem)) {
           unansweredWrite = undefined;

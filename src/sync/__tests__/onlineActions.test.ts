@@ -89,6 +89,18 @@ describe('a write that needs a connection', () => {
     const groups = await database.list('stock-groups');
     expect(groups.filter(({name}) => name === 'Van 9')).toMatchObject([{id}]);
   });
+
+  test('is a new request when it is repeated an hour after a lost reply', async () => {
+    const {app} = await openOwnerApp();
+    const sendWrite = jest.spyOn(app.api, 'sendWrite');
+    app.chooseFault = () => 'lost_reply';
+    await app.workspace.submitWrite(createStockGroup, {name: 'Van 9'});
+    app.device.clock.time += 3_600_000;
+    await app.workspace.submitWrite(createStockGroup, {name: 'Van 9'});
+
+    const changeIds = sendWrite.mock.calls.map(call => call[2].changeId);
+    expect(new Set(changeIds).size).toBe(2);
+  });
 });
 
 test('an attachment is downloaded once', async () => {
