@@ -13,6 +13,7 @@ import {migrateDatabase} from './database/migrate';
 import {createRecordStore} from './database/recordStore';
 import type {DatabaseAccess} from './database/transaction';
 import {createMailer, type Mailer} from './mail/createMailer';
+import {RecentChanges} from './sync/RecentChanges';
 
 const MAX_CONNECTIONS = 16;
 
@@ -22,6 +23,7 @@ export interface ServerContext extends DatabaseAccess {
   logger: Logger;
   pool: Pool;
   mailer: Mailer;
+  recentChanges: RecentChanges;
   close(): Promise<void>;
 }
 
@@ -53,13 +55,15 @@ export async function openContext(
   const pool = createPool(settings.databaseUrl, MAX_CONNECTIONS, logger);
   const database = createDatabase(pool);
   const keyring = createKeyring(settings.secretKey);
+  const records = createRecordStore(database, keyring);
   const context: ServerContext = {
     settings,
     logger,
     pool,
     database,
     keyring,
-    records: createRecordStore(database, keyring),
+    records,
+    recentChanges: new RecentChanges(records),
     mailer: createMailer(settings),
     close: () => pool.end(),
   };

@@ -1,3 +1,4 @@
+import {constants as zlibConstants} from 'node:zlib';
 import compression from 'compression';
 import express, {type Express} from 'express';
 import {API_MARKER_HEADER} from '../domain/sync/endpoints';
@@ -7,6 +8,19 @@ import {handleError, sendProblem} from './middleware/problems';
 import {setSecurityHeaders} from './middleware/securityHeaders';
 import {createApiRouter} from './routes/createApiRouter';
 import {createPageRouter} from './routes/createPageRouter';
+
+const COMPRESSION_CHUNK_BYTES = 64 * 1024;
+
+/** On records, the default levels take several times the CPU to save a tenth more. */
+const FAST_COMPRESSION = {
+  threshold: 2048,
+  level: zlibConstants.Z_BEST_SPEED,
+  chunkSize: COMPRESSION_CHUNK_BYTES,
+  brotli: {
+    chunkSize: COMPRESSION_CHUNK_BYTES,
+    params: {[zlibConstants.BROTLI_PARAM_QUALITY]: 1},
+  },
+};
 
 export function createApp(
   context: ServerContext,
@@ -23,9 +37,10 @@ export function createApp(
     response.set({[API_MARKER_HEADER]: '1', 'Cache-Control': 'no-store'});
     next();
   });
-  app.use(compression());
-  app.use(createApiRouter(context));
+  app.use('/app', compression());
   app.use(createPageRouter(context, webAppDirectory));
+  app.use(compression(FAST_COMPRESSION));
+  app.use(createApiRouter(context));
   app.use((_request, response) => sendProblem(response, {code: 'not_found'}));
   app.use(handleError);
   return app;

@@ -3,17 +3,26 @@ import {Pool, TypeOverrides, types} from 'pg';
 import type {Logger} from 'pino';
 import {SetupError} from '../config/SetupError';
 import type {Database, Tables} from './tables';
+import {withPreparedStatements} from './withPreparedStatements';
 
 const CONNECTION_TIMEOUT_MS = 10000;
+const IDLE_TIMEOUT_MS = 120000;
+
+/** The type parsers rely on the first two. */
+const SESSION_SETUP = 'set timezone = UTC; set datestyle = ISO; set jit = off';
+
+/** "2027-01-08 16:41:05.12+00" gives "2027-01-08T16:41:05.120Z", far faster than Date. */
+function toIsoInstant(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
 
 /** Parses columns straight into the types that records use. */
 function createTypeParsers(): TypeOverrides {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   parsers.setTypeParser(types.builtins.DATE, String);
-  parsers.setTypeParser(types.builtins.TIMESTAMPTZ, text =>
-    new Date(text).toISOString(),
-  );
+  parsers.setTypeParser(types.builtins.TIMESTAMPTZ, toIsoInstant);
   return parsers;
 }
 
@@ -26,9 +35,10 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     application_name: 'lastspan',
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    onConnect: client => client.query(SESSION_SETUP),
     types: createTypeParsers(),
   });
   // Without these listeners, a lost connection would end the process.
@@ -41,7 +51,7 @@ export function createPool(
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: withPreparedStatements(pool)}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
 }

@@ -45,8 +45,11 @@ export interface EndpointCall<Endpoint extends AnyEndpoint>
   session: Session;
 }
 
+/** A JSON endpoint may return its output already encoded, as a Buffer. */
 export type EndpointResult<Endpoint extends AnyEndpoint> = Result<
-  Endpoint extends JsonEndpoint ? z.output<Endpoint['output']> : FileResponse
+  Endpoint extends JsonEndpoint
+    ? z.output<Endpoint['output']> | Buffer
+    : FileResponse
 >;
 
 export interface EndpointHandler {
@@ -105,7 +108,9 @@ async function sendResult(
 ): Promise<void> {
   const output = unwrapResult(result);
   if ('output' in endpoint) {
-    response.json(output);
+    response
+      .type('json')
+      .send(Buffer.isBuffer(output) ? output : JSON.stringify(output));
   } else {
     await sendFile(response, endpoint, output as FileResponse);
   }

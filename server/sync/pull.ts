@@ -2,6 +2,7 @@ import type {Actor} from '../../domain/core/permissions';
 import type {SyncPage} from '../../domain/sync/endpoints';
 import type {ServerContext} from '../context';
 import type {SyncPosition} from './cursor';
+import type {EncodedRecords} from './encodePage';
 import type {SyncState} from './syncState';
 
 /** One request of a pull. */
@@ -14,7 +15,8 @@ export interface Pull {
 }
 
 export interface PageContent
-  extends Omit<SyncPage, 'cursor' | 'serverTime' | 'settled'> {
+  extends Omit<SyncPage, 'cursor' | 'serverTime' | 'settled' | 'changed'> {
+  changed: EncodedRecords;
   /** Where the next request continues. */
   position: SyncPosition;
 }

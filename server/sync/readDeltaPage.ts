@@ -4,86 +4,112 @@
  * late. All pages of one delta share `to`; a row that changes meanwhile leaves
  * this delta and arrives with the next.
  */
-import {sql} from 'kysely';
+import {omitHiddenFields} from '../../domain/core/access';
 import {
-  buildRecordSet,
   getCollection,
-  type AnyRecord,
   type CollectionName,
-  type RecordEntry,
 } from '../../domain/core/collections';
-import type {RemovedIds} from '../../domain/sync/endpoints';
+import type {Actor} from '../../domain/core/permissions';
 import {SYNCED_COLLECTIONS} from '../../domain/sync/workingSet';
+import {canReadCollection, matchReadScope} from '../database/conditions';
+import {
+  matchRange,
+  selectChangedRows,
+  type ChangedRow,
+  type ChangeRange,
+} from './changedRows';
 import type {DeltaPosition} from './cursor';
 import type {PageContent, Pull} from './pull';
-import {getLowestNewXid, getNextXid} from './snapshots';
 import {listChangedCollections} from './syncState';
 
 export const DELTA_PAGE_ROWS = 2000;
 
-/** True for a record with zero-day retention that has left the working set. */
-function isRemoved(collection: CollectionName, record: AnyRecord): boolean {
-  const {retention} = getCollection(collection);
+type DeltaContent = Pick<PageContent, 'changed' | 'removed'>;
+
+async function readRows(
+  {context: {records, recentChanges}, actor}: Pull,
+  collection: CollectionName,
+  range: ChangeRange,
+  limit: number,
+): Promise<ChangedRow[]> {
+  // Unlike `canReadRecord`, this computes the scope once for thousands of rows.
+  const scope = getCollection(collection).getReadScope(actor);
+  const isReadable = ({record}: ChangedRow) =>
+    typeof scope === 'string'
+      ? scope === 'all'
+      : scope.values.includes(record[scope.field] as string);
   return (
-    typeof retention === 'object' &&
-    retention.days === 0 &&
-    record[retention.field] !== null
+    recentChanges.findRows(collection, range, isReadable, limit) ??
+    selectChangedRows(
+      records,
+      collection,
+      [matchReadScope(actor, collection), ...matchRange(range)],
+      limit,
+    )
   );
 }
 
-function separateRemovals(entries: RecordEntry[]) {
-  const changedEntries: RecordEntry[] = [];
-  const removed: RemovedIds = {};
-  for (const {collection, record} of entries) {
-    if (isRemoved(collection, record)) {
-      (removed[collection] ??= []).push(record.id);
+/** A record with zero-day retention goes into `removed` once it has left the working set. */
+function addRows(
+  {changed, removed}: DeltaContent,
+  actor: Actor,
+  collection: CollectionName,
+  rows: ChangedRow[],
+): void {
+  const {retention, listHiddenFields} = getCollection(collection);
+  const hasHiddenFields = Boolean(listHiddenFields?.(actor).length);
+  const removalField =
+    typeof retention === 'object' && retention.days === 0 && retention.field;
+  for (const {id, record, json} of rows) {
+    if (removalField && record[removalField] !== null) {
+      (removed[collection] ??= []).push(id);
     } else {
-      changedEntries.push({collection, record});
+      (changed[collection] ??= []).push(
+        hasHiddenFields
+          ? JSON.stringify(omitHiddenFields(actor, collection, record))
+          : json,
+      );
     }
   }
-  return {changed: buildRecordSet(changedEntries), removed};
 }
 
 export async function readDeltaPage(
-  {context, actor, state}: Pull,
-  {from, after}: DeltaPosition,
+  pull: Pull,
+  {from, after: start}: DeltaPosition,
 ): Promise<PageContent> {
-  const to = after?.to ?? state.snapshot;
-  const startIndex = after ? SYNCED_COLLECTIONS.indexOf(after.collection) : 0;
+  const {context, actor, state} = pull;
+  const to = start?.to ?? state.snapshot;
+  const startIndex = start ? SYNCED_COLLECTIONS.indexOf(start.collection) : 0;
   const collections = listChangedCollections(state, from, to).filter(
-    collection => SYNCED_COLLECTIONS.indexOf(collection) >= startIndex,
+    collection =>
+      SYNCED_COLLECTIONS.indexOf(collection) >= startIndex &&
+      canReadCollection(actor, collection),
   );
-  const entries: RecordEntry[] = [];
-  for (const collection of collections) {
-    const rows: AnyRecord[] = await context.records.selectReadable(
-      actor,
-      collection,
-      {
-        where: [
-          collection === after?.collection
-            ? sql`(sync_xid, id) > (${after.xid}, ${after.id})`
-            : sql`sync_xid >= ${getLowestNewXid(from, to)}`,
-          sql`sync_xid < ${getNextXid(to)}`,
-          sql`pg_visible_in_snapshot(sync_xid, ${to})`,
-          sql`not pg_visible_in_snapshot(sync_xid, ${from})`,
-        ],
-        extraSelection: sql`sync_xid as "syncXid"`,
-        orderBy: sql`sync_xid, id`,
-        limit: DELTA_PAGE_ROWS - entries.length,
-      },
-    );
-    for (const {syncXid, ...record} of rows) {
-      entries.push({collection, record});
-      if (entries.length === DELTA_PAGE_ROWS) {
-        const last = {to, collection, xid: Number(syncXid), id: record.id};
-        const position = {phase: 'delta', from, after: last} as const;
-        return {...separateRemovals(entries), position, hasMore: true};
-      }
-    }
+  if (collections.length > 0) {
+    await context.recentChanges.advanceTo(state);
   }
-  return {
-    ...separateRemovals(entries),
-    position: {phase: 'delta', from: to},
-    hasMore: false,
-  };
+
+  const content: DeltaContent = {changed: {}, removed: {}};
+  let limit = DELTA_PAGE_ROWS;
+  for (const collection of collections) {
+    const range = {
+      from,
+      to,
+      after: collection === start?.collection ? start : undefined,
+    };
+    const rows = await readRows(pull, collection, range, limit);
+    addRows(content, actor, collection, rows);
+    const lastRowOfPage = rows[limit - 1];
+    if (lastRowOfPage) {
+      const {xid, id} = lastRowOfPage;
+      const after = {to, collection, xid, id};
+      return {
+        ...content,
+        position: {phase: 'delta', from, after},
+        hasMore: true,
+      };
+    }
+    limit -= rows.length;
+  }
+  return {...content, position: {phase: 'delta', from: to}, hasMore: false};
 }

@@ -2,6 +2,7 @@
 import {sql} from 'kysely';
 import type {CollectionName, RecordSet} from '../../domain/core/collections';
 import {matchAny, matchField, type Condition} from '../database/conditions';
+import {encodeRecords} from './encodePage';
 import type {PageContent, Pull} from './pull';
 import {omitEmptyCollections, readChildRecords} from './workingSet';
 
@@ -90,7 +91,9 @@ export async function readFirstPage(pull: Pull): Promise<PageContent> {
     hasMore: true,
     reset: true,
     progress: 0,
-    changed: omitEmptyCollections({...organization, ...jobs, ...stock}),
+    changed: encodeRecords(
+      omitEmptyCollections({...organization, ...jobs, ...stock}),
+    ),
     removed: {},
   };
 }

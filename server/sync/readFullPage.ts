@@ -16,6 +16,7 @@ import {SYNCED_COLLECTIONS} from '../../domain/sync/workingSet';
 import {canReadCollection} from '../database/conditions';
 import {RECORD_TABLES} from '../database/recordTables';
 import type {FullPosition} from './cursor';
+import {encodeRecords} from './encodePage';
 import type {PageContent, Pull} from './pull';
 import {listChangedCollections} from './syncState';
 import {matchWorkingSet} from './workingSet';
@@ -99,7 +100,7 @@ export async function readFullPage(
   }
 
   const content = {
-    changed: buildRecordSet(entries),
+    changed: encodeRecords(buildRecordSet(entries)),
     removed: {},
     shards: pull.format === 'shards' ? shards : undefined,
   };

@@ -1,10 +1,11 @@
 /** `GET /sync`: a full pull for a device without a valid cursor, and deltas from then on. */
 import type {z} from 'zod';
 import type {Actor} from '../../domain/core/permissions';
-import type {pullChanges, SyncPage} from '../../domain/sync/endpoints';
+import type {pullChanges} from '../../domain/sync/endpoints';
 import type {ServerContext} from '../context';
 import {findSettledWrites} from '../writes/receipts';
 import {decodeCursor, encodeCursor, type SyncPosition} from './cursor';
+import {encodePage} from './encodePage';
 import type {PageContent, Pull} from './pull';
 import {readDeltaPage} from './readDeltaPage';
 import {readFirstPage} from './readFirstPage';
@@ -28,15 +29,16 @@ function readContent(
     : readDeltaPage(pull, position);
 }
 
+/** Returns the `SyncPage` as JSON. */
 export async function readSyncPage(
   context: ServerContext,
   actor: Actor,
   {cursor, pending, format}: z.output<typeof pullChanges.input>,
-): Promise<SyncPage> {
+): Promise<Buffer> {
   const state = await readSyncState(context);
   const now = new Date().toISOString();
   const scope = {keyring: context.keyring, epoch: state.epoch, actor};
-  const {position, ...content} = await readContent(
+  const {position, changed, ...content} = await readContent(
     {context, actor, state, format, now},
     cursor ? decodeCursor(scope, cursor) : undefined,
   );
@@ -44,10 +46,9 @@ export async function readSyncPage(
   const settled = pending
     ? await findSettledWrites(context, actor, pending.split(','))
     : undefined;
-  return {
-    cursor: encodeCursor(scope, position),
-    serverTime: now,
-    ...content,
-    settled,
-  };
+  const nextCursor = encodeCursor(scope, position);
+  return encodePage(
+    {cursor: nextCursor, serverTime: now, ...content, settled},
+    changed,
+  );
 }

@@ -25,3 +25,9 @@ export function getLowestNewXid(from: string, to: string): number {
     ...runningXids.filter(xid => !stillRunningXids.includes(xid)),
   );
 }
+
+/** The equivalent of `pg_visible_in_snapshot`. */
+export function createVisibilityTest(snapshot: string) {
+  const {nextXid, runningXids} = parseSnapshot(snapshot);
+  return (xid: number): boolean => xid < nextXid && !runningXids.includes(xid);
+}

@@ -8,8 +8,9 @@ import {getLowestNewXid, getNextXid} from './snapshots';
 
 export interface SyncState {
   snapshot: string;
-  /** Identifies the cluster, its timeline and this copy of the tables. A restore changes it. */
+  /** Snapshots compare only within one epoch. A restore, a failover or a crash starts a new one. */
   epoch: string;
+  hasCrashMarker: boolean;
   /** The highest `sync_xid` of each collection; null for an empty one. */
   latestXids: Partial<Record<CollectionName, string | null>>;
 }
@@ -30,8 +31,10 @@ const STATE_QUERY = {
         (select system_identifier from pg_control_system()),
         left(pg_walfile_name(pg_current_wal_lsn()), 8),
         (select oid from pg_database where datname = current_database()),
-        'company'::regclass::oid
+        'company'::regclass::oid,
+        (select id from crash_marker)
       ) as epoch,
+      exists (select from crash_marker) as "hasCrashMarker",
       json_build_object(${latestXidArguments.join(', ')}) as "latestXids"`,
 };
 
@@ -78,5 +81,11 @@ export async function readSyncState(
   for (const collection of restored) {
     await restampRows(context, collection);
   }
-  return restored.length > 0 ? queryState(context) : state;
+  if (state.hasCrashMarker && restored.length === 0) {
+    return state;
+  }
+  await context.pool.query(
+    'insert into crash_marker default values on conflict do nothing',
+  );
+  return queryState(context);
 }

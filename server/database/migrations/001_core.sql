@@ -18,6 +18,13 @@ begin
     table_name);
 end $$;
 
+-- Crash recovery empties an unlogged table, and so does starting from a disk
+-- snapshot. Either can reuse transaction ids, so the marker is part of the epoch.
+create unlogged table crash_marker (
+  is_only_row boolean primary key default true check (is_only_row),
+  id uuid not null default gen_random_uuid()
+);
+
 create table files (
   key text primary key,
   content_type text not null,
