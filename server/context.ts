@@ -1,5 +1,6 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
+import type {Company} from '../domain/admin/records';
 import {createKeyring} from './config/keyring';
 import {createLogger} from './config/logger';
 import type {Settings} from './config/settings';
@@ -9,6 +10,7 @@ import {
   createDatabase,
   createPool,
 } from './database/connection';
+import {createCompanyCache} from './database/createCompanyCache';
 import {migrateDatabase} from './database/migrate';
 import {createRecordStore} from './database/recordStore';
 import type {DatabaseAccess} from './database/transaction';
@@ -24,6 +26,8 @@ export interface ServerContext extends DatabaseAccess {
   pool: Pool;
   mailer: Mailer;
   recentChanges: RecentChanges;
+  /** The company, read again only when a session's `companyVersion` is new. */
+  getCachedCompany(version: string): Promise<Company>;
   close(): Promise<void>;
 }
 
@@ -64,6 +68,7 @@ export async function openContext(
     keyring,
     records,
     recentChanges: new RecentChanges(records),
+    getCachedCompany: createCompanyCache(records),
     mailer: createMailer(settings),
     close: () => pool.end(),
   };

@@ -66,8 +66,10 @@ describeWithClusters('PostgreSQL', () => {
 
   describe.each(['fast', 'immediate'] as const)('stopped in %s mode', mode => {
     let statuses: number[];
+    let cursor: string;
 
     beforeAll(async () => {
+      cursor = (await pullAll(server.office)).cursor;
       await openTransaction(cluster.databaseUrl, 'lock audit_entries');
       const interruptedWrite = createTicket(server.office, mode);
       await waitForBlockedQueries(cluster.databaseUrl, 1);
@@ -84,6 +86,11 @@ describeWithClusters('PostgreSQL', () => {
 
     test('gives 503 to running and new requests', () => {
       expect(statuses).toEqual([503, 503, 503, 503]);
+    });
+
+    test('restarts pulls only if it was a crash', async () => {
+      const {body} = await server.office.get('/sync', {cursor});
+      expect(Boolean(body.reset)).toBe(mode === 'immediate');
     });
 
     test('applies the retried write once after it restarts', async () => {

@@ -153,7 +153,7 @@ describe('uploads', () => {
 
   test.each([
     ['an empty file', '', 'required'],
-    ['an SVG file', '<svg onload="alert(1)"/>', 'invalid_value'],
+    ['an SVG file', '<svg onload="alert(1)"/>', 'unsupported_image'],
     ['an oversized file', Buffer.alloc(MAX_ATTACHMENT_BYTES + 1), 'too_large'],
   ])(
     '%s is refused and leaves no record',

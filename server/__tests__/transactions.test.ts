@@ -9,7 +9,12 @@ import {startJobRunner} from '../jobs/startJobRunner';
 import {defineTask, enqueueJob} from '../jobs/tasks';
 import {defineEffect} from '../routes/areaModule';
 import {executeWrite} from '../writes/executeWrite';
-import {buildCustomer, buildFtth, buildService} from './support/buildRecords';
+import {
+  buildCompany,
+  buildCustomer,
+  buildFtth,
+  buildService,
+} from './support/buildRecords';
 import {openTransaction, waitForBlockedQueries} from './support/locks';
 import {setUpTestServer} from './support/setUpTestServer';
 
@@ -47,6 +52,7 @@ function createTicketWith(effects) {
   return executeWrite(server.context, {
     write: createTicket,
     effects,
+    company: buildCompany(),
     actor: {operatorId, stockGroupId, permissions: PERMISSIONS},
     fields: {customerId: customer.id, category: 'Slow'},
   });

@@ -1,4 +1,5 @@
 import {createId} from '../../domain/core/ids';
+import {resumeSession} from '../auth/sessions';
 import {MASKED_VALUE} from '../database/audit';
 import {
   buildCustomer,
@@ -229,4 +230,13 @@ describe('audit and secrets', () => {
     expect(body.pppoePass).toBe('contraseña-9');
     expect(await dumpTables(server.databaseUrl)).not.toContain('contraseña-9');
   });
+});
+
+test('the cached company follows an edit by another process', async () => {
+  const {getCachedCompany, pool, database} = server.context;
+  await createTicket();
+  await pool.query("update company set name = 'Renamed Fibre'");
+  const session = await resumeSession(database, server.office.token);
+  const company = await getCachedCompany(session.companyVersion);
+  expect(company.name).toBe('Renamed Fibre');
 });

@@ -14,7 +14,11 @@ export interface Session {
   id: string;
   actor: Actor;
   hasRecentSync: boolean;
+  /** Changes with the company record. See `getCachedCompany`. */
+  companyVersion: string;
 }
+
+type SessionRow = Omit<Session, 'actor'> & Actor & {hasRecentUse: boolean};
 
 /** Returns the bearer token, of which only the hash is stored. */
 export async function createSession(
@@ -35,32 +39,26 @@ export async function resumeSession(
   database: Database,
   token: string,
 ): Promise<Session | undefined> {
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('operators', 'operators.id', 'sessions.operatorId')
-    .innerJoin('permissionGroups', 'permissionGroups.id', 'operators.groupId')
-    .select([
-      'sessions.id',
-      'operatorId',
-      'stockGroupId',
-      'perms as permissions',
-      sql<boolean>`last_used_at > ${activityCutoff}`.as('hasRecentUse'),
-      sql<boolean>`(last_sync_at > ${activityCutoff}) is true`.as(
-        'hasRecentSync',
-      ),
-    ])
-    .where('tokenHash', '=', hashToken(token))
-    .where('operators.active', '=', true)
-    .where(isSessionLive)
-    .executeTakeFirst();
+  // Every request runs this, and plain SQL skips the query builder's cost.
+  const {rows} = await sql<SessionRow>`
+    select sessions.id, operator_id, stock_group_id, perms as permissions,
+      last_used_at > ${activityCutoff} as has_recent_use,
+      (last_sync_at > ${activityCutoff}) is true as has_recent_sync,
+      (select sync_xid from company) as company_version
+    from sessions
+    join operators on operators.id = operator_id
+    join permission_groups on permission_groups.id = group_id
+    where token_hash = ${hashToken(token)} and active and ${isSessionLive}
+  `.execute(database);
+  const [row] = rows;
   if (!row) {
     return undefined;
   }
-  const {id, hasRecentUse, hasRecentSync, ...actor} = row;
+  const {id, hasRecentUse, hasRecentSync, companyVersion, ...actor} = row;
   if (!hasRecentUse) {
     await recordActivity(database, id, 'lastUsedAt');
   }
-  return {id, actor, hasRecentSync};
+  return {id, actor, hasRecentSync, companyVersion};
 }
 
 export async function recordActivity(

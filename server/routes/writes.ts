@@ -29,7 +29,7 @@ export function createWriteHandler(
 ): RequestHandler {
   const shape = {...writeEnvelopeSchema.shape, ...write.input.shape};
   return async (request, response) => {
-    const {actor} = await authenticateRequest(context, request);
+    const {actor, companyVersion} = await authenticateRequest(context, request);
     const {[IDEMPOTENCY_KEY_HEADER]: idempotencyKey} = unwrapResult(
       parseInput(writeHeadersSchema, {
         [IDEMPOTENCY_KEY_HEADER]: request.get(IDEMPOTENCY_KEY_HEADER),
@@ -42,6 +42,7 @@ export function createWriteHandler(
       write,
       effects,
       actor,
+      company: await context.getCachedCompany(companyVersion),
       idempotencyKey: idempotencyKey || undefined,
       fields: {...fields, ...request.params},
       file,

@@ -3,6 +3,7 @@
  * key, the records, the audit entries, the file and the effects, so a write
  * happens entirely and once, or not at all.
  */
+import type {Company} from '../../domain/admin/records';
 import type {CollectionName, RecordOf} from '../../domain/core/collections';
 import type {AnyWrite, WriteResponse} from '../../domain/core/defineWrite';
 import {createId} from '../../domain/core/ids';
@@ -41,6 +42,7 @@ export interface WriteCall {
   write: AnyWrite;
   effects: readonly WriteEffect[];
   actor: Actor;
+  company: Company;
   idempotencyKey?: string;
   /** The unvalidated input, path fields and envelope. */
   fields: Record<string, unknown>;
@@ -92,7 +94,7 @@ export function executeWrite(
   context: ServerContext,
   call: WriteCall,
 ): Promise<Result<WriteResponse>> {
-  const {write, actor, idempotencyKey, fields} = call;
+  const {write, actor, company, idempotencyKey, fields} = call;
   const {operatorId} = actor;
   const changeId = idempotencyKey ?? createId();
   const claim = idempotencyKey
@@ -113,7 +115,6 @@ export function executeWrite(
     if (!request.ok) {
       return request;
     }
-    const company = await records.getCompany();
     const now = new Date().toISOString();
     const plan = await planWrite(request.value, {reader, company, now});
     if (!plan.ok) {

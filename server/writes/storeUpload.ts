@@ -14,7 +14,7 @@ export async function storeUpload(
   }
   const contentType = detectImageType(content);
   if (!contentType) {
-    return refuse('invalid_value', {field: 'file'});
+    return refuse('unsupported_image', {field: 'file'});
   }
   const key = target?.fileKey ?? target?.logoKey;
   if (typeof key !== 'string') {
