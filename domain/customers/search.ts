@@ -23,6 +23,11 @@ function removeLeadingZeros(text: string): string {
   return text.replace(/^0+(?=.)/, '');
 }
 
+/** Joins neighbouring numbers, since a search reads "100 120-45" as one number. */
+function foldFreeText(text: string): string {
+  return foldWords(text).replace(/(\d) +(?=\d)/g, '$1');
+}
+
 /** Starts with the name, so that ordering by the key orders by name. */
 export function buildCustomerSearchKey(customer: {
   name: string;
@@ -35,10 +40,10 @@ export function buildCustomerSearchKey(customer: {
     phone => phone.length >= LOCAL_NUMBER_LENGTH,
   );
   return [
-    foldWords(customer.name),
+    foldFreeText(customer.name),
     foldIdentifier(customer.document),
     phones.join(isPhoneList ? ' ' : ''),
-    foldWords(customer.address),
+    foldFreeText(customer.address),
   ].join(FIELD_SEPARATOR);
 }
 
@@ -91,18 +96,18 @@ function isPhoneOrDocument(formattedNumber: string): boolean {
 
 /** Ignores case, accents, word order and punctuation. Empty text matches all. */
 export function createSearchMatcher(text: string): SearchMatcher {
+  const compactText = foldIdentifier(text);
+  if (/^\d+$/.test(compactText) && !isPhoneOrDocument(text.trim())) {
+    return createSubstringMatcher(compactText);
+  }
   const numbers = (text.match(FORMATTED_NUMBER) ?? []).filter(
     isPhoneOrDocument,
   );
   const otherText = text.replace(FORMATTED_NUMBER, number =>
     isPhoneOrDocument(number) ? ' ' : foldWords(number),
   );
-  const compactText = foldIdentifier(otherText);
-  const words = /^\d+$/.test(compactText)
-    ? [compactText]
-    : splitWords(otherText);
   return combineMatchers([
-    ...words.map(createSubstringMatcher),
+    ...splitWords(otherText).map(createSubstringMatcher),
     ...numbers.map(createNumberMatcher),
   ]);
 }

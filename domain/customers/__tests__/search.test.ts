@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   buildCustomerSearchKey,
   createDocumentMatcher,
@@ -66,6 +67,8 @@ describe('createSearchMatcher', () => {
     ['555-0142 ext. 12', '+1 202 555 0142'],
     ['555-0142 or 555-0177', '+1 202 555 0177'],
     ['3344-5566 / 98765-4321', '+55 11 98765-4321'],
+    ['3344-5566 / 98765-4321', '3344-5566 / 98765-4321'],
+    ['555-0142, 555-0177', '555-0142, 555-0177'],
     ['020 7946 0958', '+44 (0)20 7946 0958'],
     ['+44 (0)20 7946 0958', '+44 20 7946 0958'],
     ['+44 20 7946 0958', '020 7946 0958'],
@@ -79,6 +82,7 @@ describe('createSearchMatcher', () => {
     ['18 Mill Lane', 'mill 18'],
     ['Av. São João, 1.500 - ap. 32', 'sao joao 1500'],
     ['Av São João 1500 ap 32', 'av. são joão, 1.500'],
+    ['Carrera 100 120-45', 'carrera 100 120-45'],
     ['Calle 45 #12-34', 'calle 45 12-34'],
     ['Rua Augusta 90, CEP 01310-100', '01310100'],
   ])('finds the address %j by %j', (address, text) => {
@@ -89,6 +93,21 @@ describe('createSearchMatcher', () => {
     const customer = {name: 'Camila Núñez', phone: '(11) 98765-4321'};
     const matcher = createSearchMatcher('Camila +55 11 98765-4321');
     expect(isMatch(matcher, customer)).toBe(true);
+  });
+
+  test('finds any name, document or address by its own text', () => {
+    const fieldArbitrary = fc.constantFrom('name', 'document', 'address');
+    const textArbitrary = fc.string({
+      unit: fc.constantFrom(..."0011559900115599aéÑ  .,/()+#'-"),
+      maxLength: 24,
+      size: 'max',
+    });
+    fc.assert(
+      fc.property(fieldArbitrary, textArbitrary, (field, text) =>
+        isMatch(createSearchMatcher(text), {[field]: text}),
+      ),
+      {seed: 20260310, numRuns: 3000},
+    );
   });
 
   test('matches every customer when the text is empty', () => {
