@@ -19,7 +19,7 @@ import {photoPicker} from './photoPicker';
 import {shareFile} from './shareFile';
 import {SignaturePad} from './SignaturePad';
 
-/** The root view's initial props, which MainActivity and AppDelegate supply. */
+/** The root view's initial props, which MainActivity and SceneDelegate supply. */
 export interface PhoneSettings {
   /** Mounting a Google map without a key is a native crash. */
   hasGoogleMapsKey?: boolean;
