@@ -23,7 +23,7 @@ export const customers: typeof english = {
     saveAnyway: 'Guardar igualmente',
   },
   location: {
-    setFromDevice: 'Usar ubicación del dispositivo',
+    setFromDevice: 'Usar mi ubicación',
     coordinates: 'Coordenadas',
     coordinatesHint:
       'Pega un enlace de mapa o escribe como -23.55052, -46.63331',

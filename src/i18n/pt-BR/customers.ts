@@ -23,7 +23,7 @@ export const customers: typeof english = {
     saveAnyway: 'Salvar mesmo assim',
   },
   location: {
-    setFromDevice: 'Usar localização do dispositivo',
+    setFromDevice: 'Usar minha localização',
     coordinates: 'Coordenadas',
     coordinatesHint: 'Cole um link de mapa ou digite como -23.55052, -46.63331',
     lowAccuracy:

@@ -1,11 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {createStockMove} from '../../../domain/stock/createStockMove';
-import {STOCK_MOVE_TYPES} from '../../../domain/stock/records';
 import {
   FormScreen,
   MissingRecordScreen,
   SectionCard,
-  SegmentsField,
   SelectField,
   TextField,
   useFormField,
@@ -19,6 +17,7 @@ import {useActor, usePermission, useRecord} from '../../store/hooks';
 import {CustomerPickerField} from '../customers/components/CustomerPickerField';
 import {MoveItemFields} from './components/MoveItemFields';
 import {MovePreview} from './components/MovePreview';
+import {MoveTypeField} from './components/MoveTypeField';
 import {useGroupProducts, useProductOptions} from './hooks/useGroupProducts';
 import {useStockGroupOptions} from './hooks/useStockGroupOptions';
 import {toStockMoveInput, type StockMoveValues} from './stockMoveValues';
@@ -77,12 +76,6 @@ function StockMoveForm({
   );
   const values = form.watch();
   const pickedProduct = findProduct(values.productId);
-  const typeOptions = STOCK_MOVE_TYPES.filter(
-    type => canLend || type !== 'loan',
-  ).map(type => ({
-    value: type,
-    label: t(`values.stock-moves.type.${type}`),
-  }));
 
   function resetItemChoice() {
     form.setValue('serial', '');
@@ -105,11 +98,9 @@ function StockMoveForm({
           onChanged={resetItemChoice}
         />
         {!ticketId && (
-          <SegmentsField
+          <MoveTypeField
             form={form}
-            name="type"
-            label={t('fields.stock-moves.type')}
-            options={typeOptions}
+            canLend={canLend}
             onChanged={resetItemChoice}
           />
         )}

@@ -11,7 +11,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useSubmitWrite} from '../../../store/hooks';
 import {StatusSelector} from './StatusSelector';
 
-const CONTACT_FIELDS = ['phone', 'email', 'document', 'address'] as const;
+const CONTACT_FIELDS = ['phone', 'email', 'document'] as const;
 
 export function CustomerContactCard({customer}: {customer: Customer}) {
   const {t} = useTranslation();

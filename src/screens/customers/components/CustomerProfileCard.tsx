@@ -1,6 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../../domain/customers/records';
-import {ActionTile, Card, ItemHeader, Row} from '../../../components';
+import {
+  ActionTile,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Text,
+} from '../../../components';
 import {useCustomerActions} from '../hooks/useCustomerActions';
 
 export function CustomerProfileCard({customer}: {customer: Customer}) {
@@ -9,11 +16,19 @@ export function CustomerProfileCard({customer}: {customer: Customer}) {
 
   return (
     <Card>
-      <ItemHeader
-        initialsOf={customer.name}
-        title={customer.name}
-        subtitle={customer.address}
-      />
+      <Row>
+        <IconTile initialsOf={customer.name} size={56} />
+        <Column fill gap="none">
+          <Text variant="cardTitle" selectable>
+            {customer.name}
+          </Text>
+          {customer.address !== '' && (
+            <Text variant="secondary" selectable>
+              {customer.address}
+            </Text>
+          )}
+        </Column>
+      </Row>
       <Row gap="sm">
         <ActionTile
           icon="call"
