@@ -49,6 +49,7 @@ export const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
     marginVertical: -spacing.sm,
     marginLeft: 'auto',
   },
+  stackedBar: {height: STACKED_BAR_HEIGHT},
   leadFigure: {flexShrink: 1},
   legendDot: {width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill},
 }));

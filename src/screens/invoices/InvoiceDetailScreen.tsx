@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {usePermission, useRecord} from '../../store/hooks';
+import {usePermission, useRecord, useRecordOrFetch} from '../../store/hooks';
 import {DocumentCard} from '../documents/components/DocumentCard';
 import {InvoiceFactsCard} from './components/InvoiceFactsCard';
 import {PaymentDialog} from './components/PaymentDialog';
@@ -87,7 +87,7 @@ function InvoiceDetail({invoice}: {invoice: Invoice}) {
 }
 
 export function InvoiceDetailScreen({route}: ScreenProps<'InvoiceDetail'>) {
-  const {data: invoice, isLoading} = useRecord(
+  const {data: invoice, isLoading} = useRecordOrFetch(
     'invoices',
     route.params.invoiceId,
   );

@@ -84,7 +84,7 @@ export function InvoicesScreen({route}: ScreenProps<'Invoices'>) {
   function getSegmentLabel(name: InvoiceSegment): string {
     const label = t(`invoices.segments.${name}`);
     const count = list?.totals[name].count;
-    return count ? `${label} · ${formatNumber(count)}` : label;
+    return count ? `${label} ${formatNumber(count)}` : label;
   }
 
   return (

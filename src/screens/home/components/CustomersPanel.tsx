@@ -40,12 +40,14 @@ export function CustomersPanel() {
       style={styles.panel}>
       <Row style={styles.panelContent}>
         <View style={styles.donut}>
-          <DonutChart
-            values={CUSTOMER_STATUSES.map(status => ({
-              value: counts?.[status] ?? 0,
-              tone: STATUS_TONES[status],
-            }))}
-          />
+          {counts && (
+            <DonutChart
+              values={CUSTOMER_STATUSES.map(status => ({
+                value: counts[status],
+                tone: STATUS_TONES[status],
+              }))}
+            />
+          )}
           <Text variant="heading" maxFontSizeMultiplier={1.1}>
             {counts ? formatNumber(counts.total) : EMPTY_VALUE}
           </Text>

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {InvoiceFilter} from '../../../../domain/invoices/filters';
 import {formatShortMoney} from '../../../../domain/invoices/money';
 import {
@@ -84,12 +85,16 @@ export function InvoicesPanel({today}: {today: string}) {
           <Text variant="caption">{getLegendLabel('paid_month')}</Text>
         </Touchable>
       </Row>
-      <StackedBar
-        values={MONTH_SERIES.map(({filter, tone}) => ({
-          value: totals?.[filter].amount ?? 0,
-          tone,
-        }))}
-      />
+      <View style={styles.stackedBar}>
+        {totals && (
+          <StackedBar
+            values={MONTH_SERIES.map(({filter, tone}) => ({
+              value: totals[filter].amount,
+              tone,
+            }))}
+          />
+        )}
+      </View>
       <Column gap="none">
         {LEGEND_ENTRIES.map(({filter, ...mark}) => (
           <LegendPill

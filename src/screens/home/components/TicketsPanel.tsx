@@ -56,7 +56,7 @@ export function TicketsPanel() {
       style={styles.panel}>
       <View style={styles.panelContent}>
         <Row gap="none" align="flex-start">
-          <ColumnChart values={values} height={height} />
+          {counts && <ColumnChart values={values} height={height} />}
           {values.map(({state, value, label, figure}) => (
             <Touchable
               key={state}
