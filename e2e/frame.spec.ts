@@ -70,6 +70,28 @@ test('a wrong URL explains itself and leads back', async ({page, signIn}) => {
   await expect(page).toHaveURL('customers');
 });
 
+test('a list keeps its scroll position beneath a record', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('office');
+  await page.getByRole('tab', {name: 'Customers'}).click();
+  const firstRow = page.getByRole('button', {name: 'Adriana Conceição'});
+  await firstRow.hover();
+  expect(await listSeriousViolations(page)).toEqual([]);
+  await page.mouse.wheel(0, 2000);
+  await expect(firstRow).toBeHidden();
+
+  await page
+    .getByRole('button', {name: /Active.*Up to date/})
+    .last()
+    .click();
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(getHeading(page, 'Customers')).toBeVisible();
+  await expect(page.getByRole('radio', {name: 'All'})).not.toBeInViewport();
+});
+
 test("the browser's Back asks before leaving a changed form", async ({
   page,
   signIn,
@@ -203,7 +225,7 @@ test.describe('at the desk', () => {
     await expect(page.getByRole('textbox', {name: 'Phone'})).toHaveValue('');
   });
 
-  test('narrowing the window keeps the text of a changed form', async ({
+  test('narrowing the window keeps a changed form and the tab beneath it', async ({
     page,
   }) => {
     await editPhone(page);
@@ -214,5 +236,7 @@ test.describe('at the desk', () => {
       page.getByRole('group', {name: 'Contact details'}),
     ).toContainText('555-0190');
     await expect(page.getByRole('navigation')).toBeHidden();
+    await page.getByRole('button', {name: 'Back'}).click();
+    await expect(getHeading(page, 'Customers')).toBeVisible();
   });
 });

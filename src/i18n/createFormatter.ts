@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import type {Locale} from 'date-fns';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
@@ -16,6 +17,10 @@ const RELATIVE_DAY_KEYS = [
   'common.tomorrow',
 ] as const;
 const MINUS_SIGN = '−';
+const MINUTE_MS = 60_000;
+
+/** Covers the distinct dates of a few screens of list rows. */
+const CACHE_OPTIONS = {maxSize: 200};
 
 type FormatterOptions = Pick<Company, 'timeZone' | 'numberLocale'> & {
   language: Language;
@@ -37,21 +42,38 @@ export function createFormatter({
 }: FormatterOptions) {
   const numberFormats = new Map<number | undefined, Intl.NumberFormat>();
 
+  // Time zone conversion is slow, and list rows repeat it on every render.
+  const convertMinute = lruMemoize((epochMinute: number) => {
+    const text = formatInTimeZone(
+      epochMinute * MINUTE_MS,
+      timeZone,
+      'yyyy-MM-dd HH:mm',
+    );
+    const [date = '', time = ''] = text.split(' ');
+    return {date, time};
+  }, CACHE_OPTIONS);
+
+  const formatCalendarDate = lruMemoize(
+    (date: string, pattern: string) =>
+      format(parseISO(date), pattern, {locale: DATE_LOCALES[language]}),
+    CACHE_OPTIONS,
+  );
+
+  function toZonedParts(epochMs: number) {
+    return convertMinute(Math.floor(epochMs / MINUTE_MS));
+  }
+
   function toCalendarDate(value: string): string {
-    return value.includes('T')
-      ? formatInTimeZone(value, timeZone, 'yyyy-MM-dd')
-      : value;
+    return value.includes('T') ? toZonedParts(Date.parse(value)).date : value;
   }
 
   function getToday(): string {
-    return toCalendarDate(new Date().toISOString());
+    return toZonedParts(Date.now()).date;
   }
 
   /** `pattern` is a date-fns pattern without time fields, such as `EEE d MMM`. */
   function formatDatePattern(value: string, pattern: string): string {
-    return format(parseISO(toCalendarDate(value)), pattern, {
-      locale: DATE_LOCALES[language],
-    });
+    return formatCalendarDate(toCalendarDate(value), pattern);
   }
 
   /** "15 Jan", with the year unless it is the current one. */
@@ -72,7 +94,7 @@ export function createFormatter({
   }
 
   function formatTime(instant: string): string {
-    return formatInTimeZone(instant, timeZone, 'HH:mm');
+    return toZonedParts(Date.parse(instant)).time;
   }
 
   /** "Today 09:00" or "15 Jan 09:00". */

@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {EmptyState} from '../components';
 import {createStyles} from '../theme/createStyles';
-import {assignPanes} from './assignPanes';
+import {assignPanes, isListRoute} from './assignPanes';
 import {HasBackButtonContext, SelectedRoutesContext} from './pane';
 import {SideBar} from './SideBar';
 import {RouteTableContext} from './useCanOpen';
@@ -41,26 +41,25 @@ export function DeskLayout({
     listIndex === undefined ? [] : stack.slice(listIndex + 1);
 
   function renderPane(route: Route<string>, index: number) {
-    const isMounted =
-      index === 0 ||
-      index === listIndex ||
-      index >= stack.length - MOUNTED_SCREEN_COUNT;
     const isOpenedFromList =
       listIndex !== undefined &&
       index > listIndex &&
       (index - 1 === listIndex || names[index - 1] === route.name);
-    const visibleStyle =
-      index === listIndex ? styles.listPane : styles.mainPane;
+    const isHidden = index !== listIndex && index !== mainIndex;
+    const isList =
+      index !== mainIndex && isListRoute(routes, names[index] ?? '');
+    const isMounted =
+      index === 0 || isList || index >= stack.length - MOUNTED_SCREEN_COUNT;
 
     return (
       isMounted && (
         <View
           key={route.key}
-          style={
-            index === listIndex || index === mainIndex
-              ? visibleStyle
-              : styles.hidden
-          }>
+          aria-hidden={isHidden || undefined}
+          style={[
+            isList ? styles.listPane : styles.mainPane,
+            isHidden && styles.hidden,
+          ]}>
           <HasBackButtonContext value={!isOpenedFromList}>
             {descriptors[route.key]?.render()}
           </HasBackButtonContext>
@@ -96,10 +95,17 @@ const useStyles = createStyles(({colors, sizes}) => ({
   listPane: {
     width: sizes.listPane,
     minWidth: 360,
-    maxWidth: '38%',
+    maxWidth: '40%',
     borderRightWidth: 1,
     borderRightColor: colors.border,
   },
   mainPane: {flex: 1},
-  hidden: {display: 'none'},
+  // `display: none` would collapse a list and lose its scroll position.
+  hidden: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0,
+    visibility: 'hidden',
+    pointerEvents: 'none',
+  },
 }));

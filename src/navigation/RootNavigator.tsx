@@ -1,13 +1,17 @@
 import {
   NavigationContainer,
+  useNavigationContainerRef,
   type DocumentTitleOptions,
+  type NavigationState,
+  type ParamListBase,
 } from '@react-navigation/native';
 import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
-import {useMemo, useState} from 'react';
+import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import {screensEnabled} from 'react-native-screens';
 import {displayName} from '../../app.json';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {useTheme} from '../theme/useTheme';
@@ -44,16 +48,34 @@ export function RootNavigator() {
   const isDesk = useIsDesk();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
+  const containerRef = useNavigationContainerRef<ParamListBase>();
+  const stateBeforeSwitch = useRef<NavigationState>(undefined);
+
+  // Switching layouts remounts the tab navigator, whose passive cleanup discards its state.
+  useLayoutEffect(() => {
+    stateBeforeSwitch.current = containerRef.isReady()
+      ? containerRef.getRootState()
+      : undefined;
+  }, [containerRef, isDesk]);
+
+  useEffect(() => {
+    if (stateBeforeSwitch.current) {
+      containerRef.resetRoot(stateBeforeSwitch.current);
+    }
+  }, [containerRef, isDesk]);
 
   return (
     <RouteTableContext value={ROUTES}>
       <NavigationContainer
+        ref={containerRef}
         theme={navigationTheme}
         linking={LINKING}
         documentTitle={DOCUMENT_TITLE}
         onReady={() => setIsReady(true)}>
         <Stack.Navigator
           screenOptions={SCREEN_OPTIONS}
+          // Without native screens, detaching collapses a list and loses its scroll position.
+          detachInactiveScreens={screensEnabled()}
           layout={isDesk ? renderDeskLayout : undefined}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {STACK_ROUTE_NAMES.map(name => (

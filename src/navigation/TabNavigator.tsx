@@ -2,6 +2,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useNavigationState} from '@react-navigation/native';
+import type {ComponentProps} from 'react';
+import {Column} from '../components';
 import {HasBackButtonContext} from './pane';
 import {TAB_NAMES, type TabParams} from './routeParams';
 import {RouteScreen} from './RouteScreen';
@@ -12,6 +15,18 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 function renderTabBar(tabBarProps: BottomTabBarProps) {
   return <TabBar {...tabBarProps} />;
+}
+
+/** In a browser an inactive tab stays in the page; `inert` keeps keyboard focus out of it. */
+function TabScreen({route}: ComponentProps<typeof RouteScreen>) {
+  const isActive = useNavigationState(
+    state => state.routes[state.index]?.name === route.name,
+  );
+  return (
+    <Column fill {...{inert: !isActive}}>
+      <RouteScreen route={route} />
+    </Column>
+  );
 }
 
 export function TabNavigator() {
@@ -25,7 +40,7 @@ export function TabNavigator() {
         tabBar={renderTabBar}
         screenOptions={{headerShown: false}}>
         {TAB_NAMES.map(name => (
-          <Tab.Screen key={name} name={name} component={RouteScreen} />
+          <Tab.Screen key={name} name={name} component={TabScreen} />
         ))}
       </Tab.Navigator>
     </HasBackButtonContext>

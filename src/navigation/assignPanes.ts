@@ -7,7 +7,7 @@ export interface PaneAssignment {
   mainIndex?: number;
 }
 
-function isListRoute(routes: RouteTable, name: string): boolean {
+export function isListRoute(routes: RouteTable, name: string): boolean {
   return Object.values(routes).some(route => route?.besideList === name);
 }
 

@@ -3,21 +3,44 @@ import {
   useContext,
   useEffect,
   useState,
-  type Dispatch,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
 import {useDevice} from '../device/DeviceProvider';
 
+interface ChangedForms {
+  /** Counts a form as changed until the returned function is called. */
+  addForm(): () => void;
+  hasForms(): boolean;
+}
+
+function createChangedForms(
+  onChange?: (hasForms: boolean) => void,
+): ChangedForms {
+  let formCount = 0;
+
+  function adjustCount(difference: number) {
+    formCount += difference;
+    onChange?.(formCount > 0);
+  }
+
+  return {
+    addForm() {
+      adjustCount(1);
+      return () => adjustCount(-1);
+    },
+    hasForms: () => formCount > 0,
+  };
+}
+
 const HasUnsavedChangesContext = createContext(false);
-const SetFormCountContext = createContext<Dispatch<
-  SetStateAction<number>
-> | null>(null);
+const ChangedFormsContext = createContext(createChangedForms());
 
 export function UnsavedChangesProvider({children}: {children: ReactNode}) {
   const device = useDevice();
-  const [formCount, setFormCount] = useState(0);
-  const hasUnsavedChanges = formCount > 0;
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [changedForms] = useState(() =>
+    createChangedForms(setHasUnsavedChanges),
+  );
 
   useEffect(
     () => (hasUnsavedChanges ? device.warnBeforeUnload?.() : undefined),
@@ -25,11 +48,11 @@ export function UnsavedChangesProvider({children}: {children: ReactNode}) {
   );
 
   return (
-    <SetFormCountContext value={setFormCount}>
+    <ChangedFormsContext value={changedForms}>
       <HasUnsavedChangesContext value={hasUnsavedChanges}>
         {children}
       </HasUnsavedChangesContext>
-    </SetFormCountContext>
+    </ChangedFormsContext>
   );
 }
 
@@ -38,14 +61,7 @@ export function useHasUnsavedChanges(): boolean {
   return useContext(HasUnsavedChangesContext);
 }
 
-export function useReportUnsavedChanges(hasChanges: boolean): void {
-  const setFormCount = useContext(SetFormCountContext);
-
-  useEffect(() => {
-    if (!hasChanges || !setFormCount) {
-      return undefined;
-    }
-    setFormCount(count => count + 1);
-    return () => setFormCount(count => count - 1);
-  }, [hasChanges, setFormCount]);
+/** The same state for event handlers and effects. It never causes a render. */
+export function useChangedForms(): ChangedForms {
+  return useContext(ChangedFormsContext);
 }

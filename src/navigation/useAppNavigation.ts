@@ -13,7 +13,7 @@ import {
   type RouteParams,
   type TabName,
 } from './routeParams';
-import {useHasUnsavedChanges} from './unsavedChanges';
+import {useChangedForms} from './unsavedChanges';
 
 type ParamsArgument<Name extends RouteName> =
   undefined extends RouteParams[Name]
@@ -41,7 +41,7 @@ export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);
   const callerKey = useContext(NavigationRouteContext)?.key;
-  const hasUnsavedChanges = useHasUnsavedChanges();
+  const changedForms = useChangedForms();
 
   return useMemo(() => {
     function pushRoute(name: string, params: object | undefined) {
@@ -53,7 +53,7 @@ export function useAppNavigation(): AppNavigation {
       if (!state || isAlreadyOpen) {
         return;
       }
-      if (callerKey && hasUnsavedChanges && !navigation.isFocused()) {
+      if (callerKey && changedForms.hasForms() && !navigation.isFocused()) {
         // A desk list is replacing a changed form. Removing the form makes it ask first.
         const callerIndex = Math.max(
           0,
@@ -91,5 +91,5 @@ export function useAppNavigation(): AppNavigation {
         }
       },
     };
-  }, [navigation, container, callerKey, hasUnsavedChanges]);
+  }, [navigation, container, callerKey, changedForms]);
 }

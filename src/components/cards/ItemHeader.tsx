@@ -35,7 +35,7 @@ export function ItemHeader({
       )}
       <Row fill wrap style={styles.summary}>
         <Column gap="none" style={styles.titles}>
-          <Text variant="itemTitle" numberOfLines={2}>
+          <Text variant="itemTitle" numberOfLines={4}>
             {title}
           </Text>
           {subtitle ? (

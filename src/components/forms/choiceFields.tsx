@@ -40,8 +40,10 @@ export function SelectField<Values extends FieldValues>({
 
   function pickValue(pickedValue: string) {
     const nextValue = pickedValue === NO_VALUE ? null : pickedValue;
-    onChange(nextValue);
-    onChanged?.(nextValue);
+    if (nextValue !== value) {
+      onChange(nextValue);
+      onChanged?.(nextValue);
+    }
   }
 
   return (
@@ -79,8 +81,10 @@ export function SegmentsField<Values extends FieldValues>({
   const {value, onChange, error} = useFormField(form, name);
 
   function pickValue(pickedValue: string) {
-    onChange(pickedValue);
-    onChanged?.(pickedValue);
+    if (pickedValue !== value) {
+      onChange(pickedValue);
+      onChanged?.(pickedValue);
+    }
   }
 
   return (

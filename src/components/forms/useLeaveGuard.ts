@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useReportUnsavedChanges} from '../../navigation/unsavedChanges';
+import {useChangedForms} from '../../navigation/unsavedChanges';
 import {useConfirm} from '../dialogs/confirmation';
 
 /**
@@ -15,6 +16,7 @@ export function useLeaveGuard(
   const {t} = useTranslation();
   const confirm = useConfirm();
   const navigation = useNavigation();
+  const {addForm} = useChangedForms();
 
   async function confirmLeave() {
     if (!hasChanges || isSaved?.()) {
@@ -29,7 +31,8 @@ export function useLeaveGuard(
     });
   }
 
-  useReportUnsavedChanges(hasChanges);
+  useEffect(() => (hasChanges ? addForm() : undefined), [hasChanges, addForm]);
+
   usePreventRemove(hasChanges, async ({data}) => {
     if (await confirmLeave()) {
       navigation.dispatch(data.action);

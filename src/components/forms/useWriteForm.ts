@@ -6,6 +6,8 @@ import type {
   RecordVersions,
   WriteInput,
 } from '../../../domain/core/defineWrite';
+import {createId} from '../../../domain/core/ids';
+import {parseInput} from '../../../domain/core/parseInput';
 import {accept} from '../../../domain/core/result';
 import {useSubmitWrite} from '../../store/hooks';
 import {useAppForm, type AppForm, type AppFormOptions} from './useAppForm';
@@ -30,7 +32,7 @@ interface WriteFormOptions<Write extends AnyWrite, Values extends FieldValues>
   otherBases?: RecordVersions;
   /** Needed when the form's values are not the write's input as they stand. */
   toInput?: (values: Values) => DraftInput<Write>;
-  /** Resolves to false to stop the save. */
+  /** Runs once the input is valid. Resolves to false to stop the save. */
   confirmSave?: (values: Values) => Promise<boolean>;
 }
 
@@ -83,13 +85,17 @@ export function useWriteForm<
         return accept({id: record.id});
       }
     }
+    const writeInput = {
+      ...input,
+      id: record?.id ?? input.id ?? createId(),
+    } as WriteInput<Write>;
+    const parsed = parseInput(write.input, writeInput);
+    if (!parsed.ok) {
+      return parsed;
+    }
     if (confirmSave && !(await confirmSave(values))) {
       return undefined;
     }
-    // `submitWrite` validates the input against the write's schema.
-    const writeInput = (
-      record ? {...input, id: record.id} : input
-    ) as WriteInput<Write>;
     const outcome = await submitWrite(write, writeInput, {
       bases: original.current.bases,
     });

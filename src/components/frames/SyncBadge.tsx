@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormatter} from '../../i18n/useFormatter';
@@ -21,7 +22,7 @@ function getSyncIcon(status: ReturnType<typeof useSyncStatus>): IconName {
 }
 
 /** The count of unsynced changes and the last sync time. It opens the Sync screen. */
-export function SyncBadge({hasLongLabel}: {hasLongLabel?: boolean}) {
+function SyncBadgeView({hasLongLabel}: {hasLongLabel?: boolean}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
@@ -79,6 +80,9 @@ export function SyncBadge({hasLongLabel}: {hasLongLabel?: boolean}) {
     </Touchable>
   );
 }
+
+/** Memoized, because its header renders on every keystroke of a search. */
+export const SyncBadge = memo(SyncBadgeView);
 
 const useStyles = createStyles(({colors, radius, sizes}) => ({
   badge: {

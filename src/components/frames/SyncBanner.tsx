@@ -39,5 +39,9 @@ export function SyncBanner() {
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  banner: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+  banner: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 }));

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm, useToast} from '../../../components';
-import {useHasUnsavedChanges} from '../../../navigation/unsavedChanges';
+import {useChangedForms} from '../../../navigation/unsavedChanges';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSessionActions, useSyncStatus} from '../../../store/hooks';
 
@@ -11,7 +11,7 @@ export function useSignOut(): () => Promise<void> {
   const navigation = useAppNavigation();
   const {signOut} = useSessionActions();
   const {unsyncedCount} = useSyncStatus();
-  const hasUnsavedChanges = useHasUnsavedChanges();
+  const changedForms = useChangedForms();
 
   return async () => {
     const message =
@@ -20,7 +20,7 @@ export function useSignOut(): () => Promise<void> {
         : t('more.signOutMessage');
     const isConfirmed = await confirm({
       title: t('more.signOutTitle'),
-      message: hasUnsavedChanges
+      message: changedForms.hasForms()
         ? `${t('common.unsavedChanges.message')} ${message}`
         : message,
       confirmLabel: t('more.signOut'),
