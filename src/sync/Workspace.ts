@@ -79,7 +79,7 @@ export async function openWorkspace(options: WorkspaceOptions) {
       query: RecordQuery<Value>,
       observer: QueryObserver<Value>,
     ): Unsubscribe {
-      return observeQuery(replica, query, {
+      return observeQuery(context, query, {
         ...observer,
         onError(error) {
           if (error instanceof CorruptCacheError) {

@@ -1,7 +1,10 @@
 import type {CollectionName} from '../../domain/core/collections';
 import type {Unsubscribe} from '../device/Unsubscribe';
 import type {LocalReader} from './cache/LocalReader';
-import type {Replica} from './Replica';
+import type {SyncContext} from './SyncContext';
+
+/** Two frames, in which a stored result is painted before the live query takes the thread. */
+export const PAINT_DELAY_MS = 32;
 
 export type RecordQuery<Value> = (reader: LocalReader) => Promise<Value>;
 
@@ -34,7 +37,7 @@ function trackCollections(
 
 /** Runs `query` now and after each change to a collection that it read. Runs never overlap. */
 export function observeQuery<Value>(
-  replica: Replica,
+  {replica, environment}: SyncContext,
   query: RecordQuery<Value>,
   {onResult, onError, storageKey}: QueryObserver<Value>,
 ): Unsubscribe {
@@ -52,6 +55,9 @@ export function observeQuery<Value>(
     if (isActive && value !== undefined) {
       storedText = JSON.stringify(value);
       onResult(value);
+      await new Promise<void>(resolve =>
+        environment.clock.schedule(async () => resolve(), PAINT_DELAY_MS),
+      );
     }
   }
 

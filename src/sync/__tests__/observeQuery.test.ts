@@ -1,6 +1,7 @@
 import {flushPromises} from '../../../dev/testHelpers';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
 import {addNote} from '../../../domain/history/addNote';
+import {PAINT_DELAY_MS} from '../observeQuery';
 import {createScenario, customer, noteInput} from './support/createScenario';
 import type {TestApp} from './support/TestApp';
 
@@ -61,9 +62,13 @@ test('delivers the stored result first after a restart, then the live one', asyn
   const {app} = await createScenario();
   (await observeCustomerName(app, 'name')).unsubscribe();
   await app.save(updateCustomer, nameEdit);
+  app.device.network.setOnline(false);
   await app.restart();
   const {names} = await observeCustomerName(app, 'name');
+  expect(names).toEqual([customer.name]);
 
+  await app.device.clock.advance(PAINT_DELAY_MS);
+  await flushPromises();
   expect(names).toEqual([customer.name, 'Ana Silva']);
 });
 
