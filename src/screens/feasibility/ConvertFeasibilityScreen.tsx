@@ -39,7 +39,12 @@ function ConversionForm({feasibility}: {feasibility: Feasibility}) {
       submit={{label: t('feasibility.conversion.convert'), tone: 'green'}}>
       <Notice icon="info" message={t('feasibility.conversion.explanation')} />
       <SectionCard icon="person" title={t('feasibility.conversion.customer')}>
-        <TextField form={form} name="plan" label={t('fields.services.plan')} />
+        <TextField
+          form={form}
+          name="plan"
+          kind="name"
+          label={t('fields.services.plan')}
+        />
         <TextField
           isOptional
           form={form}

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import type {RecordReader} from '../../../domain/core/RecordReader';
 import type {Notification} from '../../../domain/notifications/records';
 import {describeState} from '../workOrders/describeState';
 
@@ -12,4 +13,16 @@ export function describeNotification(
   }
   const state = toState && describeState(t, parentType, toState).label;
   return t(`notifications.headlines.${kind}.${parentType}`, {state});
+}
+
+/** The names of the acting operator and of the ticket's customer, if they are on the device. */
+export async function loadNotificationNames(
+  reader: RecordReader,
+  {actorId, parentType, parentId}: Notification,
+) {
+  const actor = await reader.get('operators', actorId);
+  const ticket =
+    parentType === 'ticket' ? await reader.get('tickets', parentId) : undefined;
+  const customer = ticket && (await reader.get('customers', ticket.customerId));
+  return {actorName: actor?.name, customerName: customer?.name};
 }

@@ -4,7 +4,10 @@ import type {Notification} from '../../../../domain/notifications/records';
 import {useDevice} from '../../../device/DeviceProvider';
 import {useWorkspace} from '../../../store/hooks';
 import {joinFacts} from '../../workOrders/joinFacts';
-import {describeNotification} from '../describeNotification';
+import {
+  describeNotification,
+  loadNotificationNames,
+} from '../describeNotification';
 
 /** More than this at once, as after sign-in or a day offline, become one summary. */
 const MAX_SEPARATE_COUNT = 3;
@@ -34,14 +37,14 @@ export function useShowNotifications() {
         return;
       }
       for (const notification of notifications) {
-        const {id, parentType, parentId, subject, actorId} = notification;
+        const {id, parentType, parentId, subject} = notification;
         const actor = await runQuery(reader =>
           reader.get('operators', actorId),
         );
         await device.notifications.show({
           id,
           title: describeNotification(t, notification),
-          body: joinFacts(subject, actor?.name),
+          body: joinFacts(subject, customerName ?? actorName),
           channelName,
           data: {id, parentType, parentId},
         });
