@@ -38,8 +38,8 @@ export function useShowNotifications() {
       }
       for (const notification of notifications) {
         const {id, parentType, parentId, subject} = notification;
-        const actor = await runQuery(reader =>
-          reader.get('operators', actorId),
+        const {customerName, actorName} = await runQuery(reader =>
+          loadNotificationNames(reader, notification),
         );
         await device.notifications.show({
           id,
