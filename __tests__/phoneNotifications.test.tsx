@@ -34,4 +34,5 @@ test('a notification that is tapped before the app mounts opens its record', asy
 
   expect(await screen.findByText('-23.55052, -46.63331')).toBeOnTheScreen();
   expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  screen.unmount(); // The launch sync would otherwise update the tree outside `act`.
 });
