@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
@@ -9,6 +10,21 @@ import {CustomerTicketsCard} from '../tickets/components/CustomerTicketsCard';
 import {CustomerContactCard} from './components/CustomerContactCard';
 import {CustomerProfileCard} from './components/CustomerProfileCard';
 import {STATUS_TONES} from './statusTones';
+
+// Memoized, so that saving the customer does not render the related records again.
+const ServicesAndTickets = memo(({customerId}: {customerId: string}) => (
+  <>
+    <CustomerServicesCard customerId={customerId} />
+    <CustomerTicketsCard customerId={customerId} />
+  </>
+));
+
+const LoansAndInvoices = memo(({customerId}: {customerId: string}) => (
+  <>
+    <LoansCard customerId={customerId} />
+    <CustomerInvoicesCard customerId={customerId} />
+  </>
+));
 
 export function CustomerDetailScreen({route}: ScreenProps<'CustomerDetail'>) {
   const {t} = useTranslation();
@@ -26,17 +42,11 @@ export function CustomerDetailScreen({route}: ScreenProps<'CustomerDetail'>) {
         label: t(`values.customers.status.${customer.status}`),
         tone: STATUS_TONES[customer.status],
       }}
-      aside={
-        <>
-          <LoansCard customerId={customerId} />
-          <CustomerInvoicesCard customerId={customerId} />
-        </>
-      }>
+      aside={<LoansAndInvoices customerId={customerId} />}>
       <SyncNotice collection="customers" id={customerId} />
       <CustomerProfileCard customer={customer} />
       <CustomerContactCard customer={customer} />
-      <CustomerServicesCard customerId={customerId} />
-      <CustomerTicketsCard customerId={customerId} />
+      <ServicesAndTickets customerId={customerId} />
     </DetailScreen>
   );
 }

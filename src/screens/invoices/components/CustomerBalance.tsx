@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatMoney} from '../../../../domain/invoices/money';
 import {Text} from '../../../components';
@@ -14,7 +15,8 @@ interface CustomerBalanceProps {
   customerId: string;
 }
 
-function BalanceText({customerId}: CustomerBalanceProps) {
+/** Memoized, because its parent renders on every change of the sync status. */
+const BalanceText = memo(({customerId}: CustomerBalanceProps) => {
   const {t} = useTranslation();
   const {formatDate, getToday} = useFormatter();
   const company = useCompany();
@@ -26,7 +28,7 @@ function BalanceText({customerId}: CustomerBalanceProps) {
 
   // While a recycled row loads, `balance` is still the previous customer's.
   if (!balance || isLoading) {
-    return null;
+    return <Text variant="value" />;
   }
   if (balance.kind === 'settled') {
     return (
@@ -45,7 +47,7 @@ function BalanceText({customerId}: CustomerBalanceProps) {
       {t('invoices.balance.due', {amount, date: formatDate(balance.dueDate)})}
     </Text>
   );
-}
+});
 
 /** What the customer owes, in one line. It is hidden until a full pull has brought every invoice. */
 export function CustomerBalance({customerId}: CustomerBalanceProps) {
