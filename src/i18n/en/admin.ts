@@ -118,7 +118,6 @@ export const admin = {
   },
   groups: {
     add: 'Add group',
-    group: 'Permission group',
     permissionCount: '{{granted}} of {{total}} permissions',
     administrators: 'Administrators',
     hint: 'Turning on an action also turns on the permission to see what it acts on.',
@@ -161,7 +160,6 @@ export const admin = {
       operators: 'Operators',
     },
     system: 'System',
-    created: 'Created',
     emptyTitle: 'No changes recorded',
     emptyMessage: 'Changes appear here once they reach the server.',
     change: '{{label}}: from {{before}} to {{after}}',
@@ -183,6 +181,7 @@ export const admin = {
     logo_too_large: 'Choose an image of up to 1 MB and 16 megapixels',
   },
   writes: {
+    sendDocument: 'E-mail delivery',
     createOwner: 'Company setup',
     updateCompany: 'Company profile',
     setCompanyLogo: 'New logo',

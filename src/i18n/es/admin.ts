@@ -120,7 +120,6 @@ export const admin: typeof english = {
   },
   groups: {
     add: 'Añadir grupo',
-    group: 'Grupo de permisos',
     permissionCount: '{{granted}} de {{total}} permisos',
     administrators: 'Administradores',
     hint: 'Al activar una acción también se activa el permiso para ver aquello sobre lo que actúa.',
@@ -164,7 +163,6 @@ export const admin: typeof english = {
       operators: 'Operadores',
     },
     system: 'Sistema',
-    created: 'Creado',
     emptyTitle: 'No hay cambios registrados',
     emptyMessage: 'Los cambios aparecen aquí cuando llegan al servidor.',
     change: '{{label}}: de {{before}} a {{after}}',
@@ -186,6 +184,7 @@ export const admin: typeof english = {
     logo_too_large: 'Elige una imagen de hasta 1 MB y 16 megapíxeles',
   },
   writes: {
+    sendDocument: 'Entrega de correo',
     createOwner: 'Alta de la empresa',
     updateCompany: 'Perfil de la empresa',
     setCompanyLogo: 'Logotipo nuevo',

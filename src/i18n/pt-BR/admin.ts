@@ -118,7 +118,6 @@ export const admin: typeof english = {
   },
   groups: {
     add: 'Adicionar grupo',
-    group: 'Grupo de permissões',
     permissionCount: '{{granted}} de {{total}} permissões',
     administrators: 'Administradores',
     hint: 'Ativar uma ação também ativa a permissão de ver aquilo em que ela atua.',
@@ -162,7 +161,6 @@ export const admin: typeof english = {
       operators: 'Operadores',
     },
     system: 'Sistema',
-    created: 'Criado',
     emptyTitle: 'Nenhuma alteração registrada',
     emptyMessage: 'As alterações aparecem aqui quando chegam ao servidor.',
     change: '{{label}}: de {{before}} para {{after}}',
@@ -184,6 +182,7 @@ export const admin: typeof english = {
     logo_too_large: 'Escolha uma imagem de até 1 MB e 16 megapixels',
   },
   writes: {
+    sendDocument: 'Entrega de e-mail',
     createOwner: 'Configuração da empresa',
     updateCompany: 'Perfil da empresa',
     setCompanyLogo: 'Novo logotipo',
