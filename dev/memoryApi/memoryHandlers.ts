@@ -1,5 +1,11 @@
 /** The endpoints that the in-memory API implements. */
 import type {z} from 'zod';
+import {
+  getCompanyLogo,
+  listDevices,
+  listRegionalOptions,
+  revokeDevice,
+} from '../../domain/admin/endpoints';
 import {getAttachmentFile} from '../../domain/attachments/endpoints';
 import {
   checkHealth,
@@ -18,6 +24,7 @@ import type {Actor} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
 import {listNotifications} from '../../domain/notifications/endpoints';
 import {getArchivePage, pullChanges} from '../../domain/sync/endpoints';
+import {buildRegionalOptions} from '../../server/admin/regionalOptions';
 import type {TemporaryFile} from '../../src/device/FileStore';
 import {readArchivePage, readSyncPage} from './memoryPages';
 import type {MemoryServer} from './MemoryServer';
@@ -102,5 +109,36 @@ export const HANDLERS: readonly Handler[] = [
     return uri && attachment && canReadRecord(actor, 'attachments', attachment)
       ? accept({uri, mimeType: 'image/jpeg', sizeBytes: uri.length})
       : refuse('not_found');
+  }),
+
+  implementEndpoint(getCompanyLogo, async ({server, input}) => {
+    const uri = server.fileUris.get(input.id);
+    return uri
+      ? accept({uri, mimeType: 'image/png', sizeBytes: uri.length})
+      : refuse('not_found');
+  }),
+
+  implementEndpoint(listRegionalOptions, async ({input}) =>
+    accept(buildRegionalOptions(input.language)),
+  ),
+
+  // A memory session is only its token, which doubles as the device's id.
+  implementEndpoint(listDevices, async ({server, input, token}) => {
+    const now = server.getInstant();
+    const items = [...server.auth.sessions]
+      .filter(([, operatorId]) => operatorId === input.id)
+      .map(([id]) => ({
+        id,
+        deviceName: '',
+        createdAt: now,
+        lastSyncAt: now,
+        isCurrent: id === token,
+      }));
+    return accept({items});
+  }),
+
+  implementEndpoint(revokeDevice, async ({server, input}) => {
+    server.auth.sessions.delete(input.id);
+    return accept({});
   }),
 ];

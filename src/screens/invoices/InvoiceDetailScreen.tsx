@@ -13,6 +13,7 @@ import {
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord, useRecordOrFetch} from '../../store/hooks';
+import {AuditLink} from '../admin/components/AuditLink';
 import {DocumentCard} from '../documents/components/DocumentCard';
 import {InvoiceFactsCard} from './components/InvoiceFactsCard';
 import {PaymentDialog} from './components/PaymentDialog';
@@ -75,6 +76,7 @@ function InvoiceDetail({invoice}: {invoice: Invoice}) {
         documentType="invoice"
         documentId={invoice.id}
       />
+      <AuditLink collection="invoices" recordId={invoice.id} />
       <ReversalButton invoice={invoice} />
       {isPaymentOpen && (
         <PaymentDialog
