@@ -2,6 +2,7 @@ import type {Device} from '../Device';
 import {createClipboard} from '../shared/createClipboard';
 import {createKeyValueStorage} from '../shared/createKeyValueStorage';
 import {createLockedStorage} from './createLockedStorage';
+import {createMapView} from './createMapView';
 import {createNotifications} from './createNotifications';
 import {DatePicker, TimePicker} from './DateTimeInput';
 import {fileStore} from './fileStore';
@@ -20,7 +21,9 @@ export interface BrowserSettings {
   googleMapsApiKey: string | null;
 }
 
-export function createBrowserDevice(_settings: BrowserSettings): Device {
+export function createBrowserDevice({
+  googleMapsApiKey,
+}: BrowserSettings): Device {
   const {storage, instanceLock} = createLockedStorage(
     createKeyValueStorage('lastspan'),
   );
@@ -42,7 +45,13 @@ export function createBrowserDevice(_settings: BrowserSettings): Device {
     }),
     signInLinks: createSignInLinks(),
     notifications: createNotifications(),
-    views: {SignaturePad, PdfView, DatePicker, TimePicker},
+    views: {
+      SignaturePad,
+      PdfView,
+      DatePicker,
+      TimePicker,
+      MapView: googleMapsApiKey ? createMapView(googleMapsApiKey) : undefined,
+    },
     shareFile,
     dialNumber,
     openDirections,

@@ -13,6 +13,7 @@ import {fileStore} from './fileStore';
 import {createFileTransfer} from './createFileTransfer';
 import {createSignInLinks, dialNumber, openDirections} from './links';
 import {locationService} from './locationService';
+import {MapView} from './MapView';
 import {createNotifications} from './notifications';
 import {PdfView} from './PdfView';
 import {photoPicker} from './photoPicker';
@@ -25,7 +26,7 @@ export interface PhoneSettings {
   hasGoogleMapsKey?: boolean;
 }
 
-export function createPhoneDevice(_settings: PhoneSettings): Device {
+export function createPhoneDevice({hasGoogleMapsKey}: PhoneSettings): Device {
   const deviceStorage = createKeyValueStorage('lastspan-device');
   return {
     secrets: createSecretStore(deviceStorage),
@@ -45,7 +46,13 @@ export function createPhoneDevice(_settings: PhoneSettings): Device {
     }),
     signInLinks: createSignInLinks(),
     notifications: createNotifications(),
-    views: {SignaturePad, PdfView, DatePicker, TimePicker},
+    views: {
+      SignaturePad,
+      PdfView,
+      DatePicker,
+      TimePicker,
+      MapView: hasGoogleMapsKey ? MapView : undefined,
+    },
     shareFile,
     dialNumber,
     openDirections,

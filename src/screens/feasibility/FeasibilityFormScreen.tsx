@@ -9,7 +9,7 @@ import {
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
 import {AssigneeField} from '../workOrders/components/AssigneeField';
-import {PositionCard} from './components/PositionCard';
+import {PositionCard} from '../location/components/PositionCard';
 import {useFeasibilityForm} from './hooks/useFeasibilityForm';
 
 function FeasibilityEditor({
@@ -47,7 +47,7 @@ function FeasibilityEditor({
           label={t('fields.feasibilities.address')}
         />
       </SectionCard>
-      <PositionCard form={form} />
+      <PositionCard form={form} name="coordinates" />
       {!feasibility && (
         <SectionCard icon="engineering" title={t('feasibility.form.survey')}>
           <AssigneeField form={form} name="assigneeId" type="feasibility" />

@@ -1,0 +1,110 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Coordinates} from '../../../../domain/core/geo';
+import {Button, Column, Dialog, Icon, Text} from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
+import {createStyles} from '../../../theme/createStyles';
+import {useLivePosition} from '../hooks/useLivePosition';
+import {useNetwork, type Network} from '../hooks/useNetwork';
+import {useNetworkViewport} from '../hooks/useNetworkViewport';
+import {MapUnavailableNotice} from './MapUnavailableNotice';
+import {NetworkMap} from './NetworkMap';
+
+const PIN_SIZE = 48;
+/** The tip of the pin glyph is 2/24 above the bottom of its box. */
+const PIN_TIP_OFFSET = (PIN_SIZE * 22) / 24;
+
+interface PositionPickerProps {
+  initialPosition: Coordinates | null;
+  onPick(position: Coordinates): void;
+  onDismiss(): void;
+}
+
+function PositionPicker({
+  network,
+  initialPosition,
+  onPick,
+  onDismiss,
+}: PositionPickerProps & {network: Network}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatCoordinates} = useFormatter();
+  const livePosition = useLivePosition();
+  const viewport = useNetworkViewport(
+    network.index,
+    livePosition.position,
+    initialPosition,
+  );
+  const {camera, hasMapView, hasFailed, setCamera} = viewport;
+  const isMapShown = hasMapView && !hasFailed;
+
+  function movePin({lat, lng}: Coordinates) {
+    setCamera({...camera, center: {lat, lng}});
+  }
+
+  return (
+    <Dialog
+      title={t('map.picker.title')}
+      size={isMapShown ? 'large' : 'content'}
+      scroll={false}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button
+            variant="outlined"
+            label={t('common.cancel')}
+            onPress={onDismiss}
+          />
+          <Button
+            label={t('map.picker.confirm')}
+            disabled={!isMapShown}
+            onPress={() => onPick(camera.center)}
+          />
+        </>
+      }>
+      <MapUnavailableNotice viewport={viewport} />
+      {isMapShown && (
+        <>
+          <View style={styles.map}>
+            <NetworkMap
+              network={network}
+              viewport={viewport}
+              livePosition={livePosition}
+              onPress={movePin}
+              onFeaturePress={movePin}>
+              <View style={styles.pin}>
+                <Icon name="place" size={PIN_SIZE} tone="red" />
+              </View>
+            </NetworkMap>
+          </View>
+          <Column gap="none">
+            <Text variant="bodyStrong" align="center">
+              {formatCoordinates(camera.center)}
+            </Text>
+            <Text variant="secondary" align="center">
+              {t('map.picker.hint')}
+            </Text>
+          </Column>
+        </>
+      )}
+    </Dialog>
+  );
+}
+
+/** Picks the position under a fixed pin. Mount it only while it is open. */
+export function PositionPickerDialog(props: PositionPickerProps) {
+  const network = useNetwork();
+  return network ? <PositionPicker {...props} network={network} /> : null;
+}
+
+const useStyles = createStyles(({radius}) => ({
+  map: {flex: 1, overflow: 'hidden', borderRadius: radius.control},
+  pin: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    marginLeft: -PIN_SIZE / 2,
+    marginTop: -PIN_TIP_OFFSET,
+    pointerEvents: 'none',
+  },
+}));
