@@ -7,6 +7,7 @@ import {generateFtth, generateOlts} from './ftth';
 import {generateInvoices} from './invoices';
 import {generateMapFeatures} from './map';
 import {generateNotifications} from './notifications';
+import {generateRoutes} from './routes';
 import {generateLoans, generateStock} from './stock';
 import {generateTickets} from './tickets';
 
@@ -40,5 +41,6 @@ export function generateProvider({
   generateFeasibilities(demo);
   generateNotifications(demo);
   generateInvoices(demo, monthCount);
+  generateRoutes(demo);
   return {records: demo.records};
 }

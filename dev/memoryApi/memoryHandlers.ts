@@ -22,7 +22,11 @@ import type {
 import type {WriteResponse} from '../../domain/core/defineWrite';
 import type {Actor} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
+import {getBoxPorts} from '../../domain/map/endpoints';
+import {loadBoxPorts} from '../../domain/map/ports';
 import {listNotifications} from '../../domain/notifications/endpoints';
+import {getRoute} from '../../domain/routes/endpoints';
+import {loadRouteWithPoints} from '../../domain/routes/points';
 import {getArchivePage, pullChanges} from '../../domain/sync/endpoints';
 import {buildRegionalOptions} from '../../server/admin/regionalOptions';
 import type {TemporaryFile} from '../../src/device/FileStore';
@@ -102,6 +106,14 @@ export const HANDLERS: readonly Handler[] = [
     const items = rows.filter(({createdAt}) => createdAt > since);
     return accept({items, next: null});
   }),
+
+  implementEndpoint(getBoxPorts, ({server, actor, input}) =>
+    loadBoxPorts(server.database, actor, input.id),
+  ),
+
+  implementEndpoint(getRoute, ({server, actor, input}) =>
+    loadRouteWithPoints(server.database, actor, input.id),
+  ),
 
   implementEndpoint(getAttachmentFile, async ({server, actor, input}) => {
     const attachment = await server.database.get('attachments', input.id);

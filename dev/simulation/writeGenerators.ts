@@ -210,6 +210,32 @@ export const GENERATOR_GROUPS: Record<string, Record<string, Generator>> = {
       serviceId: await source.pickId('ftth'),
       signalDbm: -source.pickInteger(15, 28),
     }),
+    createMapFeature: async source => ({
+      ...source.pickItem([{kind: 'marker'}, {kind: 'cto', ports: 8}]),
+      label: source.pickText(),
+      lat: -23.5,
+      lng: -46.6,
+    }),
+    async updateMapFeature(source) {
+      const {id, kind} = await source.pickRecord(
+        'map-features',
+        ({removedAt}) => !removedAt,
+      );
+      return kind === 'cto'
+        ? {id, ports: source.pickItem([7, 8, 16])}
+        : {id, note: source.pickText()};
+    },
+    removeMapFeature: async source => ({
+      id: await source.pickId('map-features', ({removedAt}) => !removedAt),
+    }),
+    createRoute: async source => ({startedAt: source.now}),
+    endRoute: async source => ({
+      id: await source.pickId(
+        'routes',
+        ({operatorId}) => operatorId === source.actor.operatorId,
+      ),
+      endedAt: source.now,
+    }),
   },
 };
 

@@ -1,1 +1,3 @@
-export const routeProblems = {};
+export const routeProblems = {
+  ends_before_start: 'endedAt is earlier than startedAt.',
+};

@@ -1,12 +1,6 @@
 import {z} from 'zod';
 import {defineCollection, type ReadScope} from '../core/defineCollection';
-import {
-  idSchema,
-  instantSchema,
-  latitudeSchema,
-  longitudeSchema,
-  recordShape,
-} from '../core/fields';
+import {idSchema, instantSchema, recordShape} from '../core/fields';
 import {hasPermission, type Actor} from '../core/permissions';
 
 function getRouteReadScope(actor: Actor): ReadScope<'operatorId'> {
@@ -18,11 +12,12 @@ function getRouteReadScope(actor: Actor): ReadScope<'operatorId'> {
     : 'none';
 }
 
+/** A stored point. Writes validate points, so reading thousands needs only their types. */
 export const routePointSchema = z.object({
-  lat: latitudeSchema,
-  lng: longitudeSchema,
+  lat: z.number(),
+  lng: z.number(),
   speedKmh: z.number().nullable(),
-  at: instantSchema,
+  at: z.string().meta({format: 'date-time'}),
 });
 export type RoutePoint = z.output<typeof routePointSchema>;
 
@@ -35,6 +30,7 @@ export const routeSchema = z.object({
   pointCount: z.int(),
   distanceMeters: z.number(),
   maxSpeedKmh: z.number().nullable(),
+  lastPoint: routePointSchema.nullable(),
 });
 export type Route = z.output<typeof routeSchema>;
 
@@ -43,7 +39,7 @@ export const routeCollection = defineCollection({
   getReadScope: getRouteReadScope,
   filterFields: ['operatorId'],
   summaryFields: ['startedAt'],
-  machineFields: ['pointCount', 'distanceMeters', 'maxSpeedKmh'],
+  machineFields: ['pointCount', 'distanceMeters', 'maxSpeedKmh', 'lastPoint'],
 });
 
 /** Consecutive points of a route, as one upload carried them. */
@@ -56,7 +52,8 @@ export const routeSegmentSchema = z.object({
 
 export const routeSegmentCollection = defineCollection({
   schema: routeSegmentSchema,
-  getReadScope: getRouteReadScope,
+  // Points are read through their route, so no response carries a segment.
+  getReadScope: () => 'none',
   filterFields: ['routeId'],
   retention: 'server-only',
 });

@@ -6,7 +6,8 @@ create table routes (
   ended_at timestamptz,
   point_count integer not null,
   distance_meters double precision not null,
-  max_speed_kmh double precision
+  max_speed_kmh double precision,
+  last_point json
 );
 create index on routes (operator_id);
 call track_changes('routes');

@@ -30,7 +30,8 @@ export const locationService: LocationService = {
 
   watchPosition({onFix, onFailure}) {
     const watchId = navigator.geolocation.watchPosition(
-      position => onFix(toLocationFix(position)),
+      // A browser can repeat a cached position with its original timestamp.
+      position => onFix({...toLocationFix(position), timestamp: Date.now()}),
       error => onFailure?.(toLocationFailure(error)),
       {enableHighAccuracy: true},
     );
