@@ -1,5 +1,9 @@
 import {sql} from 'kysely';
-import {getCollection, type AnyRecord} from '../../domain/core/collections';
+import {
+  getCollection,
+  type AnyRecord,
+  type CollectionName,
+} from '../../domain/core/collections';
 import {
   listChangedFields,
   type RecordChange,
@@ -16,10 +20,21 @@ export interface ChangeOrigin {
   operatorId: string | null;
 }
 
-function listAuditedFields({previous, record}: RecordChange): string[] {
-  return previous
+/** A recording route changes these on every sync, and its points are already a log. */
+const UNAUDITED_FIELDS: Partial<Record<CollectionName, readonly string[]>> = {
+  routes: getCollection('routes').machineFields,
+  'route-segments': Object.keys(getCollection('route-segments').schema.shape),
+};
+
+function listAuditedFields({
+  collection,
+  previous,
+  record,
+}: RecordChange): string[] {
+  const fields = previous
     ? listChangedFields(previous, record)
     : Object.keys(record).filter(name => name !== 'id' && name !== 'updatedAt');
+  return fields.filter(name => !UNAUDITED_FIELDS[collection]?.includes(name));
 }
 
 function buildAuditRows(change: RecordChange) {
