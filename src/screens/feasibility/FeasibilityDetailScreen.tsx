@@ -5,6 +5,7 @@ import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecordOrFetch} from '../../store/hooks';
+import {AuditLink} from '../admin/components/AuditLink';
 import {PhotosCard} from '../attachments/components/PhotosCard';
 import {SignatureCard} from '../attachments/components/SignatureCard';
 import {HistoryCard} from '../workOrders/components/HistoryCard';
@@ -33,7 +34,12 @@ function FeasibilityDetail({feasibility}: {feasibility: Feasibility}) {
       subtitle={t('feasibility.request')}
       status={describeState(t, 'feasibility', feasibility.state)}
       actions={buttons}
-      aside={<HistoryCard workOrder={workOrder} />}>
+      aside={
+        <>
+          <HistoryCard workOrder={workOrder} />
+          <AuditLink collection="feasibilities" recordId={feasibility.id} />
+        </>
+      }>
       <SyncNotice collection="feasibilities" id={feasibility.id} />
       <FeasibilityContactCard feasibility={feasibility} />
       <ConversionCard feasibility={feasibility} />

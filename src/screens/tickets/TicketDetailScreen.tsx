@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecordOrFetch} from '../../store/hooks';
+import {AuditLink} from '../admin/components/AuditLink';
 import {PhotosCard} from '../attachments/components/PhotosCard';
 import {SignatureCard} from '../attachments/components/SignatureCard';
 import {TicketDocumentsCard} from '../documents/components/TicketDocumentsCard';
@@ -40,7 +41,12 @@ function TicketDetail({ticket}: {ticket: Ticket}) {
       )}
       status={describeState(t, 'ticket', ticket.state)}
       actions={buttons}
-      aside={<HistoryCard workOrder={workOrder} />}>
+      aside={
+        <>
+          <HistoryCard workOrder={workOrder} />
+          <AuditLink collection="tickets" recordId={ticket.id} />
+        </>
+      }>
       <SyncNotice collection="tickets" id={ticket.id} />
       {isFinished(workOrder) && <UnsentDraftNotice ticket={ticket} />}
       <TicketCustomerCard ticket={ticket} />
