@@ -2,6 +2,7 @@
 import type {Generated, JSONColumnType, Kysely} from 'kysely';
 import type {CollectionName, RecordOf} from '../../domain/core/collections';
 import type {WriteReceipt} from '../../domain/core/writeReceipt';
+import type {ImportProgress} from '../../domain/imports/reports';
 
 type CamelCase<Name extends string> = Name extends `${infer Head}-${infer Tail}`
   ? `${Head}${Capitalize<CamelCase<Tail>>}`
@@ -53,6 +54,7 @@ export interface Tables extends RecordTables {
     after: JSONColumnType<AuditValues>;
   };
   files: {key: string; contentType: string; content: Buffer};
+  importProgress: ImportProgress & {id: string; startedAt: Generated<string>};
   jobRunners: {id: string; seenAt: Generated<string>};
   secretKeyCheck: {signature: string};
 }

@@ -1,7 +1,33 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {ExportScreen} from './ExportScreen';
+import {ImportCustomersScreen} from './ImportCustomersScreen';
+import {ImportNetworkScreen} from './ImportNetworkScreen';
 
-export type ImportsParams = Record<never, never>;
+export type ImportsParams = {
+  ImportCustomers: undefined;
+  ImportNetwork: undefined;
+  Export: undefined;
+};
 
 export const importsScreens: AreaScreens<ImportsParams> = {
-  routes: {},
+  routes: {
+    ImportCustomers: {
+      component: ImportCustomersScreen,
+      path: 'admin/import-customers',
+      permission: 'admin.manage',
+      besideList: 'Admin',
+    },
+    ImportNetwork: {
+      component: ImportNetworkScreen,
+      path: 'admin/import-network',
+      permission: 'admin.manage',
+      besideList: 'Admin',
+    },
+    Export: {
+      component: ExportScreen,
+      path: 'admin/export',
+      permission: 'admin.manage',
+      besideList: 'Admin',
+    },
+  },
 };

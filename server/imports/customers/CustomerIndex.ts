@@ -1,0 +1,103 @@
+import {foldIdentifier} from '../../../domain/core/text';
+import type {Customer} from '../../../domain/customers/records';
+import {toDocumentKey} from '../../../domain/customers/search';
+import type {FtthData} from '../../../domain/ftth/records';
+import type {Service} from '../../../domain/services/records';
+import type {RecordStore} from '../../database/recordStore';
+import {MultiMap} from '../MultiMap';
+import {readPages} from '../readPages';
+import type {CustomerRow} from './parseRow';
+
+export interface CustomerEntry {
+  /** Null for a customer that the import creates. */
+  stored: Customer | null;
+  customer: Customer;
+  services: ServiceEntry[];
+  /** The accepted rows of this customer so far. */
+  rows: CustomerRow[];
+}
+
+export interface ServiceRecords {
+  service: Service;
+  ftth: FtthData;
+}
+
+export interface ServiceEntry extends ServiceRecords {
+  stored: ServiceRecords | null;
+  owner: CustomerEntry;
+  /** The row that has claimed this service. */
+  rowNumber: number | null;
+}
+
+export function toPortKey(ctoId?: string | null, port?: number | null) {
+  return ctoId && port ? `${ctoId}/${port}` : '';
+}
+
+export function toUserKey(pppoeUser = ''): string {
+  return pppoeUser.toLowerCase();
+}
+
+/** The stored customers and services, with the rows accepted so far applied. */
+export class CustomerIndex {
+  readonly customersById = new Map<string, CustomerEntry>();
+  readonly customersByDocument = new MultiMap<CustomerEntry>();
+  readonly customersByName = new MultiMap<CustomerEntry>();
+  readonly servicesById = new Map<string, ServiceEntry>();
+  readonly servicesByUser = new MultiMap<ServiceEntry>();
+  readonly servicesBySerial = new MultiMap<ServiceEntry>();
+  readonly servicesByPort = new MultiMap<ServiceEntry>();
+
+  static async load(records: RecordStore): Promise<CustomerIndex> {
+    const index = new CustomerIndex();
+    for await (const customers of readPages(records, 'customers')) {
+      for (const customer of customers) {
+        index.addCustomer({stored: customer, customer, services: [], rows: []});
+      }
+    }
+    for await (const services of readPages(records, 'services')) {
+      const lines = await records.getMany(
+        'ftth',
+        services.map(({id}) => id),
+      );
+      const linesById = new Map(lines.map(line => [line.id, line]));
+      for (const service of services) {
+        const ftth = linesById.get(service.id);
+        // A customer that was created after its page was read is absent.
+        const owner = index.customersById.get(service.customerId);
+        if (ftth && owner) {
+          const stored = {service, ftth};
+          index.addService({service, ftth, stored, owner, rowNumber: null});
+        }
+      }
+    }
+    return index;
+  }
+
+  /** Adding an entry again makes it known under its new name and document too. */
+  addCustomer(entry: CustomerEntry): void {
+    const {id, document, name} = entry.customer;
+    this.customersById.set(id, entry);
+    this.customersByDocument.add(toDocumentKey(document), entry);
+    this.customersByName.add(foldIdentifier(name), entry);
+  }
+
+  addService(entry: ServiceEntry): void {
+    entry.owner.services = entry.owner.services.concat(entry);
+    this.servicesById.set(entry.service.id, entry);
+    this.changeServiceKeys('add', entry);
+  }
+
+  updateService(entry: ServiceEntry, {service, ftth}: ServiceRecords): void {
+    this.changeServiceKeys('remove', entry);
+    entry.service = service;
+    entry.ftth = ftth;
+    this.changeServiceKeys('add', entry);
+  }
+
+  private changeServiceKeys(operation: 'add' | 'remove', entry: ServiceEntry) {
+    const {service, ftth} = entry;
+    this.servicesByUser[operation](toUserKey(service.pppoeUser), entry);
+    this.servicesBySerial[operation](ftth.onuSerial, entry);
+    this.servicesByPort[operation](toPortKey(ftth.ctoId, ftth.port), entry);
+  }
+}

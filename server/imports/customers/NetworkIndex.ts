@@ -1,0 +1,69 @@
+import {getDistanceMeters} from '../../../domain/core/geo';
+import type {MapFeature} from '../../../domain/map/records';
+import type {RecordStore} from '../../database/recordStore';
+import {MultiMap} from '../MultiMap';
+import {readPages} from '../readPages';
+import {RowRefusedError} from '../RowRefusedError';
+import {toLabelKey} from '../toLabelKey';
+import type {CustomerEntry} from './CustomerIndex';
+import type {CustomerRow} from './parseRow';
+
+/** A box that is farther from the customer is not the one that its label means. */
+const MAX_DROP_METERS = 500;
+
+/** Resolves the splitter box and the OLT that a row names. */
+export class NetworkIndex {
+  readonly boxesById = new Map<string, MapFeature>();
+  private readonly boxesByLabel = new MultiMap<MapFeature>();
+  private readonly oltIdsByName = new Map<string, string>();
+
+  static async load(records: RecordStore): Promise<NetworkIndex> {
+    const index = new NetworkIndex();
+    for await (const features of readPages(records, 'map-features')) {
+      for (const feature of features) {
+        if (feature.kind === 'cto' && feature.removedAt === null) {
+          index.boxesById.set(feature.id, feature);
+          index.boxesByLabel.add(toLabelKey(feature.label), feature);
+        }
+      }
+    }
+    for (const {id, name} of await records.list('olts')) {
+      index.oltIdsByName.set(toLabelKey(name), id);
+    }
+    return index;
+  }
+
+  /** Among boxes with one label, takes the one that `owner` uses or the only one nearby. */
+  findBox(row: CustomerRow, owner?: CustomerEntry): MapFeature | undefined {
+    if (row.box === undefined) {
+      return undefined;
+    }
+    const boxes = this.boxesByLabel.get(toLabelKey(row.box));
+    if (boxes.length === 0) {
+      throw new RowRefusedError('unknown_box', 'box');
+    }
+    if (boxes.length === 1) {
+      return boxes[0];
+    }
+    const position = row.servicePosition ?? row.position;
+    const usedBoxes = boxes.filter(({id}) =>
+      owner?.services.some(({stored}) => stored?.ftth.ctoId === id),
+    );
+    const nearbyBoxes = boxes.filter(
+      box => position && getDistanceMeters(position, box) <= MAX_DROP_METERS,
+    );
+    const match = [nearbyBoxes, usedBoxes].find(({length}) => length === 1);
+    if (!match) {
+      throw new RowRefusedError('ambiguous_box', 'box');
+    }
+    return match[0];
+  }
+
+  findOltId({olt}: CustomerRow): string | undefined {
+    const oltId = olt && this.oltIdsByName.get(toLabelKey(olt));
+    if (olt && !oltId) {
+      throw new RowRefusedError('unknown_olt', 'olt');
+    }
+    return oltId;
+  }
+}

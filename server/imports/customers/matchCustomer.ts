@@ -1,0 +1,101 @@
+/** Decides which known customer a row describes. */
+import {splitWords} from '../../../domain/core/text';
+import {RowRefusedError} from '../RowRefusedError';
+import {
+  toUserKey,
+  type CustomerEntry,
+  type CustomerIndex,
+} from './CustomerIndex';
+import {isSameValue} from './mergeCustomer';
+import type {CustomerRow} from './parseRow';
+
+const CONTACT_FIELDS = ['phone', 'email', 'address'] as const;
+const NAME_PARTICLE = /^(d[aeo]s?|del|la|los|e|y)$/;
+
+function hasCommonName({name}: CustomerRow, {customer}: CustomerEntry) {
+  if (name === undefined || name === customer.name) {
+    return true;
+  }
+  const words = splitWords(customer.name);
+  return splitWords(name).some(
+    word => !NAME_PARTICLE.test(word) && words.includes(word),
+  );
+}
+
+function listServiceOwners(index: CustomerIndex, row: CustomerRow) {
+  return [
+    ...index.servicesByUser.get(toUserKey(row.pppoeUser)),
+    ...index.servicesBySerial.get(row.onuSerial ?? ''),
+  ].map(({owner}) => owner);
+}
+
+function hasCommonContact(row: CustomerRow, {customer}: CustomerEntry) {
+  return CONTACT_FIELDS.some(field => {
+    const value = row[field];
+    return value && isSameValue(field, value, customer[field]);
+  });
+}
+
+/** True if neither a contact detail nor a line shows that a namesake is someone else. */
+function isIndistinguishable(row: CustomerRow, entry: CustomerEntry) {
+  const hasOtherLine = entry.services.some(
+    ({service, ftth}) =>
+      (row.pppoeUser && service.pppoeUser) || (row.onuSerial && ftth.onuSerial),
+  );
+  return (
+    !hasOtherLine &&
+    !CONTACT_FIELDS.some(field => row[field] && entry.customer[field])
+  );
+}
+
+/** Takes the first non-empty group of candidates, which must have one member. */
+function selectOnlyMatch(groups: (readonly CustomerEntry[])[]) {
+  const matches = groups.find(group => group.length > 0) ?? [];
+  if (matches.some(entry => entry !== matches[0])) {
+    throw new RowRefusedError('ambiguous_customer', 'name');
+  }
+  return matches[0];
+}
+
+function findByContent(index: CustomerIndex, row: CustomerRow) {
+  // In an export, rows with different ids are different customers.
+  const isEligible = (entry: CustomerEntry) =>
+    !row.customerId ||
+    (entry.rows[0]?.customerId ?? row.customerId) === row.customerId;
+  const holders = index.customersByDocument
+    .get(row.documentKey)
+    .filter(isEligible);
+  const isCandidate = (entry: CustomerEntry) =>
+    holders.length > 0
+      ? holders.includes(entry)
+      : !(row.document && entry.customer.document) && isEligible(entry);
+  const namesakes = index.customersByName.get(row.nameKey).filter(isCandidate);
+  return selectOnlyMatch([
+    listServiceOwners(index, row).filter(
+      entry => isCandidate(entry) && hasCommonName(row, entry),
+    ),
+    namesakes.filter(entry => hasCommonContact(row, entry)),
+    namesakes.filter(
+      entry => holders.length > 0 || isIndistinguishable(row, entry),
+    ),
+    holders,
+  ]);
+}
+
+/** Returns undefined for a new customer. */
+export function matchCustomer(
+  index: CustomerIndex,
+  row: CustomerRow,
+): CustomerEntry | undefined {
+  const entryById = index.customersById.get(row.customerId ?? '');
+  const entry = entryById ?? findByContent(index, row);
+  const earlierRow = entry?.rows[0];
+  if (entry && earlierRow && !hasCommonName(row, entry)) {
+    throw new RowRefusedError(
+      'different_customer',
+      entryById ? 'customerId' : 'document',
+      {row: earlierRow.number, customerName: entry.customer.name},
+    );
+  }
+  return entry;
+}

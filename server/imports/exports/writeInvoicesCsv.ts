@@ -1,0 +1,68 @@
+import type {Readable} from 'node:stream';
+import {formatInTimeZone} from 'date-fns-tz';
+import type {Company} from '../../../domain/admin/records';
+import {formatMoneyInput} from '../../../domain/invoices/money';
+import {getInvoiceStatus} from '../../../domain/invoices/status';
+import type {RecordStore} from '../../database/recordStore';
+import {forEachInSlices} from '../forEachInSlices';
+import {readPages} from '../readPages';
+import {getImportText} from '../texts';
+import {indexById, writeCsv, type CsvRow} from './writeCsv';
+
+const COLUMNS = [
+  'number',
+  'customer',
+  'document',
+  'description',
+  'amount',
+  'currency',
+  'issueDate',
+  'dueDate',
+  'status',
+  'paymentDate',
+  'paymentMethod',
+  'paymentReference',
+  'customerId',
+] as const;
+
+async function* readRows(records: RecordStore, company: Company) {
+  const translate = getImportText(company.language);
+  const formatDate = (instant: string | Date) =>
+    formatInTimeZone(instant, company.timeZone, 'yyyy-MM-dd');
+  const today = formatDate(new Date());
+
+  for await (const invoices of readPages(records, 'invoices', 'number')) {
+    const customerIds = invoices.map(({customerId}) => customerId);
+    const customers = indexById(
+      await records.getMany('customers', customerIds),
+    );
+    const rows: CsvRow<(typeof COLUMNS)[number]>[] = [];
+    await forEachInSlices(invoices, invoice => {
+      const customer = customers.get(invoice.customerId);
+      rows.push({
+        number: invoice.number,
+        customer: customer?.name,
+        document: customer?.document,
+        description: invoice.description,
+        amount: formatMoneyInput(invoice.amount, company),
+        currency: company.currency,
+        issueDate: formatDate(invoice.createdAt),
+        dueDate: invoice.dueDate,
+        status: translate(getInvoiceStatus(invoice, today)),
+        paymentDate: invoice.paidAt && formatDate(invoice.paidAt),
+        paymentMethod:
+          invoice.paymentMethod && translate(invoice.paymentMethod),
+        paymentReference: invoice.paymentReference,
+        customerId: invoice.customerId,
+      });
+    });
+    yield rows;
+  }
+}
+
+export async function writeInvoicesCsv(
+  records: RecordStore,
+): Promise<Readable> {
+  const company = await records.getCompany();
+  return writeCsv(company, COLUMNS, readRows(records, company));
+}

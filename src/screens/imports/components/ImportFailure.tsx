@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {MAX_IMPORT_MEGABYTES} from '../../../../domain/imports/limits';
+import {Button, Notice} from '../../../components';
+import {describeProblem} from '../../../i18n/describe';
+import type {ImportFlow} from '../hooks/useImportFlow';
+
+/** After these failures the server may have finished the import. */
+const UNKNOWN_RESULT_CODES = [
+  'timeout',
+  'network_error',
+  'unavailable',
+  'internal_error',
+];
+
+export function ImportFailure({flow}: {flow: ImportFlow}) {
+  const {t} = useTranslation();
+  if (!flow.failure) {
+    return null;
+  }
+  const {problem, dryRun} = flow.failure;
+  const isResultUnknown =
+    !dryRun && UNKNOWN_RESULT_CODES.includes(problem.code);
+  const reason =
+    problem.code === 'too_large'
+      ? t('imports.fileTooLarge', {megabytes: MAX_IMPORT_MEGABYTES})
+      : describeProblem(t, problem);
+
+  return (
+    <Notice
+      tone="red"
+      icon="error-outline"
+      title={isResultUnknown ? undefined : t('imports.nothingImported')}
+      message={isResultUnknown ? t('imports.resultUnknown') : reason}>
+      <Button
+        needsConnection
+        variant="outlined"
+        label={t('imports.checkAgain')}
+        onPress={flow.refreshPreview}
+      />
+    </Notice>
+  );
+}

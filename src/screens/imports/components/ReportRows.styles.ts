@@ -1,0 +1,6 @@
+import {createStyles} from '../../../theme/createStyles';
+
+export const useStyles = createStyles(({spacing}) => ({
+  row: {paddingVertical: spacing.sm},
+  label: {flex: 1},
+}));
