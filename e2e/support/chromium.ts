@@ -36,7 +36,7 @@ const DISABLED_FEATURES = [
 ];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
     : EXECUTABLE_NAMES.flatMap(name =>
