@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '../../../../domain/core/geo';
 import {findNearestBoxes} from '../../../../domain/feasibility/findNearestBoxes';
+import {listUsedPorts} from '../../../../domain/map/ports';
 import {ItemHeader, SectionCard, Text, type Status} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
@@ -18,7 +19,7 @@ async function loadNearestBoxes(reader: LocalReader, position: Coordinates) {
   return Promise.all(
     findNearestBoxes(features, position, BOX_COUNT).map(async nearbyBox => {
       const lines = await reader.find('ftth', 'ctoId', nearbyBox.box.id);
-      const usedCount = lines.filter(line => line.port !== null).length;
+      const usedCount = listUsedPorts(lines).length;
       return {...nearbyBox, usedCount};
     }),
   );
