@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
 import {dateSchema, idSchema} from '../core/fields';
-import {accept} from '../core/result';
+import {accept, refuse} from '../core/result';
 import {amountSchema, checkDueDate, descriptionSchema} from './rules';
 
 export const createInvoice = defineWrite({
@@ -16,26 +16,34 @@ export const createInvoice = defineWrite({
     id: idSchema,
     customerId: idSchema,
     amount: amountSchema,
+    /** The currency that `amount` was typed in, which can change while the write is queued. */
+    currency: z.string().optional(),
     dueDate: dateSchema,
     description: descriptionSchema.default(''),
   }),
   load: (reader, {customerId}) => reader.getRequired('customers', customerId),
-  decide: (_customer, input, context) =>
-    checkDueDate(input.dueDate, context) ??
-    accept({
-      invoices: [
-        {
-          ...input,
-          number: null,
-          paid: false,
-          paidAt: null,
-          paymentMethod: null,
-          paymentReference: null,
-          voided: false,
-          reversalReason: null,
-          createdAt: context.at,
-          finishedAt: null,
-        },
-      ],
-    }),
+  decide(_customer, {currency, ...input}, context) {
+    if (currency && currency !== context.company.currency) {
+      return refuse('currency_changed');
+    }
+    return (
+      checkDueDate(input.dueDate, context) ??
+      accept({
+        invoices: [
+          {
+            ...input,
+            number: null,
+            paid: false,
+            paidAt: null,
+            paymentMethod: null,
+            paymentReference: null,
+            voided: false,
+            reversalReason: null,
+            createdAt: context.at,
+            finishedAt: null,
+          },
+        ],
+      })
+    );
+  },
 });

@@ -6,6 +6,7 @@ export const invoiceProblems = {
     'The separator can be read as a decimal mark or as a group separator.',
   amount_too_precise: 'The amount has more than max decimal places.',
   amount_not_whole: 'The currency has no decimal places.',
+  currency_changed: "The currency differs from the company's.",
   due_date_too_old: 'The due date is more than days days in the past.',
   payment_date_in_future: 'The payment date is after the current date.',
   invoice_paid: 'The invoice is paid.',

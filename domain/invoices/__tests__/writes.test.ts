@@ -42,6 +42,15 @@ describe('createInvoice', () => {
     expect(problem.errors.amount.code).toBe(code);
   });
 
+  test('refuses an amount that was typed in another currency', async () => {
+    const runner = createRunner({currency: 'CLP'});
+    const problem = await runner.refuse(createInvoice, {
+      ...draft,
+      currency: 'USD',
+    });
+    expect(problem.code).toBe('currency_changed');
+  });
+
   test('accepts a due date 30 days in the past', async () => {
     const runner = await createRunnerWithInvoice({dueDate: '2026-02-08'});
     expect(runner.getInvoice()).toMatchObject({

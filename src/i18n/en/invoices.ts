@@ -90,6 +90,8 @@ export const invoices = {
       'The separator in {{text}} could mark thousands or decimals. For thousands, type {{digits}}.',
     amount_too_precise: 'Use at most {{max}} decimals',
     amount_not_whole: 'This currency has no decimals. Enter a whole amount.',
+    currency_changed:
+      "The company's currency has changed. Add the invoice again.",
     due_date_too_old:
       'The due date cannot be more than {{days}} days in the past',
     payment_date_in_future: 'The payment date cannot be in the future',

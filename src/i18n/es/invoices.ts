@@ -93,6 +93,8 @@ export const invoices: typeof english = {
     amount_too_precise: 'Usa como máximo {{max}} decimales',
     amount_not_whole:
       'Esta moneda no tiene decimales. Escribe un importe entero.',
+    currency_changed:
+      'La moneda de la empresa cambió. Añade la factura de nuevo.',
     due_date_too_old:
       'El vencimiento no puede tener más de {{days}} días de antigüedad',
     payment_date_in_future: 'La fecha de pago no puede ser futura',

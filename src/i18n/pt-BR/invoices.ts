@@ -93,6 +93,7 @@ export const invoices: typeof english = {
     amount_too_precise: 'Use no máximo {{max}} casas decimais',
     amount_not_whole:
       'Esta moeda não tem casas decimais. Informe um valor inteiro.',
+    currency_changed: 'A moeda da empresa mudou. Adicione a fatura de novo.',
     due_date_too_old:
       'O vencimento não pode estar mais de {{days}} dias no passado',
     payment_date_in_future: 'A data do pagamento não pode estar no futuro',

@@ -48,7 +48,9 @@ function InvoiceForm({invoice, customerId}: InvoiceFormProps) {
       const parsedAmount = parseMoney(values.amount, company);
       const amount = parsedAmount.ok ? parsedAmount.value : null;
       const {dueDate, description} = values;
-      return invoice ? {amount, dueDate, description} : {...values, amount};
+      return invoice
+        ? {amount, dueDate, description}
+        : {...values, amount, currency: company.currency};
     },
     onSaved({id}) {
       toast.showSuccess(t('invoices.saved'));
