@@ -54,6 +54,8 @@ export const revokeDevice = defineEndpoint({
   output: z.object({}),
 });
 
+export const AUDIT_PAGE_SIZE = 50;
+
 const fieldValuesSchema = z.record(z.string(), z.unknown());
 
 const auditEntrySchema = z.object({
@@ -84,7 +86,7 @@ export const listAuditEntries = defineEndpoint({
     operatorId: idSchema.optional(),
     /** The `next` value of the previous page. */
     after: z.int().min(1).optional(),
-    limit: z.int().min(1).max(200).default(50),
+    limit: z.int().min(1).max(200).default(AUDIT_PAGE_SIZE),
   }),
   output: z.object({
     items: z.array(auditEntrySchema),

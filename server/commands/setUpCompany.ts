@@ -5,6 +5,7 @@ import {createLineSchema, emailSchema} from '../../domain/core/fields';
 import {createId} from '../../domain/core/ids';
 import {DEFAULT_GROUP_PERMISSIONS} from '../../domain/core/permissions';
 import {isTimeZone} from '../../domain/invoices/dates';
+import {isCurrency} from '../admin/regionalOptions';
 import {SetupError} from '../config/SetupError';
 import {changeRecords} from '../database/changeRecords';
 import type {DatabaseAccess} from '../database/transaction';
@@ -17,9 +18,7 @@ export const companyOptionsSchema = z.object({
   name: createLineSchema().min(1),
   company: createLineSchema().min(1),
   'time-zone': createLineSchema().refine(isTimeZone),
-  currency: createLineSchema()
-    .toUpperCase()
-    .refine(code => Intl.supportedValuesOf('currency').includes(code)),
+  currency: createLineSchema().toUpperCase().refine(isCurrency),
   language: z.enum(LANGUAGES).default('en'),
 });
 

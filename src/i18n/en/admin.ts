@@ -95,7 +95,7 @@ export const admin = {
     holdings: 'Work and stock',
     tickets: 'Unfinished tickets',
     feasibilities: 'Unfinished requests',
-    products: 'Products that only they hold',
+    products: 'Products to transfer',
     section: 'Hand over',
     successor: 'Tickets and requests go to',
     noSuccessors: 'No other operator may take this work',

@@ -97,7 +97,7 @@ export const admin: typeof english = {
     holdings: 'Trabajo e inventario',
     tickets: 'Tickets sin finalizar',
     feasibilities: 'Solicitudes sin finalizar',
-    products: 'Productos solo a su cargo',
+    products: 'Productos a transferir',
     section: 'Traspaso',
     successor: 'Los tickets y las solicitudes pasan a',
     noSuccessors: 'Ningún otro operador puede tomar este trabajo',

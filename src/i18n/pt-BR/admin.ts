@@ -95,7 +95,7 @@ export const admin: typeof english = {
     holdings: 'Trabalho e estoque',
     tickets: 'Chamados não finalizados',
     feasibilities: 'Solicitações não finalizadas',
-    products: 'Produtos só sob sua guarda',
+    products: 'Produtos a transferir',
     section: 'Repasse',
     successor: 'Chamados e solicitações vão para',
     noSuccessors: 'Nenhum outro operador pode assumir este trabalho',

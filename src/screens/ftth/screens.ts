@@ -23,6 +23,7 @@ export const ftthScreens: AreaScreens<FtthParams> = {
       component: OltsScreen,
       path: 'admin/olts',
       permission: 'admin.manage',
+      besideList: 'Admin',
     },
     OltDetail: {
       component: OltDetailScreen,

@@ -38,14 +38,19 @@ const COLLECTION_ICONS: Partial<Record<CollectionName, IconName>> = {
   emails: 'mail',
 };
 
+/** Adds labels for the stock fields that no form edits. */
 function describeAuditField(
   t: TFunction,
   collection: CollectionName,
   field: string,
 ) {
-  return collection === 'products' && field === 'quantity'
-    ? t('stock.onHand')
-    : describeField(t, collection, field);
+  const stockLabels: Record<string, string> = {
+    quantity: t('stock.onHand'),
+    faultyQuantity: t('stock.faulty'),
+    stockGroupId: t('stock.stockGroup'),
+    toGroupId: t('stock.form.destination'),
+  };
+  return describeField(t, collection, field) ?? stockLabels[field];
 }
 
 /** The fields that have a label, without those that a new record left empty. */

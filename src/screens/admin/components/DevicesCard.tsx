@@ -29,7 +29,7 @@ interface DeviceRowProps {
 function DeviceRow({device, onRevoked}: DeviceRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatDateTime} = useFormatter();
+  const {formatTimestamp} = useFormatter();
   const confirm = useConfirm();
   const toast = useToast();
   const callEndpoint = useCallEndpoint();
@@ -60,12 +60,12 @@ function DeviceRow({device, onRevoked}: DeviceRowProps) {
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="secondary">
           {device.lastSyncAt
-            ? t('sync.lastSyncedAt', {time: formatDateTime(device.lastSyncAt)})
+            ? t('sync.lastSyncedAt', {time: formatTimestamp(device.lastSyncAt)})
             : t('sync.neverSynced')}
         </Text>
         <Text variant="secondary">
           {t('admin.devices.signedIn', {
-            time: formatDateTime(device.createdAt),
+            time: formatTimestamp(device.createdAt),
           })}
         </Text>
       </Column>
