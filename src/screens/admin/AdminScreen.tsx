@@ -30,6 +30,15 @@ const SECTIONS = [
       {route: 'Olts', icon: 'dns'},
     ],
   },
+  {
+    name: 'data',
+    tone: 'amber',
+    rows: [
+      {route: 'ImportNetwork', icon: 'map'},
+      {route: 'ImportCustomers', icon: 'upload-file'},
+      {route: 'Export', icon: 'download'},
+    ],
+  },
 ] as const;
 
 export function AdminScreen() {
