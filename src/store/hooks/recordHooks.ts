@@ -37,7 +37,13 @@ export function useRecordQuery<Value>(
     () =>
       workspace.observeQuery(query, {
         storageKey,
-        onResult: data => setResult({query, data}),
+        // A rerun with the same value keeps the state, so nothing renders.
+        onResult: data =>
+          setResult(previous =>
+            previous.query === query && previous.data === data
+              ? previous
+              : {query, data},
+          ),
         onError: error => setResult({query, error}),
       }),
     [workspace, query, storageKey],
