@@ -154,6 +154,7 @@ test('a feasibility request takes its coordinates from the map', async ({
 test("the list replaces Google's map when its script cannot be loaded", async ({
   page,
   signIn,
+  browserErrors,
 }) => {
   await page.route('https://*.googleapis.com/**', route => route.abort());
   await page.route('**/settings.json', route =>
@@ -164,4 +165,6 @@ test("the list replaces Google's map when its script cannot be loaded", async ({
 
   await expect(page.getByText('The map could not be loaded')).toBeVisible();
   await expect(getButton(page, /CTO-001/)).toBeVisible();
+  const loggedErrors = browserErrors.splice(0);
+  expect(loggedErrors.filter(text => !/google/i.test(text))).toEqual([]);
 });

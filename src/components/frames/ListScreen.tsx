@@ -23,6 +23,8 @@ interface AddAction {
 interface ListScreenProps {
   title: string;
   subtitle?: string;
+  /** 1 keeps the header's height constant while the subtitle changes. */
+  maxSubtitleLines?: number;
   /** Below the title: a `SearchField`, `Segments` or both. */
   headerContent?: ReactNode;
   /** `IconButton`s at the end of the title row. */
@@ -41,6 +43,7 @@ interface ListScreenProps {
 export function ListScreen({
   title,
   subtitle,
+  maxSubtitleLines,
   headerContent,
   headerAction,
   addAction,
@@ -64,6 +67,7 @@ export function ListScreen({
         <ScreenHeader
           title={title}
           subtitle={subtitle}
+          maxSubtitleLines={maxSubtitleLines}
           trailing={
             <>
               {headerAction}

@@ -18,6 +18,7 @@ const MAX_LARGE_TITLE_LENGTH = 14;
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  maxSubtitleLines?: number;
   /** Stays on the title's row. */
   trailing?: ReactNode;
   /** Shown at the desk only. They move below the title when the row is too narrow. */
@@ -28,6 +29,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  maxSubtitleLines = 2,
   trailing,
   deskActions,
   children,
@@ -70,7 +72,7 @@ export function ScreenHeader({
           <Text
             variant="secondary"
             color={isDesk ? 'label' : 'headerSubtitle'}
-            numberOfLines={2}
+            numberOfLines={maxSubtitleLines}
             maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>

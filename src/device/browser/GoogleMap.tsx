@@ -16,6 +16,16 @@ import {GoogleMapMarker} from './GoogleMapMarker';
 
 const FILL_STYLE = {position: 'absolute', inset: 0} as const;
 
+declare global {
+  interface Window {
+    /** Google's only report of a rejected key. */
+    gm_authFailure?: () => void;
+  }
+}
+
+/** Google checks the key once for each page load. */
+let isKeyRejected = false;
+
 function MapContent(props: MapViewProps) {
   const {camera, markers, line, onMarkerPress, onPress, onLoad, onError} =
     props;
@@ -28,13 +38,17 @@ function MapContent(props: MapViewProps) {
   );
 
   useEffect(() => {
-    if (
-      status === APILoadingStatus.FAILED ||
-      status === APILoadingStatus.AUTH_FAILURE
-    ) {
+    if (status === APILoadingStatus.FAILED || isKeyRejected) {
       onError();
     }
   }, [status, onError]);
+
+  useEffect(() => {
+    window.gm_authFailure = () => {
+      isKeyRejected = true;
+      onError();
+    };
+  }, [onError]);
 
   function readCamera({map}: MapEvent) {
     const center = map.getCenter()?.toJSON();

@@ -31,6 +31,7 @@ export const MarkerSymbol = memo(function MarkerSymbolView({
           styles[shape],
           {backgroundColor},
           isSelected && styles.selected,
+          isSelected && shape === 'badge' && styles.selectedBadge,
         ]}>
         {shape === 'flag' && (
           <MaterialIcons name="flag" size={16} color={colors.onPrimary} />
@@ -71,5 +72,6 @@ const useStyles = createStyles(({colors, fonts, radius, sizes}) => ({
     borderWidth: 3,
     borderColor: colors.text,
   },
+  selectedBadge: {height: 40, paddingHorizontal: 12},
   text: {fontFamily: fonts.bold, fontSize: 13, color: colors.onPrimary},
 }));

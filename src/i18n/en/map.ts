@@ -20,8 +20,8 @@ export const map = {
   notConfigured:
     'The map is not set up. Ask your administrator to add a Google Maps key.',
   counts: {
-    cto_one: '{{total}} splitter box',
-    cto_other: '{{total}} splitter boxes',
+    cto_one: '{{total}} box',
+    cto_other: '{{total}} boxes',
     pole_one: '{{total}} pole',
     pole_other: '{{total}} poles',
     marker_one: '{{total}} marker',

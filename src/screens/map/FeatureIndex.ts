@@ -32,12 +32,28 @@ export class FeatureIndex {
 
   /** What to draw in `bounds`, clustered until at most `MAX_MARKER_COUNT` items remain. */
   listVisibleItems(
-    {west, south, east, north}: MapBounds,
+    bounds: MapBounds,
     zoom: number,
   ): (FeatureSummary | Cluster)[] {
+    const level = Math.round(zoom);
+    if (level > CLUSTER_OPTIONS.maxZoom) {
+      const features = this.features.filter(feature =>
+        isInBounds(feature, bounds),
+      );
+      if (features.length <= MAX_MARKER_COUNT) {
+        return features;
+      }
+    }
+    return this.listClusters(bounds, Math.min(level, CLUSTER_OPTIONS.maxZoom));
+  }
+
+  private listClusters(
+    {west, south, east, north}: MapBounds,
+    maxLevel: number,
+  ) {
     const findItems = (level: number) =>
       this.getClusterIndex().getClusters([west, south, east, north], level);
-    let level = Math.min(Math.round(zoom), STREET_ZOOM);
+    let level = maxLevel;
     let items = findItems(level);
     while (items.length > MAX_MARKER_COUNT && level > 0) {
       items = findItems(--level);
@@ -96,7 +112,7 @@ export class FeatureIndex {
       .map(({feature}) => feature);
   }
 
-  /** Built on first use, because the list does not need it. */
+  /** Built on first use, because the list and the street view do not need it. */
   private getClusterIndex() {
     return (this.clusterIndex ??= new Supercluster<{featureIndex: number}, {}>(
       CLUSTER_OPTIONS,

@@ -25,35 +25,38 @@ import {useLivePosition} from './hooks/useLivePosition';
 import {useNetwork, type Network} from './hooks/useNetwork';
 import {useNetworkViewport} from './hooks/useNetworkViewport';
 import {useStyles} from './MapScreen.styles';
+import type {MapParams} from './screens';
 
 /** Keeps the previous feature while the next loads, so that the panel does not flicker. */
 function useSelectedFeature(
-  featureId: string | undefined,
+  params: MapParams['Map'],
   centerOn: (position: Coordinates) => void,
 ) {
+  const featureId = params?.featureId;
   const {data} = useRecordQuery(
     async reader =>
       featureId ? reader.get('map-features', featureId) : undefined,
     [featureId],
   );
   const feature = data?.removedAt ? undefined : data;
-  const {lat, lng} = feature ?? {};
+  const {lat, lng} = feature && feature.id === featureId ? feature : {};
 
+  // Depends on `params`, so that following the same link again centers again.
   useEffect(() => {
     if (lat !== undefined && lng !== undefined) {
       centerOn({lat, lng});
     }
-  }, [lat, lng, centerOn]);
+  }, [lat, lng, params, centerOn]);
 
   return feature;
 }
 
 function LoadedMapScreen({
   network,
-  featureId,
+  params,
 }: {
   network: Network;
-  featureId?: string;
+  params: MapParams['Map'];
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -64,7 +67,7 @@ function LoadedMapScreen({
   const canEditNetwork = usePermission('map.edit');
   const livePosition = useLivePosition();
   const viewport = useNetworkViewport(network.index, livePosition.position);
-  const feature = useSelectedFeature(featureId, viewport.centerOn);
+  const feature = useSelectedFeature(params, viewport.centerOn);
   const [prefersMap, setPrefersMap] = useState<boolean | null>(null);
   const [query, setQuery] = useState('');
   const [isPicking, setIsPicking] = useState(false);
@@ -83,7 +86,7 @@ function LoadedMapScreen({
   const featureProps = {
     network,
     livePosition,
-    selectedId: featureId,
+    selectedId: params?.featureId,
     onFeaturePress: ({id}: {id: string}) =>
       navigation.setParams({featureId: id}),
   };
@@ -106,6 +109,7 @@ function LoadedMapScreen({
       isFullWidth
       title={t('map.title')}
       subtitle={isMapShown ? countsInView : counts}
+      maxSubtitleLines={1}
       headerAction={
         viewport.hasMapView && (
           <IconButton
@@ -179,7 +183,7 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
   const network = useNetwork();
 
   return network ? (
-    <LoadedMapScreen network={network} featureId={route.params?.featureId} />
+    <LoadedMapScreen network={network} params={route.params} />
   ) : (
     <ListScreen
       isFullWidth

@@ -34,7 +34,11 @@ export function BoxPortList({
         <Notice
           tone="amber"
           icon="cloud-off"
-          title={describeProblem(t, problem)}
+          title={
+            problem.code === 'needs_connection'
+              ? `${t('common.needsConnection')}.`
+              : describeProblem(t, problem)
+          }
           message={
             ports && lastSyncedAt
               ? t('map.ports.lastKnown', {time: formatTimestamp(lastSyncedAt)})

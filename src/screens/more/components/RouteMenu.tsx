@@ -4,6 +4,7 @@ import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';
 import {useNotifications} from '../../notifications/hooks/useNotifications';
+import {RecordingPill} from '../../routes/components/RecordingPill';
 import {MenuCard} from './MenuCard';
 
 const ROUTE_TILES = {
@@ -42,7 +43,12 @@ export function RouteMenu({names}: {names: (keyof typeof ROUTE_TILES)[]}) {
           key={name}
           {...ROUTE_TILES[name]}
           label={t(`more.routes.${name}`)}
-          trailing={name === 'Notifications' && <UnreadCount />}
+          trailing={
+            <>
+              {name === 'Notifications' && <UnreadCount />}
+              {name === 'Routes' && <RecordingPill />}
+            </>
+          }
           isSelected={selectedName === name}
           onPress={() => navigation.navigate(name)}
         />

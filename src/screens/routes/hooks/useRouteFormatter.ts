@@ -20,9 +20,11 @@ export function useRouteFormatter() {
     );
     const hours = Math.floor(totalSeconds / 3600);
     const minutes = Math.floor(totalSeconds / 60) % 60;
-    return hours > 0
-      ? `${hours} h ${minutes} min`
-      : `${minutes} min ${totalSeconds % 60} s`;
+    const seconds = totalSeconds % 60;
+    if (hours > 0) {
+      return `${hours} h ${minutes} min`;
+    }
+    return minutes > 0 ? `${minutes} min ${seconds} s` : `${seconds} s`;
   }
 
   function formatSpeed(speedKmh: number | null): string {

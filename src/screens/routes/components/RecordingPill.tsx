@@ -1,0 +1,11 @@
+import {useTranslation} from 'react-i18next';
+import {StatusPill} from '../../../components';
+import {useRouteRecorder} from '../hooks/useRouteRecorder';
+
+export function RecordingPill() {
+  const {t} = useTranslation();
+  const {active} = useRouteRecorder();
+  return active ? (
+    <StatusPill tone="red" label={t('routes.recording')} />
+  ) : null;
+}
