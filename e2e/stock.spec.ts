@@ -116,6 +116,11 @@ test('material taken out from a ticket shows on the ticket', async ({
   const ticket = tickets.find(({state}) => state === 'in_progress')!;
   await signIn('technician');
   await page.goto(`tickets/${ticket.id}`);
+  // The cards above the button load later and move it.
+  await expect(
+    page.getByRole('button', {name: 'Call', exact: true}),
+  ).toBeVisible();
+  await expect(page.getByText('Other open tickets on this box')).toBeVisible();
 
   await page.getByRole('button', {name: 'Add material'}).click();
   await pickOption(page, 'Product', 'Drop cable');

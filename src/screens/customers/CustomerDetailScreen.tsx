@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
+import {AuditLink} from '../admin/components/AuditLink';
 import {CustomerInvoicesCard} from '../invoices/components/CustomerInvoicesCard';
 import {LoansCard} from '../loans/components/LoansCard';
 import {CustomerServicesCard} from '../services/components/CustomerServicesCard';
@@ -23,6 +24,7 @@ const LoansAndInvoices = memo(({customerId}: {customerId: string}) => (
   <>
     <LoansCard customerId={customerId} />
     <CustomerInvoicesCard customerId={customerId} />
+    <AuditLink collection="customers" recordId={customerId} />
   </>
 ));
 

@@ -8,6 +8,7 @@ import {
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord} from '../../store/hooks';
+import {AuditLink} from '../admin/components/AuditLink';
 import {STATUS_TONES} from '../customers/statusTones';
 import {FtthCard} from '../ftth/components/FtthCard';
 import {LoansCard} from '../loans/components/LoansCard';
@@ -52,6 +53,7 @@ export function ServiceDetailScreen({route}: ScreenProps<'ServiceDetail'>) {
         <>
           <InstallLocationCard service={service} customer={customer} />
           <ServicePlanCard service={service} customerName={customer?.name} />
+          <AuditLink collection="services" recordId={serviceId} />
         </>
       }>
       <SyncNotice collection="services" id={serviceId} />

@@ -11,6 +11,7 @@ import {useFormatter} from '../../i18n/useFormatter';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord} from '../../store/hooks';
+import {AuditLink} from '../admin/components/AuditLink';
 import {ProductWarning} from './components/ProductCard';
 import {SerialsCard} from './components/SerialsCard';
 import {StockMoveList} from './components/StockMoveList';
@@ -56,6 +57,7 @@ export function ProductDetailScreen({route}: ScreenProps<'ProductDetail'>) {
           </Row>
         </GradientPanel>
         <SerialsCard productId={productId} />
+        <AuditLink collection="products" recordId={productId} />
       </StockMoveList>
     </DetailScreen>
   );
