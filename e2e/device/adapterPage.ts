@@ -26,10 +26,10 @@ const ADAPTERS_SOURCE = `
   import {fileTransfer} from '../../src/device/browser/fileTransfer';
   import {photoPicker} from '../../src/device/browser/pickers';
   import {secretStore} from '../../src/device/browser/secretStore';
-  import {createKeyValueStorage} from '../../src/device/shared/createKeyValueStorage';
+  import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
   window.device = {
-    ...createLockedStorage(createKeyValueStorage('test')),
+    ...createLockedStorage(createAsyncStorage('test')),
     files: fileStore,
     transfer: fileTransfer,
     photos: photoPicker,
@@ -51,13 +51,11 @@ function createAdapterServer(script: string) {
     )
     .get('/stalled', () => {})
     .post('/upload', multer().single('file'), ({body, file}, response) =>
-      response
-        .status(201)
-        .json({
-          ...body,
-          type: file?.mimetype,
-          content: file?.buffer.toString(),
-        }),
+      response.status(201).json({
+        ...body,
+        type: file?.mimetype,
+        content: file?.buffer.toString(),
+      }),
     );
 }
 

@@ -1,6 +1,6 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Device} from '../Device';
 import {createClipboard} from '../shared/createClipboard';
-import {createKeyValueStorage} from '../shared/createKeyValueStorage';
 import {createLockedStorage} from './createLockedStorage';
 import {createMapView} from './createMapView';
 import {createNotifications} from './createNotifications';
@@ -24,8 +24,9 @@ export interface BrowserSettings {
 export function createBrowserDevice({
   googleMapsApiKey,
 }: BrowserSettings): Device {
+  // IndexedDB orders transactions itself, and runs consecutive reads concurrently.
   const {storage, instanceLock} = createLockedStorage(
-    createKeyValueStorage('lastspan'),
+    createAsyncStorage('lastspan'),
   );
   return {
     secrets: secretStore,
@@ -41,7 +42,7 @@ export function createBrowserDevice({
     clipboard: createClipboard({
       writeText: text => navigator.clipboard.writeText(text),
       onForeground: listener => window.addEventListener('focus', listener),
-      storage: createKeyValueStorage('lastspan-device'),
+      storage: createAsyncStorage('lastspan-device'),
     }),
     signInLinks: createSignInLinks(),
     notifications: createNotifications(),

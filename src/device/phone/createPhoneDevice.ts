@@ -3,7 +3,7 @@ import {Linking} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import type {Device} from '../Device';
 import {createClipboard} from '../shared/createClipboard';
-import {createKeyValueStorage} from '../shared/createKeyValueStorage';
+import {createKeyValueStorage} from './createKeyValueStorage';
 import {onAppState} from './appState';
 import {createNetworkMonitor} from './createNetworkMonitor';
 import {createSecretStore} from './createSecretStore';

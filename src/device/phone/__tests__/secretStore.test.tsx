@@ -1,6 +1,6 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
-import {createKeyValueStorage} from '../../shared/createKeyValueStorage';
+import {createKeyValueStorage} from '../createKeyValueStorage';
 import {createSecretStore} from '../createSecretStore';
 
 const launchStore = () => createSecretStore(createKeyValueStorage('device'));

@@ -1,6 +1,6 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
 import {createClipboard} from '../createClipboard';
-import {createKeyValueStorage} from '../createKeyValueStorage';
+import {createKeyValueStorage} from '../../phone/createKeyValueStorage';
 
 let clipboardText: string;
 let enterForeground: () => void;
