@@ -89,8 +89,9 @@ export async function pullPages(
         : requestPage(context, context.replica.cache.cursor);
     const page = await request.response;
     if (page.ok) {
-      const {hasMore, cursor} = page.value;
-      prefetch = hasMore ? requestPage(context, cursor) : undefined;
+      const {hasMore, reset, cursor} = page.value;
+      // Parsing the second page must not delay the operator's jobs in the first.
+      prefetch = hasMore && !reset ? requestPage(context, cursor) : undefined;
       await storePage(context, page.value);
     }
     return page;

@@ -22,6 +22,18 @@ function countTickets(app: TestApp) {
   return app.workspace.runQuery(reader => reader.count('tickets'));
 }
 
+function suspendWritesAfterRequests(app, requestCount) {
+  const {storage} = app.device;
+  const setMany = storage.setMany.bind(storage);
+  jest
+    .spyOn(storage, 'setMany')
+    .mockImplementation(entries =>
+      app.requestNames.length < requestCount
+        ? setMany(entries)
+        : new Promise(() => {}),
+    );
+}
+
 describe('a first pull', () => {
   test('resumes after the last stored page', async () => {
     const {openApp, database} = await createScenario({pageRowCount: 30});
@@ -58,16 +70,24 @@ describe('a first pull', () => {
     });
   });
 
-  test('requests the next page while it stores the last', async () => {
+  test('stores the first page before it requests the second', async () => {
     const {openApp} = await createScenario({pageRowCount: 30});
     const app = await openApp('office');
-    jest
-      .spyOn(app.device.storage, 'setMany')
-      .mockReturnValue(new Promise(() => {}));
+    suspendWritesAfterRequests(app, 1);
     void app.sync();
     await flushPromises();
 
-    expect(app.requestNames).toEqual(['pullChanges', 'pullChanges']);
+    expect(app.requestNames).toHaveLength(1);
+  });
+
+  test('requests the third page while it stores the second', async () => {
+    const {openApp} = await createScenario({pageRowCount: 30});
+    const app = await openApp('office');
+    suspendWritesAfterRequests(app, 2);
+    void app.sync();
+    await flushPromises();
+
+    expect(app.requestNames).toHaveLength(3);
   });
 
   test('pushes between pages', async () => {
@@ -85,8 +105,7 @@ describe('a first pull', () => {
     resume();
     await round;
 
-    expect(app.requestNames.slice(0, 4)).toEqual([
-      'pullChanges',
+    expect(app.requestNames.slice(0, 3)).toEqual([
       'pullChanges',
       'createFeasibility',
       'pullChanges',
