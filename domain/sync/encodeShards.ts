@@ -34,6 +34,16 @@ export interface ShardLayout {
   secretFields: string[];
 }
 
+/** One record's part of a shard. The values are in the order of the layout's fields. */
+export interface ShardRow {
+  id: string;
+  searchKey: string;
+  summaryValues: unknown[];
+  /** The record's line of `rows`. */
+  rowText: string;
+  secretValues: unknown[];
+}
+
 /** The fields besides `id` that a scan of `collection` can read. */
 export function listSummaryFields(collection: CollectionName): string[] {
   const {
@@ -63,38 +73,52 @@ function createLayout(
   };
 }
 
-function encodeShard(
+export function encodeRow(
   collection: CollectionName,
-  records: readonly AnyRecord[],
-  lastRecord: AnyRecord,
-): Shard {
-  const {buildSearchKey} = getCollection(collection);
-  const layout = createLayout(collection, lastRecord);
-  const entries = records
-    .map(record => ({record, searchKey: buildSearchKey?.(record) ?? ''}))
-    .sort((left, right) => compareText(left.searchKey, right.searchKey));
-  const selectValues = (fields: string[]) =>
-    entries.map(({record}) => fields.map(field => record[field]));
+  layout: ShardLayout,
+  record: AnyRecord,
+): ShardRow {
+  const listValues = (fields: string[]) => fields.map(field => record[field]);
+  return {
+    id: record.id,
+    searchKey: getCollection(collection).buildSearchKey?.(record) ?? '',
+    summaryValues: listValues(layout.summaryFields),
+    rowText: JSON.stringify(listValues(layout.rowFields)),
+    secretValues: listValues(layout.secretFields),
+  };
+}
 
+function compareIds(left: ShardRow, right: ShardRow): number {
+  return compareText(left.id, right.id);
+}
+
+function buildShard(
+  collection: CollectionName,
+  layout: ShardLayout,
+  unsortedRows: readonly ShardRow[],
+): Shard {
+  const rows = [...unsortedRows].sort(
+    (left, right) =>
+      compareText(left.searchKey, right.searchKey) || compareIds(left, right),
+  );
+  const ids = rows.map(row => row.id);
   const indexLines = [
     JSON.stringify(layout),
-    entries.map(({record}) => record.id).join(VALUE_SEPARATOR),
-    entries.map(({searchKey}) => searchKey).join(VALUE_SEPARATOR),
-    ...layout.summaryFields.map(field =>
-      JSON.stringify(entries.map(({record}) => record[field])),
+    ids.join(VALUE_SEPARATOR),
+    rows.map(row => row.searchKey).join(VALUE_SEPARATOR),
+    ...layout.summaryFields.map((_, columnIndex) =>
+      JSON.stringify(rows.map(row => row.summaryValues[columnIndex])),
     ),
   ];
   return {
     collection,
-    lastId: lastRecord.id,
-    rowCount: records.length,
+    lastId: ids.reduce((highestId, id) => (id > highestId ? id : highestId)),
+    rowCount: rows.length,
     index: indexLines.join('\n'),
-    rows: selectValues(layout.rowFields)
-      .map(values => JSON.stringify(values))
-      .join('\n'),
+    rows: rows.map(row => row.rowText).join('\n'),
     secrets:
       layout.secretFields.length > 0
-        ? JSON.stringify(selectValues(layout.secretFields))
+        ? JSON.stringify(rows.map(row => row.secretValues))
         : null,
   };
 }
@@ -111,24 +135,38 @@ function fitsInStorage({index, rows, secrets}: Shard): boolean {
   );
 }
 
-/** Encodes `records`, which are ordered by id, into as many shards as the size limits need. */
+/** Joins `rows` into as many shards as the size limits need, in id order. */
+export function buildShards(
+  collection: CollectionName,
+  layout: ShardLayout,
+  rows: readonly ShardRow[],
+): Shard[] {
+  if (rows.length === 0) {
+    return [];
+  }
+  if (rows.length <= MAX_SHARD_ROWS) {
+    const shard = buildShard(collection, layout, rows);
+    if (rows.length === 1 || fitsInStorage(shard)) {
+      return [shard];
+    }
+  }
+  const sortedRows = [...rows].sort(compareIds);
+  const middleIndex = Math.floor(rows.length / 2);
+  return [
+    ...buildShards(collection, layout, sortedRows.slice(0, middleIndex)),
+    ...buildShards(collection, layout, sortedRows.slice(middleIndex)),
+  ];
+}
+
 export function encodeShards(
   collection: CollectionName,
   records: readonly AnyRecord[],
 ): Shard[] {
-  const lastRecord = records[records.length - 1];
-  if (!lastRecord) {
+  const [sample] = records;
+  if (!sample) {
     return [];
   }
-  if (records.length <= MAX_SHARD_ROWS) {
-    const shard = encodeShard(collection, records, lastRecord);
-    if (records.length === 1 || fitsInStorage(shard)) {
-      return [shard];
-    }
-  }
-  const middleIndex = Math.floor(records.length / 2);
-  return [
-    ...encodeShards(collection, records.slice(0, middleIndex)),
-    ...encodeShards(collection, records.slice(middleIndex)),
-  ];
+  const layout = createLayout(collection, sample);
+  const rows = records.map(record => encodeRow(collection, layout, record));
+  return buildShards(collection, layout, rows);
 }

@@ -34,20 +34,24 @@ export class CollectionView {
 
   find(field: string, value: unknown): Promise<AnyRecord[]> {
     return this.select(
-      async shard =>
-        shard.loadRecords(
-          (await shard.loadIndex()).findRowIndexes(field, value),
-        ),
+      async shard => {
+        const index = await shard.loadIndex();
+        const overrides = await this.loadOverrides();
+        const rowIndexes = index
+          .findRowIndexes(field, value)
+          .filter(rowIndex => !overrides.has(index.ids.get(rowIndex)));
+        return shard.loadRecords(rowIndexes);
+      },
       record => record[field] === value,
     );
   }
 
   readonly list = memoizeAsync(() =>
-    this.select(shard => shard.loadAllRecords()),
+    this.selectAll(shard => shard.loadAllRecords()),
   );
 
   readonly listSummaries = memoizeAsync(() =>
-    this.select(async shard => (await shard.loadIndex()).listSummaries()),
+    this.selectAll(async shard => (await shard.loadIndex()).listSummaries()),
   );
 
   readonly count = memoizeAsync(async () => {
@@ -78,7 +82,25 @@ export class CollectionView {
     return shard && rowIndex >= 0 ? {shard, rowIndex} : undefined;
   }
 
-  /** Joins the rows that `selectRows` yields with the overrides that `isSelected` accepts. */
+  /** `listRows` yields every row of a shard, in row order. */
+  private async selectAll<Row extends AnySummary>(
+    listRows: (shard: StoredShard) => Promise<Row[]>,
+  ): Promise<(Row | AnyRecord)[]> {
+    const overridesByShard = this.collection.groupByShard(
+      await this.loadOverrides(),
+    );
+    return this.select(async shard => {
+      const index = await shard.loadIndex();
+      // Locating the few overrides is cheaper than hashing the id of every row.
+      const overriddenRows = new Set(
+        overridesByShard.get(shard)?.map(([id]) => index.findRowIndex(id)),
+      );
+      const rows = await listRows(shard);
+      return rows.filter((_, rowIndex) => !overriddenRows.has(rowIndex));
+    });
+  }
+
+  /** Joins the rows of `selectRows`, which omits overridden ones, with the overrides that `isSelected` accepts. */
   private async select<Row extends AnySummary>(
     selectRows: (shard: StoredShard) => Promise<Row[]>,
     isSelected: (record: AnyRecord) => boolean = () => true,
@@ -91,11 +113,7 @@ export class CollectionView {
     const yieldIfDue = createTimeSlicer();
     const selected: (Row | AnyRecord)[] = [];
     for (const shard of shards) {
-      for (const row of await selectRows(shard)) {
-        if (!overrides.has(row.id)) {
-          selected.push(row);
-        }
-      }
+      selected.push(...(await selectRows(shard)));
       await yieldIfDue();
     }
     for (const record of overrides.values()) {

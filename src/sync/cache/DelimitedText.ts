@@ -1,12 +1,16 @@
 /** A list of strings kept as one text, which is faster to scan than an array. */
 export class DelimitedText {
-  private startOffsets: Uint32Array | undefined;
+  /** Item `index` starts at `startOffsets[index]`. Filled only as far as it is read. */
+  private readonly startOffsets: Uint32Array;
+  private lastKnownIndex = 0;
 
   constructor(
     private readonly text: string,
     private readonly separator: string,
     private readonly length: number,
-  ) {}
+  ) {
+    this.startOffsets = new Uint32Array(length + 1);
+  }
 
   get(index: number): string {
     return this.text.slice(
@@ -22,30 +26,43 @@ export class DelimitedText {
     }
     const offset = this.text.indexOf(
       substring,
-      startIndex === 0 ? 0 : this.getStartOffset(startIndex),
+      this.getStartOffset(startIndex),
     );
-    if (offset < 0) {
-      return -1;
+    return offset < 0 ? -1 : this.findIndexAtOffset(offset, startIndex);
+  }
+
+  private findIndexAtOffset(offset: number, startIndex: number): number {
+    while (this.getStartOffset(this.lastKnownIndex) <= offset) {
+      this.findNextStartOffset();
     }
-    let index = startIndex;
-    while (this.getStartOffset(index + 1) <= offset) {
-      index++;
+    let low = startIndex;
+    let high = this.lastKnownIndex;
+    while (high - low > 1) {
+      const middle = Math.floor((low + high) / 2);
+      if (this.getStartOffset(middle) <= offset) {
+        low = middle;
+      } else {
+        high = middle;
+      }
     }
-    return index;
+    return low;
   }
 
   private getStartOffset(index: number): number {
-    this.startOffsets ??= this.findStartOffsets();
+    while (this.lastKnownIndex < index) {
+      this.findNextStartOffset();
+    }
     return this.startOffsets[index] ?? this.text.length + 1;
   }
 
-  private findStartOffsets(): Uint32Array {
-    const offsets = new Uint32Array(this.length);
-    let offset = 0;
-    for (let index = 1; index < this.length; index++) {
-      offset = this.text.indexOf(this.separator, offset) + 1;
-      offsets[index] = offset;
-    }
-    return offsets;
+  private findNextStartOffset(): void {
+    const {text, separator, startOffsets} = this;
+    const endOffset = text.indexOf(
+      separator,
+      startOffsets[this.lastKnownIndex],
+    );
+    this.lastKnownIndex++;
+    startOffsets[this.lastKnownIndex] =
+      (endOffset < 0 ? text.length : endOffset) + 1;
   }
 }

@@ -10,7 +10,7 @@ export type AnySummary = {id: string; [field: string]: unknown};
 export class ShardIndex {
   readonly layout: ShardLayout;
   readonly searchKeys: DelimitedText;
-  private readonly ids: DelimitedText;
+  readonly ids: DelimitedText;
   private readonly columnTexts: string[];
   private readonly columns: unknown[][] = [];
   private readonly rowIndexesById = new Map<string, number>();
@@ -54,6 +54,12 @@ export class ShardIndex {
       rowIndexes.push(row);
     }
     return rowIndexes;
+  }
+
+  listSummaryValues(rowIndex: number): unknown[] {
+    return this.layout.summaryFields.map(
+      (_, columnIndex) => this.getColumn(columnIndex)[rowIndex],
+    );
   }
 
   createSummary(rowIndex: number): AnySummary {

@@ -1,6 +1,9 @@
 import type {CollectionName} from '../../../domain/core/collections';
-import {compareText} from '../../../domain/core/text';
-import {encodeShards} from '../../../domain/sync/encodeShards';
+import {
+  buildShards,
+  encodeRow,
+  encodeShards,
+} from '../../../domain/sync/encodeShards';
 import type {Shard} from '../../../domain/sync/endpoints';
 import {createTimeSlicer} from './createTimeSlicer';
 import {
@@ -72,6 +75,20 @@ export class StoredCollection {
     );
   }
 
+  /** `entries` by the shard that covers them, with a key for every shard in order. */
+  groupByShard(entries: Iterable<JournalEntry>) {
+    const entriesByShard = new Map<StoredShard | undefined, JournalEntry[]>(
+      this.shards.map(shard => [shard, []]),
+    );
+    for (const entry of entries) {
+      const shard = this.findShard(entry[0]);
+      const shardEntries = entriesByShard.get(shard) ?? [];
+      shardEntries.push(entry);
+      entriesByShard.set(shard, shardEntries);
+    }
+    return entriesByShard;
+  }
+
   /** The state after `shards` and `entries`, whose values are added to `batch`. */
   append(
     batch: Record<string, string>,
@@ -119,18 +136,26 @@ export class StoredCollection {
     return merged;
   }
 
-  private async rewriteShards(): Promise<StoredCollection> {
-    const journal = await this.loadJournal();
-    const entriesByShard = new Map<StoredShard | undefined, JournalEntry[]>(
-      this.shards.map(shard => [shard, []]),
-    );
-    for (const entry of journal) {
-      const shard = this.findShard(entry[0]);
-      const entries = entriesByShard.get(shard) ?? [];
-      entries.push(entry);
-      entriesByShard.set(shard, entries);
+  /** The rows of `shard`, if there is one, with `entries` applied. */
+  private async mergeEntries(
+    shard: StoredShard | undefined,
+    entries: JournalEntry[],
+  ): Promise<Shard[]> {
+    const records = entries.flatMap(([, record]) => record ?? []);
+    if (!shard) {
+      return encodeShards(this.name, records);
     }
+    const changedIds = new Set(entries.map(([id]) => id));
+    const storedRows = await shard.loadEncodedRows();
+    const {layout} = await shard.loadIndex();
+    return buildShards(this.name, layout, [
+      ...storedRows.filter(row => !changedIds.has(row.id)),
+      ...records.map(record => encodeRow(this.name, layout, record)),
+    ]);
+  }
 
+  private async rewriteShards(): Promise<StoredCollection> {
+    const entriesByShard = this.groupByShard(await this.loadJournal());
     const yieldIfDue = createTimeSlicer();
     const shards: StoredShard[] = [];
     for (const [shard, entries] of entriesByShard) {
@@ -138,15 +163,10 @@ export class StoredCollection {
         shards.push(shard);
         continue;
       }
-      const storedRecords = (await shard?.loadAllRecords()) ?? [];
-      const records = [
-        ...storedRecords.filter(record => !journal.has(record.id)),
-        ...entries.flatMap(([, record]) => record ?? []),
-      ].sort((left, right) => compareText(left.id, right.id));
       await yieldIfDue();
       const batch = {};
       shards.push(
-        ...encodeShards(this.name, records).map(encoded =>
+        ...(await this.mergeEntries(shard, entries)).map(encoded =>
           StoredShard.create(this.store, batch, encoded),
         ),
       );

@@ -1,4 +1,5 @@
 import type {AnyRecord} from '../../../domain/core/collections';
+import type {ShardRow} from '../../../domain/sync/encodeShards';
 import type {Shard} from '../../../domain/sync/endpoints';
 import {DelimitedText} from './DelimitedText';
 import {memoizeAsync} from './memoizeAsync';
@@ -83,15 +84,15 @@ export class StoredShard {
     },
   );
 
+  private readonly loadValues = memoizeAsync(() =>
+    Promise.all([this.loadIndex(), this.loadRows(), this.loadSecrets()]),
+  );
+
   async loadRecords(rowIndexes: readonly number[]): Promise<AnyRecord[]> {
     if (rowIndexes.length === 0) {
       return [];
     }
-    const [index, rows, secrets] = await Promise.all([
-      this.loadIndex(),
-      this.loadRows(),
-      this.loadSecrets(),
-    ]);
+    const [index, rows, secrets] = await this.loadValues();
     return rowIndexes.map(rowIndex => {
       let record = this.recordsByRow.get(rowIndex);
       if (!record) {
@@ -106,6 +107,18 @@ export class StoredShard {
       }
       return record;
     });
+  }
+
+  /** Every row in its encoded form, so that a rewrite parses no record. */
+  async loadEncodedRows(): Promise<ShardRow[]> {
+    const [index, rows, secrets] = await this.loadValues();
+    return Array.from({length: this.descriptor.rowCount}, (_, rowIndex) => ({
+      id: index.ids.get(rowIndex),
+      searchKey: index.searchKeys.get(rowIndex),
+      summaryValues: index.listSummaryValues(rowIndex),
+      rowText: rows.get(rowIndex),
+      secretValues: secrets[rowIndex] ?? [],
+    }));
   }
 
   loadAllRecords(): Promise<AnyRecord[]> {

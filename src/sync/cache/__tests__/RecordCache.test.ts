@@ -232,6 +232,28 @@ test('compaction folds a long journal into the shards', async () => {
   ).toEqual(sortById(retained));
 });
 
+test('compaction keeps the unchanged rows of a shard with their passwords', async () => {
+  const {openCache} = createFixture();
+  const cache = await openCache();
+  const services = Array.from({length: MAX_JOURNAL_ENTRIES * 2}, (_, index) =>
+    createService(index, {pppoePass: `password${index}`}),
+  );
+  const storedCount = MAX_JOURNAL_ENTRIES - 1;
+  await cache.commit({
+    shards: createShards('services', services.slice(0, storedCount)),
+    changed: {services: services.slice(storedCount)},
+  });
+  await cache.compact();
+
+  const reader = (await openCache()).createReader();
+  expect(
+    await reader.getMany(
+      'services',
+      services.map(({id}) => id),
+    ),
+  ).toEqual(services);
+});
+
 test('compaction merges many small journal segments', async () => {
   const {openCache, values} = createFixture();
   const cache = await openCache();
