@@ -94,6 +94,7 @@ function OperatorDetail({operator}: {operator: Operator}) {
       {canViewAudit && (
         <MenuCard>
           <MenuRow
+            needsConnection
             icon="history"
             tone="violet"
             label={t('admin.operators.activity')}

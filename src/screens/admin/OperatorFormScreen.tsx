@@ -48,23 +48,25 @@ function OperatorForm({operator}: {operator?: Operator}) {
       ...values,
       stockGroupId: stockGroupId === NEW_STOCK_GROUP ? null : stockGroupId,
     }),
-    async confirmSave({groupId}) {
-      const group = groups.find(({id}) => id === groupId);
-      const isOwnDemotion =
-        isOwnRecord && !group?.perms.includes('admin.manage');
-      return !isOwnDemotion || confirmOwnDemotion();
-    },
+    confirmSave: async () => !isOwnDemotion() || confirmOwnDemotion(),
     onSaved: handleSaved,
   });
 
+  function isOwnDemotion(): boolean {
+    const group = groups.find(({id}) => id === form.getValues('groupId'));
+    return isOwnRecord && !group?.perms.includes('admin.manage');
+  }
+
   function handleSaved({id}: {id: string}): void {
-    if (operator) {
+    if (isOwnDemotion()) {
+      navigation.navigate('More');
+    } else if (operator) {
       navigation.goBack();
-      return;
+    } else {
+      const name = form.getValues('name');
+      toast.showSuccess(t('admin.operators.added', {name}));
+      navigation.replace('OperatorDetail', {operatorId: id});
     }
-    const name = form.getValues('name');
-    toast.showSuccess(t('admin.operators.added', {name}));
-    navigation.replace('OperatorDetail', {operatorId: id});
   }
 
   return (

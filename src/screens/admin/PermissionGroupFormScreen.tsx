@@ -52,18 +52,22 @@ function PermissionGroupForm({group}: {group?: PermissionGroup}) {
     {
       record: group,
       defaultValues: {name: group?.name ?? '', perms: group?.perms ?? []},
-      async confirmSave(values) {
-        const isOwnDemotion =
-          isOwnGroup && !values.perms.includes('admin.manage');
-        return !isOwnDemotion || confirmOwnDemotion();
-      },
+      confirmSave: async () => !isOwnDemotion() || confirmOwnDemotion(),
       onSaved() {
         toast.showSuccess(t('common.saved'));
-        navigation.goBack();
+        if (isOwnDemotion()) {
+          navigation.navigate('More');
+        } else {
+          navigation.goBack();
+        }
       },
     },
   );
   const {value: perms, onChange} = useFormField(form, 'perms');
+
+  function isOwnDemotion(): boolean {
+    return isOwnGroup && !form.getValues('perms').includes('admin.manage');
+  }
 
   function setPermission(permission: Permission, isGranted: boolean) {
     onChange(
