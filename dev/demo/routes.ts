@@ -17,6 +17,7 @@ const DEMO_ROUTES: {
   {role: 'technician', day: -1, time: '08:40', minutes: 7},
   {role: 'technician', day: -2, time: '14:05', minutes: 5},
   {role: 'secondTechnician', day: -1, time: '10:15', minutes: 6},
+  {role: 'owner', day: -3, time: '09:20', minutes: 4},
 ];
 
 /** The points that recording the simulated drive for `minutes` gives. */

@@ -12,6 +12,7 @@ import {useTheme} from '../../src/theme/useTheme';
 import {BLOCK_DEGREES, offsetCoordinates, TOWN_CENTER} from '../demo/townGrid';
 
 const MIN_STREET_SPACING = 24;
+const LINE_WIDTH = 5;
 
 interface StreetLayerProps {
   camera: MapCamera;
@@ -69,16 +70,26 @@ function buildStreets(camera: MapCamera, size: MapSize) {
   return {path, width: step * blockWidth * 0.09};
 }
 
+/** Skips vertices that the line's own width would hide. */
 function buildLinePath(
   line: readonly Coordinates[],
   camera: MapCamera,
   size: MapSize,
 ): string {
-  const vertices = line
-    .map(createProjection(camera, size))
-    .map(({x, y}) => `${x} ${y}`)
-    .filter((vertex, index, all) => vertex !== all[index - 1]);
-  return `M${vertices.join('L')}`;
+  const project = createProjection(camera, size);
+  let path = '';
+  let previous = {x: Infinity, y: Infinity};
+  for (const position of line) {
+    const vertex = project(position);
+    if (
+      Math.abs(vertex.x - previous.x) + Math.abs(vertex.y - previous.y) >=
+      LINE_WIDTH
+    ) {
+      path += `${path ? 'L' : 'M'}${vertex.x} ${vertex.y}`;
+      previous = vertex;
+    }
+  }
+  return path;
 }
 
 export function StreetLayer({camera, size, line}: StreetLayerProps) {
@@ -104,7 +115,7 @@ export function StreetLayer({camera, size, line}: StreetLayerProps) {
             d={linePath}
             fill="none"
             stroke={tones.blue.accent}
-            strokeWidth={5}
+            strokeWidth={LINE_WIDTH}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

@@ -58,7 +58,9 @@ export function createStandInMap(drive: SimulatedDrive) {
           onLayout={({nativeEvent: {layout}}) =>
             setSize({width: layout.width, height: layout.height})
           }>
-          <StreetLayer camera={camera} size={size} line={line} />
+          {size.width > 0 && (
+            <StreetLayer camera={camera} size={size} line={line} />
+          )}
           {size.width > 0 &&
             markers.map(marker => {
               const {x, y} = project(marker);

@@ -24,10 +24,13 @@ const CLUSTER_OPTIONS = {extent: 256, radius: 64, maxZoom: STREET_ZOOM - 1};
 /** Spatial queries over the features that are on the map. */
 export class FeatureIndex {
   readonly features: readonly FeatureSummary[];
+  /** Scanning a typed array is far faster than reading each feature. */
+  private readonly latitudes: Float64Array;
   private clusterIndex?: Supercluster<{featureIndex: number}, {}>;
 
   constructor(summaries: readonly FeatureSummary[]) {
     this.features = summaries.filter(({removedAt}) => !removedAt);
+    this.latitudes = new Float64Array(this.features.map(({lat}) => lat));
   }
 
   /** What to draw in `bounds`, clustered until at most `MAX_MARKER_COUNT` items remain. */
@@ -37,9 +40,7 @@ export class FeatureIndex {
   ): (FeatureSummary | Cluster)[] {
     const level = Math.round(zoom);
     if (level > CLUSTER_OPTIONS.maxZoom) {
-      const features = this.features.filter(feature =>
-        isInBounds(feature, bounds),
-      );
+      const features = this.listFeaturesIn(bounds);
       if (features.length <= MAX_MARKER_COUNT) {
         return features;
       }
@@ -78,10 +79,8 @@ export class FeatureIndex {
 
   countByKind(bounds?: MapBounds): Record<MapFeatureKind, number> {
     const counts = {cto: 0, pole: 0, marker: 0};
-    for (const feature of this.features) {
-      if (!bounds || isInBounds(feature, bounds)) {
-        counts[feature.kind]++;
-      }
+    for (const {kind} of bounds ? this.listFeaturesIn(bounds) : this.features) {
+      counts[kind]++;
     }
     return counts;
   }
@@ -110,6 +109,23 @@ export class FeatureIndex {
       .map(feature => ({feature, distance: getDistanceMeters(origin, feature)}))
       .sort((left, right) => left.distance - right.distance)
       .map(({feature}) => feature);
+  }
+
+  private listFeaturesIn(bounds: MapBounds): FeatureSummary[] {
+    const {features, latitudes} = this;
+    const {south, north} = bounds;
+    const matches: FeatureSummary[] = [];
+    for (let index = 0; index < latitudes.length; index++) {
+      const lat = latitudes[index]!;
+      if (
+        lat >= south &&
+        lat <= north &&
+        isInBounds(features[index]!, bounds)
+      ) {
+        matches.push(features[index]!);
+      }
+    }
+    return matches;
   }
 
   /** Built on first use, because the list and the street view do not need it. */

@@ -1,11 +1,14 @@
 import {FlashList} from '@shopify/flash-list';
-import {useContext, type ReactElement} from 'react';
+import {useContext, useMemo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {RoutePoint} from '../../../../domain/routes/records';
 import {Text, Touchable} from '../../../components';
 import {BottomPaddingContext} from '../../../components/frames/ScreenBody';
 import {useRouteFormatter} from '../hooks/useRouteFormatter';
 import {useStyles} from '../RouteDetailScreen.styles';
+
+/** The list lays out every item that it is given, and a day has thousands of points. */
+const PAGE_SIZE = 200;
 
 interface PointListProps {
   points: readonly RoutePoint[] | undefined;
@@ -28,6 +31,11 @@ export function PointList({
   const styles = useStyles();
   const paddingBottom = useContext(BottomPaddingContext);
   const {formatPointTime, formatSpeed} = useRouteFormatter();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const listedPoints = useMemo(
+    () => points?.slice(0, limit) ?? [],
+    [points, limit],
+  );
 
   function renderPoint({item: point}: {item: RoutePoint}) {
     const percent = maxSpeedKmh
@@ -53,7 +61,9 @@ export function PointList({
 
   return (
     <FlashList
-      data={points}
+      data={listedPoints}
+      onEndReached={() => setLimit(listedPoints.length + PAGE_SIZE)}
+      onEndReachedThreshold={3}
       renderItem={renderPoint}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
