@@ -2,10 +2,7 @@ import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
 import {idSchema} from '../core/fields';
 import {accept} from '../core/result';
-import {
-  listAssignableOperators,
-  planAssignment,
-} from '../workOrders/assignment';
+import {canBeAssigned, planAssignment} from '../workOrders/assignment';
 
 export const assignFeasibility = defineWrite({
   name: 'assignFeasibility',
@@ -15,18 +12,22 @@ export const assignFeasibility = defineWrite({
   collection: 'feasibilities',
   operation: 'update',
   input: z.strictObject({id: idSchema, assigneeId: idSchema}),
-  async load(reader, {id}) {
+  async load(reader, {id, assigneeId}) {
     return {
       feasibility: await reader.getRequired('feasibilities', id),
-      assignableOperators: await listAssignableOperators(reader, 'feasibility'),
+      isAssigneeEligible: await canBeAssigned(
+        reader,
+        'feasibility',
+        assigneeId,
+      ),
     };
   },
-  decide({feasibility, assignableOperators}, {assigneeId}, context) {
+  decide({feasibility, isAssigneeEligible}, {assigneeId}, context) {
     const assigned = {...feasibility, assigneeId};
     const plan = planAssignment(
       feasibility,
       assigned,
-      assignableOperators,
+      isAssigneeEligible,
       context,
     );
     return plan.ok ? accept({feasibilities: [assigned], ...plan.value}) : plan;

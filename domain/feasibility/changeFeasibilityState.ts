@@ -17,23 +17,23 @@ export const changeFeasibilityState = defineWrite({
   collection: 'feasibilities',
   operation: 'update',
   input: z.strictObject({...transitionShape, to: z.enum(FEASIBILITY_STATES)}),
-  async load(reader, {id}) {
-    return {
-      feasibility: await reader.getRequired('feasibilities', id),
-      participants: await loadParticipants(reader, 'feasibility', id),
-    };
-  },
-  decide({feasibility, participants}, input, context) {
-    const {to} = input;
+  async load(reader, input, {actor}) {
+    const feasibility = await reader.getRequired('feasibilities', input.id);
     const assigneeId =
       input.assigneeId ??
       feasibility.assigneeId ??
-      (to === 'in_progress' ? context.actor.operatorId : null);
+      (input.to === 'in_progress' ? actor.operatorId : null);
+    return {
+      feasibility,
+      participants: await loadParticipants(reader, feasibility, assigneeId),
+    };
+  },
+  decide({feasibility, participants}, input, context) {
     // A request has no resolution field, so its history stores the text.
     const note = [input.resolution, input.note].filter(Boolean).join('\n');
     const plan = planTransition(
       feasibility,
-      {to, assigneeId, note},
+      {to: input.to, note},
       participants,
       context,
     );

@@ -10,7 +10,7 @@ import {serviceFields} from '../services/fields';
 import {STANDARD_CATEGORIES} from '../tickets/categories';
 import {planNewTicket} from '../tickets/planNewTicket';
 import {ticketFields} from '../tickets/fields';
-import {listAssignableOperators} from '../workOrders/assignment';
+import {canBeAssigned} from '../workOrders/assignment';
 
 /** The ids of the records that converting the request creates. */
 export function getConversionIds(feasibilityId: string) {
@@ -38,13 +38,13 @@ export const convertFeasibility = defineWrite({
     appointmentAt: ticketFields.appointmentAt.default(null),
     assigneeId: idSchema.nullable().default(null),
   }),
-  async load(reader, {id}) {
+  async load(reader, {id, assigneeId}) {
     return {
       feasibility: await reader.getRequired('feasibilities', id),
-      assignableOperators: await listAssignableOperators(reader, 'ticket'),
+      isAssigneeEligible: await canBeAssigned(reader, 'ticket', assigneeId),
     };
   },
-  decide({feasibility, assignableOperators}, input, context) {
+  decide({feasibility, isAssigneeEligible}, input, context) {
     if (feasibility.customerId) {
       return refuse('already_converted');
     }
@@ -63,7 +63,7 @@ export const convertFeasibility = defineWrite({
         appointmentAt: input.appointmentAt,
         assigneeId: input.assigneeId,
       },
-      assignableOperators,
+      isAssigneeEligible,
       context,
     );
     if (!installation.ok) {

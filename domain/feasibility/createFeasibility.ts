@@ -5,7 +5,7 @@ import {accept} from '../core/result';
 import {createHistoryEntry} from '../history/createHistoryEntry';
 import {createNotifications} from '../notifications/createNotifications';
 import {
-  listAssignableOperators,
+  canBeAssigned,
   listOperatorsWith,
   planAssignment,
 } from '../workOrders/assignment';
@@ -26,13 +26,17 @@ export const createFeasibility = defineWrite({
     assigneeId: idSchema.nullable().default(null),
     note: createTextSchema().default(''),
   }),
-  async load(reader) {
+  async load(reader, {assigneeId}) {
     return {
       viewers: await listOperatorsWith(reader, ['feasibility.view']),
-      assignableOperators: await listAssignableOperators(reader, 'feasibility'),
+      isAssigneeEligible: await canBeAssigned(
+        reader,
+        'feasibility',
+        assigneeId,
+      ),
     };
   },
-  decide({viewers, assignableOperators}, {note, ...fields}, context) {
+  decide({viewers, isAssigneeEligible}, {note, ...fields}, context) {
     const feasibility: Draft<'feasibilities'> = {
       ...fields,
       state: 'open',
@@ -43,7 +47,7 @@ export const createFeasibility = defineWrite({
     const assignment = planAssignment(
       {...feasibility, assigneeId: null},
       feasibility,
-      assignableOperators,
+      isAssigneeEligible,
       context,
     );
     if (!assignment.ok) {

@@ -2,10 +2,7 @@ import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
 import {idSchema} from '../core/fields';
 import {accept} from '../core/result';
-import {
-  listAssignableOperators,
-  planAssignment,
-} from '../workOrders/assignment';
+import {canBeAssigned, planAssignment} from '../workOrders/assignment';
 import type {Ticket} from './records';
 
 export const assignTicket = defineWrite({
@@ -16,19 +13,19 @@ export const assignTicket = defineWrite({
   collection: 'tickets',
   operation: 'update',
   input: z.strictObject({id: idSchema, assigneeId: idSchema}),
-  async load(reader, {id}) {
+  async load(reader, {id, assigneeId}) {
     return {
       ticket: await reader.getRequired('tickets', id),
-      assignableOperators: await listAssignableOperators(reader, 'ticket'),
+      isAssigneeEligible: await canBeAssigned(reader, 'ticket', assigneeId),
     };
   },
-  decide({ticket, assignableOperators}, {assigneeId}, context) {
+  decide({ticket, isAssigneeEligible}, {assigneeId}, context) {
     const state = ticket.state === 'open' ? 'assigned' : ticket.state;
     const assignedTicket: Ticket = {...ticket, state, assigneeId};
     const plan = planAssignment(
       ticket,
       assignedTicket,
-      assignableOperators,
+      isAssigneeEligible,
       context,
     );
     return plan.ok ? accept({tickets: [assignedTicket], ...plan.value}) : plan;

@@ -21,10 +21,17 @@ export const changeTicketState = defineWrite({
   collection: 'tickets',
   operation: 'update',
   input: z.strictObject({...transitionShape, to: z.enum(TICKET_STATES)}),
-  async load(reader, {id, to}) {
+  async load(reader, {id, to, assigneeId}, {actor}) {
+    const ticket = await reader.getRequired('tickets', id);
+    const defaultAssigneeId =
+      to === 'assigned' ? actor.operatorId : ticket.assigneeId;
     return {
-      ticket: await reader.getRequired('tickets', id),
-      participants: await loadParticipants(reader, 'ticket', id),
+      ticket,
+      participants: await loadParticipants(
+        reader,
+        ticket,
+        assigneeId ?? defaultAssigneeId,
+      ),
       attachments:
         to === 'closed' ? await reader.find('attachments', 'parentId', id) : [],
     };
@@ -39,11 +46,9 @@ export const changeTicketState = defineWrite({
     if (to !== 'assigned' && !hasPermission(context.actor, 'ticket.state')) {
       return refuse('forbidden');
     }
-    const defaultAssigneeId =
-      to === 'assigned' ? context.actor.operatorId : ticket.assigneeId;
     const plan = planTransition(
       ticket,
-      {to, assigneeId: input.assigneeId ?? defaultAssigneeId, note: note ?? ''},
+      {to, note: note ?? ''},
       participants,
       context,
     );

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
 import {idSchema} from '../core/fields';
 import {refuse} from '../core/result';
-import {listAssignableOperators} from '../workOrders/assignment';
+import {canBeAssigned} from '../workOrders/assignment';
 import {planNewTicket} from './planNewTicket';
 import {loadOptionalService, ticketFields} from './fields';
 
@@ -24,17 +24,17 @@ export const createTicket = defineWrite({
     appointmentAt: ticketFields.appointmentAt.default(null),
     assigneeId: idSchema.nullable().default(null),
   }),
-  async load(reader, {customerId, serviceId}) {
+  async load(reader, {customerId, serviceId, assigneeId}) {
     return {
       customer: await reader.getRequired('customers', customerId),
       service: await loadOptionalService(reader, serviceId),
-      assignableOperators: await listAssignableOperators(reader, 'ticket'),
+      isAssigneeEligible: await canBeAssigned(reader, 'ticket', assigneeId),
     };
   },
-  decide({customer, service, assignableOperators}, input, context) {
+  decide({customer, service, isAssigneeEligible}, input, context) {
     if (service && service.customerId !== customer.id) {
       return refuse('service_of_other_customer', {field: 'serviceId'});
     }
-    return planNewTicket(input, assignableOperators, context);
+    return planNewTicket(input, isAssigneeEligible, context);
   },
 });

@@ -1,4 +1,3 @@
-import type {Operator} from '../admin/records';
 import type {Draft, WriteContext} from '../core/defineWrite';
 import {accept, type Result} from '../core/result';
 import {createHistoryEntry} from '../history/createHistoryEntry';
@@ -12,7 +11,7 @@ type NewTicketFields = Omit<
 /** Opens a ticket and, if `assigneeId` is set, assigns it in the same write. */
 export function planNewTicket(
   {assigneeId, ...fields}: NewTicketFields,
-  assignableOperators: readonly Operator[],
+  isAssigneeEligible: boolean,
   context: WriteContext,
 ): Result<WorkOrderEvents & {tickets: Draft<'tickets'>[]}> {
   const openTicket: Draft<'tickets'> = {
@@ -30,7 +29,7 @@ export function planNewTicket(
   const assignment = planAssignment(
     openTicket,
     ticket,
-    assignableOperators,
+    isAssigneeEligible,
     context,
   );
   if (!assignment.ok) {

@@ -32,18 +32,40 @@ export async function listOperatorsWith(
   );
 }
 
+function listAssigneePermissions(type: ParentType): Permission[] {
+  return [`${type}.view`, `${type}.state`];
+}
+
 export function listAssignableOperators(
   reader: OperatorReader,
   type: ParentType,
 ): Promise<Operator[]> {
-  return listOperatorsWith(reader, [`${type}.view`, `${type}.state`]);
+  return listOperatorsWith(reader, listAssigneePermissions(type));
+}
+
+/** Whether `listAssignableOperators` includes `operatorId`, without reading every operator. */
+export async function canBeAssigned(
+  reader: RecordReader,
+  type: ParentType,
+  operatorId: string | null,
+): Promise<boolean> {
+  const operator = operatorId && (await reader.get('operators', operatorId));
+  if (!operator || !operator.active) {
+    return false;
+  }
+  // `get` would lock the group, which all of its members' assignments share.
+  const groups = await reader.list('permission-groups');
+  const group = groups.find(({id}) => id === operator.groupId);
+  return listAssigneePermissions(type).every(name =>
+    group?.perms.includes(name),
+  );
 }
 
 /** Without `ticket.assign`, an operator may only take an unassigned work order. */
 function checkAssignment(
   previous: WorkOrder,
   {assigneeId}: WorkOrder,
-  assignableOperators: readonly Operator[],
+  isAssigneeEligible: boolean,
   actor: Actor,
 ): Refusal | undefined {
   if (!hasPermission(actor, 'ticket.assign')) {
@@ -57,7 +79,7 @@ function checkAssignment(
   if (isFinished(previous)) {
     return refuse('already_finished');
   }
-  if (!assignableOperators.some(operator => operator.id === assigneeId)) {
+  if (!isAssigneeEligible) {
     return refuse('assignee_not_eligible', {field: 'assigneeId'});
   }
   return undefined;
@@ -76,7 +98,7 @@ export interface WorkOrderEvents {
 export function planAssignment(
   previousRecord: WorkOrderRecord,
   nextRecord: WorkOrderRecord,
-  assignableOperators: readonly Operator[],
+  isAssigneeEligible: boolean,
   context: WriteContext,
 ): Result<WorkOrderEvents> {
   const previous = toWorkOrder(previousRecord);
@@ -87,7 +109,7 @@ export function planAssignment(
   const refusal = checkAssignment(
     previous,
     next,
-    assignableOperators,
+    isAssigneeEligible,
     context.actor,
   );
   if (refusal) {

@@ -1,16 +1,14 @@
 /** The part of a state change that tickets and feasibility requests share. */
-import type {Operator} from '../admin/records';
 import type {WriteContext} from '../core/defineWrite';
 import {createTextSchema, idSchema} from '../core/fields';
 import type {RecordReader} from '../core/RecordReader';
 import {accept, refuse, type Result} from '../core/result';
 import type {Feasibility} from '../feasibility/records';
 import {createHistoryEntry} from '../history/createHistoryEntry';
-import type {ParentType} from '../history/parents';
 import {createNotifications} from '../notifications/createNotifications';
 import type {Ticket} from '../tickets/records';
 import {
-  listAssignableOperators,
+  canBeAssigned,
   planAssignment,
   type WorkOrderEvents,
 } from './assignment';
@@ -30,35 +28,39 @@ export const transitionShape = {
 };
 
 interface Participants {
-  assignableOperators: Operator[];
+  /** The assignee after the transition. */
+  assigneeId: string | null;
+  isAssigneeEligible: boolean;
   creatorId: string | null;
 }
 
 export async function loadParticipants(
   reader: RecordReader,
-  type: ParentType,
-  id: string,
+  record: Ticket | Feasibility,
+  assigneeId: string | null,
 ): Promise<Participants> {
+  const {id, type} = toWorkOrder(record);
   const history = await reader.find('history', 'parentId', id);
   const creation = history.find(entry => entry.kind === 'created');
   return {
-    assignableOperators: await listAssignableOperators(reader, type),
+    assigneeId,
+    isAssigneeEligible:
+      assigneeId === record.assigneeId ||
+      (await canBeAssigned(reader, type, assigneeId)),
     creatorId: creation?.operatorId ?? null,
   };
 }
 
 interface Transition<State> {
   to: State;
-  /** The assignee after the transition. */
-  assigneeId: string | null;
   note: string;
 }
 
 /** The assignee is notified of every state change, the creator of the final one. */
 export function planTransition<Item extends Ticket | Feasibility>(
   record: Item,
-  {to, assigneeId, note}: Transition<Item['state']>,
-  {assignableOperators, creatorId}: Participants,
+  {to, note}: Transition<Item['state']>,
+  {assigneeId, isAssigneeEligible, creatorId}: Participants,
   context: WriteContext,
 ): Result<WorkOrderEvents & {record: Item}> {
   const previous = toWorkOrder(record);
@@ -74,7 +76,7 @@ export function planTransition<Item extends Ticket | Feasibility>(
   const assignment = planAssignment(
     record,
     nextRecord,
-    assignableOperators,
+    isAssigneeEligible,
     context,
   );
   if (!assignment.ok) {
