@@ -1,14 +1,26 @@
 import {sql} from 'kysely';
 import type {Actor} from '../../domain/core/permissions';
+import {runStatement} from '../database/runStatement';
 import type {Database} from '../database/tables';
 import {generateToken, hashToken} from './tokens';
 
+const LIVE_CONDITION = `(last_used_at > now() - interval '30 days')`;
+
 /** A condition on `sessions`: a session ends after 30 idle days. */
-export const isSessionLive = sql<boolean>`
-  (last_used_at > now() - interval '30 days')`;
+export const isSessionLive = sql.raw<boolean>(LIVE_CONDITION);
 
 /** Activity is recorded once a minute at most, so that most requests write nothing. */
-const activityCutoff = sql`now() - interval '1 minute'`;
+const ACTIVITY_CUTOFF = `now() - interval '1 minute'`;
+
+const SELECT_SESSION = `
+  select sessions.id, operator_id, stock_group_id, to_json(perms) as permissions,
+    last_used_at > ${ACTIVITY_CUTOFF} as has_recent_use,
+    (last_sync_at > ${ACTIVITY_CUTOFF}) is true as has_recent_sync,
+    (select sync_xid from company) as company_version
+  from sessions
+  join operators on operators.id = operator_id
+  join permission_groups on permission_groups.id = group_id
+  where token_hash = $1 and active and ${LIVE_CONDITION}`;
 
 export interface Session {
   id: string;
@@ -39,18 +51,9 @@ export async function resumeSession(
   database: Database,
   token: string,
 ): Promise<Session | undefined> {
-  // Every request runs this, and plain SQL skips the query builder's cost.
-  const {rows} = await sql<SessionRow>`
-    select sessions.id, operator_id, stock_group_id, perms as permissions,
-      last_used_at > ${activityCutoff} as has_recent_use,
-      (last_sync_at > ${activityCutoff}) is true as has_recent_sync,
-      (select sync_xid from company) as company_version
-    from sessions
-    join operators on operators.id = operator_id
-    join permission_groups on permission_groups.id = group_id
-    where token_hash = ${hashToken(token)} and active and ${isSessionLive}
-  `.execute(database);
-  const [row] = rows;
+  const [row] = await runStatement<SessionRow>(database, SELECT_SESSION, [
+    hashToken(token),
+  ]);
   if (!row) {
     return undefined;
   }

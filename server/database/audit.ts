@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import {
   getCollection,
   type AnyRecord,
@@ -8,10 +7,17 @@ import {
   listChangedFields,
   type RecordChange,
 } from '../../domain/core/recordChanges';
+import {runStatement} from './runStatement';
 import type {AuditValues, Database} from './tables';
 import {splitIntoBatches} from './writeRows';
 
 export const MASKED_VALUE = '********';
+
+const INSERT_ENTRIES = `
+  insert into audit_entries
+    (operator_id, action, collection, record_id, before, after)
+  select $1, $2, collection, record_id, before, after
+  from json_populate_recordset(null::audit_entries, $3)`;
 
 export interface ChangeOrigin {
   /** The name of the write, job or command. */
@@ -69,11 +75,6 @@ export async function insertAuditEntries(
 ): Promise<void> {
   for (const batch of splitIntoBatches(changes)) {
     const rows = JSON.stringify(batch.flatMap(buildAuditRows));
-    await sql`
-      insert into audit_entries
-        (operator_id, action, collection, record_id, before, after)
-      select ${operatorId}, ${action}, collection, record_id, before, after
-      from json_populate_recordset(null::audit_entries, ${rows})
-    `.execute(database);
+    await runStatement(database, INSERT_ENTRIES, [operatorId, action, rows]);
   }
 }

@@ -15,12 +15,13 @@ import {
   type RecordOf,
 } from '../../domain/core/collections';
 import type {RecordReader} from '../../domain/core/RecordReader';
-import {joinConditions, matchField, type Condition} from './conditions';
-import type {RecordStore} from './recordStore';
+import {joinConditions, matchField} from './conditions';
+import type {LockMode, RecordStore} from './recordStore';
 
 export interface LockRequest {
   collection: CollectionName;
-  condition: Condition;
+  field: string;
+  value: string | boolean;
 }
 
 /** Takes the locks in `lockRequests`, and appends those of later reads to it. */
@@ -33,13 +34,10 @@ export async function openLockingReader(
 
   async function lockRows<Name extends CollectionName>(
     collection: Name,
-    condition: Condition,
+    selectRows: (lock: LockMode) => Promise<RecordOf<Name>[]>,
   ): Promise<RecordOf<Name>[]> {
     const rank = COLLECTION_NAMES.indexOf(collection);
-    const rows = await records.select(collection, {
-      where: [condition],
-      lock: rank > highestLockedRank ? 'wait' : 'nowait',
-    });
+    const rows = await selectRows(rank > highestLockedRank ? 'wait' : 'nowait');
     for (const record of rows) {
       lockedRecords.set(toRecordKey(collection, record.id), record);
       highestLockedRank = Math.max(highestLockedRank, rank);
@@ -52,17 +50,21 @@ export async function openLockingReader(
     field: string,
     value: string | boolean,
   ) {
-    const condition = matchField(field, value);
-    lockRequests.push({collection, condition});
-    return lockRows(collection, condition);
+    lockRequests.push({collection, field, value});
+    return lockRows(collection, lock =>
+      records.selectByField(collection, field, value, lock),
+    );
   }
 
   for (const collection of COLLECTION_NAMES) {
     const conditions = lockRequests
       .filter(request => request.collection === collection)
-      .map(request => request.condition);
+      .map(({field, value}) => matchField(field, value));
     if (conditions.length > 0) {
-      await lockRows(collection, joinConditions(conditions, 'or'));
+      const where = [joinConditions(conditions, 'or')];
+      await lockRows(collection, lock =>
+        records.select(collection, {where, lock}),
+      );
     }
   }
 

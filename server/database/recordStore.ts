@@ -14,24 +14,26 @@ import {
   canReadCollection,
   joinConditions,
   matchAny,
-  matchField,
   matchReadScope,
   type Condition,
 } from './conditions';
-import {decodeRow, RECORD_TABLES} from './recordTables';
+import {decodeRow, RECORD_TABLES, toSqlName} from './recordTables';
+import {runStatement} from './runStatement';
 import type {Database} from './tables';
 
 const LOCK_CLAUSES = {
-  wait: sql`for no key update`,
-  nowait: sql`for no key update nowait`,
+  wait: 'for no key update',
+  nowait: 'for no key update nowait',
 };
+
+export type LockMode = keyof typeof LOCK_CLAUSES;
 
 export interface RecordQuery {
   where?: readonly Condition[];
   /** Defaults to `id`. */
   orderBy?: RawBuilder<unknown>;
   limit?: number;
-  lock?: keyof typeof LOCK_CLAUSES;
+  lock?: LockMode;
   /** Further aliased expressions, which become extra fields of the records. */
   extraSelection?: RawBuilder<unknown>;
 }
@@ -47,6 +49,13 @@ export interface RecordStore extends RecordReader {
     actor: Actor,
     collection: Name,
     query: RecordQuery,
+  ): Promise<RecordOf<Name>[]>;
+  /** Like `find`, for any field, and optionally locking the rows. */
+  selectByField<Name extends CollectionName>(
+    collection: Name,
+    field: string,
+    value: string | boolean,
+    lock?: LockMode,
   ): Promise<RecordOf<Name>[]>;
   getMany<Name extends CollectionName>(
     collection: Name,
@@ -68,18 +77,36 @@ export function createRecordStore(
   ): Promise<RecordOf<Name>[]> {
     const table = RECORD_TABLES[collection];
     const {rows} = await sql<AnyRecord>`
-      select ${table.selection}
+      select ${sql.raw(table.selection)}
         ${extraSelection ? sql`, ${extraSelection}` : sql``}
       from ${table.identifier}
       where ${joinConditions(where, 'and')}
       order by ${orderBy}
       limit ${limit ?? sql`all`}
-      ${lock ? LOCK_CLAUSES[lock] : sql``}`.execute(executor);
+      ${sql.raw(lock ? LOCK_CLAUSES[lock] : '')}`.execute(executor);
+    return rows.map(row => decodeRow(table, row, keyring) as RecordOf<Name>);
+  }
+
+  async function selectByField<Name extends CollectionName>(
+    collection: Name,
+    field: string,
+    value: string | boolean,
+    lock?: LockMode,
+  ): Promise<RecordOf<Name>[]> {
+    const table = RECORD_TABLES[collection];
+    const rows = await runStatement<AnyRecord>(
+      executor,
+      `select ${table.selection} from ${table.name}
+       where "${toSqlName(field)}" = $1
+       order by id ${lock ? LOCK_CLAUSES[lock] : ''}`,
+      [value],
+    );
     return rows.map(row => decodeRow(table, row, keyring) as RecordOf<Name>);
   }
 
   const store: RecordStore = {
     select,
+    selectByField,
     async selectReadable(actor, collection, query) {
       if (!canReadCollection(actor, collection)) {
         return [];
@@ -89,11 +116,10 @@ export function createRecordStore(
       return records.map(record => omitHiddenFields(actor, collection, record));
     },
     get: async (collection, id) =>
-      (await select(collection, {where: [matchField('id', id)]}))[0],
+      (await selectByField(collection, 'id', id))[0],
     getMany: (collection, ids) =>
       select(collection, {where: [matchAny('id', ids)]}),
-    find: (collection, field, value) =>
-      select(collection, {where: [matchField(field, value)]}),
+    find: selectByField,
     list: collection => select(collection, {}),
     async getCompany() {
       const company = await store.get('company', COMPANY_ID);

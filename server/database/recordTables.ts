@@ -14,7 +14,7 @@ export interface RecordTable {
   identifier: RawBuilder<unknown>;
   columns: {field: string; name: string}[];
   /** The select list that names each column after its field. */
-  selection: RawBuilder<unknown>;
+  selection: string;
   secretFields: readonly string[];
   /** Fields that are absent from a record, not null, when the column is NULL. */
   omittableFields: string[];
@@ -35,9 +35,9 @@ function describeTable(collection: CollectionName): RecordTable {
     name: toSqlName(collection),
     identifier: sql.table(toSqlName(collection)),
     columns,
-    selection: sql.raw(
-      columns.map(({field, name}) => `"${name}" as "${field}"`).join(', '),
-    ),
+    selection: columns
+      .map(({field, name}) => `"${name}" as "${field}"`)
+      .join(', '),
     secretFields,
     omittableFields: fieldSchemas
       .filter(

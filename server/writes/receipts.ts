@@ -6,6 +6,7 @@ import {
   buildWriteResponse,
   type WriteReceipt,
 } from '../../domain/core/writeReceipt';
+import {runStatement} from '../database/runStatement';
 import type {Database} from '../database/tables';
 import type {DatabaseAccess} from '../database/transaction';
 
@@ -19,18 +20,24 @@ export interface KeyClaim {
  * Claims a key, and returns its receipt if a write has used it. A simultaneous
  * repeat waits here until the first transaction ends.
  */
-export function claimIdempotencyKey(database: Database, claim: KeyClaim) {
-  return database
-    .insertInto('writeReceipts')
-    .values(claim)
-    .onConflict(conflict =>
-      conflict
-        .columns(['operatorId', 'idempotencyKey'])
-        // DO NOTHING would not return the existing row.
-        .doUpdateSet({writeName: sql`write_receipts.write_name`}),
-    )
-    .returning(['writeName', 'receipt'])
-    .executeTakeFirstOrThrow();
+export async function claimIdempotencyKey(
+  database: Database,
+  {operatorId, idempotencyKey, writeName}: KeyClaim,
+) {
+  // DO NOTHING would not return the existing row.
+  const [row] = await runStatement<{
+    writeName: string;
+    receipt: WriteReceipt | null;
+  }>(
+    database,
+    `insert into write_receipts (operator_id, idempotency_key, write_name)
+     values ($1, $2, $3)
+     on conflict (operator_id, idempotency_key)
+       do update set write_name = write_receipts.write_name
+     returning write_name, receipt`,
+    [operatorId, idempotencyKey, writeName],
+  );
+  return row;
 }
 
 export async function storeReceipt(
@@ -38,12 +45,12 @@ export async function storeReceipt(
   {operatorId, idempotencyKey}: KeyClaim,
   receipt: WriteReceipt,
 ): Promise<void> {
-  await database
-    .updateTable('writeReceipts')
-    .set({receipt: JSON.stringify(receipt)})
-    .where('operatorId', '=', operatorId)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .execute();
+  await runStatement(
+    database,
+    `update write_receipts set receipt = $3
+     where operator_id = $1 and idempotency_key = $2`,
+    [operatorId, idempotencyKey, JSON.stringify(receipt)],
+  );
 }
 
 /** The responses of those `idempotencyKeys` whose writes were applied. */
