@@ -21,7 +21,8 @@ export const idSchema = z.guid().toLowerCase();
 export const instantSchema = z.iso
   .datetime({offset: true, abort: true})
   .refine(isInSupportedYears, {error: 'invalid_date', abort: true})
-  .overwrite(text => new Date(text).toISOString());
+  .overwrite(text => new Date(text).toISOString())
+  .refine(isInSupportedYears, 'invalid_date');
 
 /** A calendar day, `YYYY-MM-DD`. */
 export const dateSchema = z.iso

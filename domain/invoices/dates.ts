@@ -7,7 +7,12 @@ export const MAX_BACKDATE_DAYS = 30;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function isTimeZone(name: string): boolean {
-  return name !== '' && !Number.isNaN(getTimezoneOffset(name));
+  // date-fns-tz caches zones in a plain object, and throws on a name such as "constructor".
+  return (
+    name !== '' &&
+    !(name in Object.prototype) &&
+    !Number.isNaN(getTimezoneOffset(name))
+  );
 }
 
 export function getDateInZone(instant: string | Date, timeZone: string) {
