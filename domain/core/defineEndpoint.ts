@@ -1,12 +1,14 @@
 import type {z} from 'zod';
 import type {HttpRoute} from './httpRoute';
-import type {PermissionRequirement} from './permissions';
+import type {Permission, PermissionRequirement} from './permissions';
 
 interface EndpointBase<Input extends z.ZodObject> {
   name: string;
   route: HttpRoute;
   summary: string;
   permission: PermissionRequirement | 'authenticated' | 'public';
+  /** All of these are needed too, because the response holds records that they protect. */
+  readPermissions?: readonly Permission[];
   /** Path fields plus the query (GET) or the body (other methods). */
   input: Input;
   /** Set when the request is multipart and carries a `file` part. */

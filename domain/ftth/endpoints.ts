@@ -22,6 +22,7 @@ export const collectFtthInfo = defineEndpoint({
   route: 'GET /services/:id/ftth/info',
   summary: 'Read an ONU and its neighbors from the OLT and store the reading',
   permission: OLT_READ_PERMISSIONS,
+  readPermissions: ['customer.view'],
   input: z.object({id: idSchema, ticketId: idSchema.optional()}),
   output: readingSchema.extend({
     grade: z.enum(SIGNAL_GRADES),

@@ -14,6 +14,7 @@ import {refuse, type Result} from '../../domain/core/result';
 import type {Session} from '../auth/sessions';
 import type {ServerContext} from '../context';
 import {authenticateRequest} from '../middleware/authenticate';
+import {EncodedJson} from '../middleware/EncodedJson';
 import {ProblemError, unwrapResult} from '../middleware/problems';
 import {
   decodeTextFields,
@@ -45,10 +46,10 @@ export interface EndpointCall<Endpoint extends AnyEndpoint>
   session: Session;
 }
 
-/** A JSON endpoint may return its output already encoded, as a Buffer. */
+/** A JSON endpoint may return its output already encoded. */
 export type EndpointResult<Endpoint extends AnyEndpoint> = Result<
   Endpoint extends JsonEndpoint
-    ? z.output<Endpoint['output']> | Buffer
+    ? z.output<Endpoint['output']> | EncodedJson
     : FileResponse
 >;
 
@@ -107,21 +108,24 @@ async function sendResult(
   result: Result<unknown>,
 ): Promise<void> {
   const output = unwrapResult(result);
-  if ('output' in endpoint) {
-    response
-      .type('json')
-      .send(Buffer.isBuffer(output) ? output : JSON.stringify(output));
+  if (output instanceof EncodedJson) {
+    output.send(response);
+  } else if ('output' in endpoint) {
+    response.json(output);
   } else {
     await sendFile(response, endpoint, output as FileResponse);
   }
 }
 
-function isPermitted(actor: Actor, {permission}: AnyEndpoint): boolean {
-  return (
+function isPermitted(
+  actor: Actor,
+  {permission, readPermissions = []}: AnyEndpoint,
+): boolean {
+  const mayCall =
     permission === 'public' ||
     permission === 'authenticated' ||
-    hasPermission(actor, permission)
-  );
+    hasPermission(actor, permission);
+  return mayCall && readPermissions.every(name => hasPermission(actor, name));
 }
 
 export function implementEndpoint<Endpoint extends AnyEndpoint>(

@@ -39,10 +39,14 @@ const problemSchema = z
   })
   .meta({id: 'Problem'});
 
-function describePermission({permission}: AnyWrite | AnyEndpoint) {
+function describePermission({
+  permission,
+  readPermissions = [],
+}: Pick<AnyEndpoint, 'permission' | 'readPermissions'>) {
+  const requirements = [[permission].flat().join(' or '), ...readPermissions];
   return permission === 'public' || permission === 'authenticated'
     ? undefined
-    : `Requires ${[permission].flat().join(' or ')}.`;
+    : `Requires ${requirements.join(', and ')}.`;
 }
 
 /** Splits the fields in `shape` between the path and the query or body. */

@@ -60,14 +60,15 @@ function addRows(
   const hasHiddenFields = Boolean(listHiddenFields?.(actor).length);
   const removalField =
     typeof retention === 'object' && retention.days === 0 && retention.field;
-  for (const {id, record, json} of rows) {
+  for (const row of rows) {
+    const {id, record} = row;
     if (removalField && record[removalField] !== null) {
       (removed[collection] ??= []).push(id);
     } else {
       (changed[collection] ??= []).push(
         hasHiddenFields
-          ? JSON.stringify(omitHiddenFields(actor, collection, record))
-          : json,
+          ? {json: JSON.stringify(omitHiddenFields(actor, collection, record))}
+          : row,
       );
     }
   }
@@ -85,9 +86,7 @@ export async function readDeltaPage(
       SYNCED_COLLECTIONS.indexOf(collection) >= startIndex &&
       canReadCollection(actor, collection),
   );
-  if (collections.length > 0) {
-    await context.recentChanges.advanceTo(state);
-  }
+  await context.recentChanges.advanceTo(state, to);
 
   const content: DeltaContent = {changed: {}, removed: {}};
   let limit = DELTA_PAGE_ROWS;

@@ -3,6 +3,7 @@ import type {z} from 'zod';
 import type {Actor} from '../../domain/core/permissions';
 import type {pullChanges} from '../../domain/sync/endpoints';
 import type {ServerContext} from '../context';
+import type {EncodedJson} from '../middleware/EncodedJson';
 import {findSettledWrites} from '../writes/receipts';
 import {decodeCursor, encodeCursor, type SyncPosition} from './cursor';
 import {encodePage} from './encodePage';
@@ -34,11 +35,11 @@ export async function readSyncPage(
   context: ServerContext,
   actor: Actor,
   {cursor, pending, format}: z.output<typeof pullChanges.input>,
-): Promise<Buffer> {
+): Promise<EncodedJson> {
   const state = await readSyncState(context);
   const now = new Date().toISOString();
   const scope = {keyring: context.keyring, epoch: state.epoch, actor};
-  const {position, changed, ...content} = await readContent(
+  const {position, changed, hasMore, ...content} = await readContent(
     {context, actor, state, format, now},
     cursor ? decodeCursor(scope, cursor) : undefined,
   );
@@ -48,7 +49,7 @@ export async function readSyncPage(
     : undefined;
   const nextCursor = encodeCursor(scope, position);
   return encodePage(
-    {cursor: nextCursor, serverTime: now, ...content, settled},
+    {cursor: nextCursor, hasMore, serverTime: now, ...content, settled},
     changed,
   );
 }
