@@ -1,7 +1,7 @@
 /** Rules for every write that changes a line's OLT, ONU serial or VLAN. */
 import type {RuleReader} from '../core/RecordReader';
 import {refuse, type Refusal} from '../core/result';
-import type {FtthData} from './records';
+import {isOltId, type FtthData} from './records';
 import {findOtherHolderName} from './splitterBox';
 
 /** Refuses, on input `field`, a serial that a service other than `serviceId` has. */
@@ -32,12 +32,13 @@ export function resetOutdatedProvisioning(
   if (isCurrent) {
     return edited;
   }
-  const previousOltId = previous.provisionedSerial ? previous.olt : '';
+  const previousOltId =
+    previous.provisionedSerial && isOltId(previous.olt) ? previous.olt : null;
   return {
     ...edited,
     provisionState: 'none',
     provisionMessage: null,
     provisionJob: null,
-    provisionedOltId: previous.provisionedOltId ?? (previousOltId || null),
+    provisionedOltId: previous.provisionedOltId ?? previousOltId,
   };
 }

@@ -44,7 +44,7 @@ export type ProvisionJob = z.output<typeof provisionJobSchema>;
 export const ftthSchema = z.object({
   ...recordShape,
   serviceId: idSchema,
-  /** The id of an OLT, or the empty string. */
+  /** The id of an OLT, the name of one that is not registered, or the empty string. */
   olt: z.string(),
   ctoId: idSchema.nullable(),
   port: z.int().nullable(),
@@ -78,6 +78,11 @@ export const ftthCollection = defineCollection({
   ],
   buildSearchKey: ftth => foldIdentifier(ftth.onuSerial),
 });
+
+/** Whether a value of `FtthData.olt` refers to a record of `olts`. */
+export function isOltId(olt: string): boolean {
+  return idSchema.safeParse(olt).success;
+}
 
 /** The FTTH record that a new service starts with. */
 export function createEmptyFtth(

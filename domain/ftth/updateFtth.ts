@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
 import {createLineSchema, idSchema} from '../core/fields';
+import {hasPermission, type Actor} from '../core/permissions';
 import type {RuleReader} from '../core/RecordReader';
 import {accept, refuse, type Refusal} from '../core/result';
 import {foldText} from '../core/text';
@@ -8,7 +9,7 @@ import type {MapFeature} from '../map/records';
 import {checkSerialIsFree, resetOutdatedProvisioning} from './equipmentChange';
 import {onuSerialSchema, signalDbmSchema, vlanSchema} from './fields';
 import {createMeterReading} from './readings';
-import type {FtthData, Olt} from './records';
+import {isOltId, type FtthData, type Olt} from './records';
 import {findOtherHolderName} from './splitterBox';
 
 const inputSchema = z.strictObject({
@@ -55,6 +56,7 @@ async function loadBoxOccupancy(
 function checkPosition(
   {ctoId, port}: BoxPosition,
   occupancy: {box: MapFeature; holderName: string | null} | null,
+  actor: Actor,
 ): Refusal | undefined {
   if (ctoId === null && port !== null) {
     return refuse('port_needs_box', {field: 'port'});
@@ -71,21 +73,20 @@ function checkPosition(
     return refuse('above_maximum', {field: 'port', params: {max: portCount}});
   }
   if (port !== null && holderName !== null) {
-    const params = {port, box: box.label, customerName: holderName};
+    const label = hasPermission(actor, 'map.view') ? box.label : '';
+    const params = {port, box: label, customerName: holderName};
     return refuse('port_taken', {field: 'port', params});
   }
   return undefined;
 }
 
-/** Returns the empty string for no OLT and undefined for an unknown one. */
-function resolveOltId(olts: Olt[], idOrName: string): string | undefined {
-  if (idOrName === '') {
-    return '';
-  }
-  return olts.find(
+/** Returns undefined for an unknown id. A name that no OLT has is kept as text. */
+function resolveOlt(olts: Olt[], idOrName: string): string | undefined {
+  const olt = olts.find(
     ({id, name}) =>
       id === idOrName.toLowerCase() || foldText(name) === foldText(idOrName),
-  )?.id;
+  );
+  return olt?.id ?? (isOltId(idOrName) ? undefined : idOrName);
 }
 
 export const updateFtth = defineWrite({
@@ -113,7 +114,7 @@ export const updateFtth = defineWrite({
   },
   decide({ftth, occupancy, serialRefusal, olts}, input, context) {
     const olt =
-      input.olt === undefined ? ftth.olt : resolveOltId(olts, input.olt);
+      input.olt === undefined ? ftth.olt : resolveOlt(olts, input.olt);
     if (olt === undefined) {
       return refuse('reference_not_found', {field: 'olt'});
     }
@@ -132,7 +133,7 @@ export const updateFtth = defineWrite({
       signalDbm,
     });
     return (
-      checkPosition(position, occupancy) ??
+      checkPosition(position, occupancy, context.actor) ??
       serialRefusal ??
       accept({
         ftth: [resetOutdatedProvisioning(ftth, edited)],

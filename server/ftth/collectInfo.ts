@@ -8,7 +8,7 @@ import {computeBaselines} from '../../domain/ftth/baselines';
 import {diagnoseLine} from '../../domain/ftth/diagnosis';
 import {collectFtthInfo} from '../../domain/ftth/endpoints';
 import {checkReadingTicket} from '../../domain/ftth/readings';
-import type {FtthData, Reading} from '../../domain/ftth/records';
+import {isOltId, type FtthData, type Reading} from '../../domain/ftth/records';
 import {gradeSignal} from '../../domain/ftth/signalGrade';
 import {findOpenTicketsOnBox} from '../../domain/ftth/splitterBox';
 import type {ServerContext} from '../context';
@@ -39,7 +39,7 @@ async function loadReadableLine(
   if (ticket === undefined) {
     return refuse('reference_not_found', {field: 'ticketId'});
   }
-  if (ftth.olt === '') {
+  if (!isOltId(ftth.olt)) {
     return refuse('olt_required');
   }
   if (ftth.onuSerial === '') {

@@ -11,6 +11,7 @@ import {
 import {defineEndpoint} from '../../domain/core/defineEndpoint';
 import {idSchema, instantSchema} from '../../domain/core/fields';
 import type {HttpRoute} from '../../domain/core/httpRoute';
+import {PERMISSIONS} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
 import {
   canReadCollection,
@@ -139,11 +140,20 @@ function implementGet(
   });
 }
 
+/** A collection that not even this actor may read has no routes. */
+const UNRESTRICTED_ACTOR = {
+  operatorId: '',
+  stockGroupId: '',
+  permissions: PERMISSIONS,
+};
+
 export function implementCollectionReads(
   decorators: readonly RecordDecorator[],
 ): EndpointHandler[] {
   return [
-    ...COLLECTION_NAMES.flatMap(collection => {
+    ...COLLECTION_NAMES.filter(name =>
+      canReadCollection(UNRESTRICTED_ACTOR, name),
+    ).flatMap(collection => {
       const resource = describeResource(collection, decorators);
       return [implementList(resource), implementGet(resource)];
     }),

@@ -6,7 +6,7 @@ import {
 } from '../../domain/core/httpRoute';
 import {WRITES} from '../../domain/core/writes';
 import type {ServerContext} from '../context';
-import {DECORATORS, EFFECTS, HANDLERS} from './areas';
+import {DECORATORS, HANDLERS} from './areas';
 import {implementCollectionReads} from './collections';
 import {buildOpenApiDocument} from './openApi';
 import {createWriteHandler} from './writes';
@@ -18,6 +18,8 @@ const handlers = [
     HANDLERS.every(({endpoint}) => endpoint.route !== generic.endpoint.route),
   ),
 ];
+
+export const SERVED_ENDPOINTS = handlers.map(handler => handler.endpoint);
 
 export function createApiRouter(context: ServerContext): Router {
   const router = Router();
@@ -33,14 +35,13 @@ export function createApiRouter(context: ServerContext): Router {
     );
   }
   for (const write of WRITES) {
-    const effects = EFFECTS.filter(effect => effect.writeName === write.name);
-    addRoute(write.route, createWriteHandler(context, write, effects));
+    addRoute(write.route, createWriteHandler(context, write));
   }
 
   let openApiDocument: object | undefined;
   addRoute('GET /openapi.json', (_request, response) => {
     openApiDocument ??= buildOpenApiDocument(
-      handlers.map(handler => handler.endpoint),
+      SERVED_ENDPOINTS,
       WRITES,
       context.settings.publicUrl,
     );

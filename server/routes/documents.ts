@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {accept} from '../../domain/core/result';
 import {
   getContractPdf,
@@ -9,7 +10,12 @@ import {documentWrites} from '../../domain/documents/writes';
 import {buildDocument} from '../documents/buildDocument';
 import {sendDocumentTask} from '../documents/sendDocumentTask';
 import {enqueueJob} from '../jobs/tasks';
-import {defineEffect, type AreaModule, type WriteEvent} from './areaModule';
+import {
+  defineDecorator,
+  defineEffect,
+  type AreaModule,
+  type WriteEvent,
+} from './areaModule';
 import {implementEndpoint} from './implementEndpoint';
 
 function implementPdfEndpoint(
@@ -47,4 +53,10 @@ export const documentsModule: AreaModule = {
   ],
   effects: documentWrites.map(write => defineEffect(write, enqueueEmails)),
   tasks: [sendDocumentTask],
+  decorators: [
+    // A PDF is rendered on each request, so its key is the id of its invoice.
+    defineDecorator('invoices', {pdfKey: z.string()}, async invoices =>
+      invoices.map(invoice => ({...invoice, pdfKey: invoice.id})),
+    ),
+  ],
 };

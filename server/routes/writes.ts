@@ -12,7 +12,7 @@ import {authenticateRequest} from '../middleware/authenticate';
 import {unwrapResult} from '../middleware/problems';
 import {readJsonBody, readMultipartBody} from '../middleware/readRequest';
 import {executeWrite, IDEMPOTENCY_KEY_HEADER} from '../writes/executeWrite';
-import type {WriteEffect} from './areaModule';
+import {DECORATORS, EFFECTS} from './areas';
 
 export const writeHeadersSchema = z.object({
   [IDEMPOTENCY_KEY_HEADER]: createVerbatimSchema().optional(),
@@ -25,8 +25,12 @@ export function getSuccessStatus(write: AnyWrite): number {
 export function createWriteHandler(
   context: ServerContext,
   write: AnyWrite,
-  effects: readonly WriteEffect[],
 ): RequestHandler {
+  const effects = EFFECTS.filter(effect => effect.writeName === write.name);
+  const decorator = DECORATORS.find(
+    item => item.collection === write.collection,
+  );
+  const derivedFields = Object.keys(decorator?.shape ?? {});
   const shape = {...writeEnvelopeSchema.shape, ...write.input.shape};
   return async (request, response) => {
     const {actor, companyVersion} = await authenticateRequest(context, request);
@@ -45,6 +49,7 @@ export function createWriteHandler(
       company: await context.getCachedCompany(companyVersion),
       idempotencyKey: idempotencyKey || undefined,
       fields: {...fields, ...request.params},
+      derivedFields,
       file,
     });
     response.status(getSuccessStatus(write)).json(unwrapResult(result));

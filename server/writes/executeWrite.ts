@@ -4,7 +4,11 @@
  * happens entirely and once, or not at all.
  */
 import type {Company} from '../../domain/admin/records';
-import type {CollectionName, RecordOf} from '../../domain/core/collections';
+import type {
+  AnyRecord,
+  CollectionName,
+  RecordOf,
+} from '../../domain/core/collections';
 import type {AnyWrite, WriteResponse} from '../../domain/core/defineWrite';
 import {createId} from '../../domain/core/ids';
 import {
@@ -34,6 +38,7 @@ import {
 import type {UploadedFile} from '../middleware/readRequest';
 import type {WriteEffect} from '../routes/areaModule';
 import {claimIdempotencyKey, storeReceipt} from './receipts';
+import {checkRestatedFields, splitRestatedFields} from './restatedFields';
 import {storeUpload} from './storeUpload';
 
 export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
@@ -46,6 +51,8 @@ export interface WriteCall {
   idempotencyKey?: string;
   /** The unvalidated input, path fields and envelope. */
   fields: Record<string, unknown>;
+  /** The fields that reads add to the target's collection. A write ignores them. */
+  derivedFields?: readonly string[];
   file?: UploadedFile;
 }
 
@@ -71,16 +78,20 @@ function createResultReader({reader}: Transaction, changes: RecordChange[]) {
   };
 }
 
+interface SavedWrite {
+  input: WriteRequest['input'];
+  changes: RecordChange[];
+  target: AnyRecord | undefined;
+}
+
 async function runEffects(
   context: ServerContext,
   transaction: Transaction,
   {write, effects, actor, file}: WriteCall,
-  {input, changes}: {input: WriteRequest['input']; changes: RecordChange[]},
+  {input, changes, target}: SavedWrite,
 ): Promise<Refusal | void> {
   let refusal: Refusal | void | undefined;
   if (write.hasFile) {
-    const reader = createResultReader(transaction, changes);
-    const target = await reader.get(write.collection, input.id);
     refusal = await storeUpload(transaction.database, target, file?.content);
   }
   const event = {input, actor, changes, file, transaction, context};
@@ -94,7 +105,12 @@ export function executeWrite(
   context: ServerContext,
   call: WriteCall,
 ): Promise<Result<WriteResponse>> {
-  const {write, actor, company, idempotencyKey, fields} = call;
+  const {write, actor, company, idempotencyKey} = call;
+  const {inputFields, restatedFields} = splitRestatedFields(
+    write,
+    call.fields,
+    call.derivedFields,
+  );
   const {operatorId} = actor;
   const changeId = idempotencyKey ?? createId();
   const claim = idempotencyKey
@@ -111,7 +127,7 @@ export function executeWrite(
         : refuse('invalid_value', {field: IDEMPOTENCY_KEY_HEADER});
     }
 
-    const request = parseWriteRequest(write, actor, changeId, fields);
+    const request = parseWriteRequest(write, actor, changeId, inputFields);
     if (!request.ok) {
       return request;
     }
@@ -123,8 +139,13 @@ export function executeWrite(
 
     const origin = {action: write.name, operatorId};
     const changes = await saveChanges(transaction, plan.value.changes, origin);
-    const outcome = {input: request.value.input, changes};
-    const refusal = await runEffects(context, transaction, call, outcome);
+    const {input} = request.value;
+    const resultReader = createResultReader(transaction, changes);
+    const target = await resultReader.get(write.collection, input.id);
+    const outcome = {input, changes, target};
+    const refusal =
+      checkRestatedFields(request.value, restatedFields, target) ??
+      (await runEffects(context, transaction, call, outcome));
     if (refusal) {
       return refusal;
     }
@@ -133,7 +154,6 @@ export function executeWrite(
     if (claim) {
       await storeReceipt(database, claim, receipt);
     }
-    const resultReader = createResultReader(transaction, changes);
     return accept(await buildWriteResponse(receipt, actor, resultReader));
   });
 }

@@ -89,7 +89,7 @@ test.each([
   ['onuSerial', 'HWTC; reboot', 'invalid_onu_serial'],
   ['vlan', 4095, 'above_maximum'],
   ['signalDbm', 21.5, 'signal_not_negative'],
-  ['olt', 'Unknown', 'reference_not_found'],
+  ['olt', '00000000-0000-4000-8000-000000000404', 'reference_not_found'],
 ])('refuses %s = %j with %s', async (field, value, code) => {
   expect(await getFieldErrors({[field]: value})).toMatchObject({
     [field]: {code},

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {FtthData} from '../../../../domain/ftth/records';
+import {isOltId, type FtthData} from '../../../../domain/ftth/records';
 import {FactList, FactRow, StatusPill} from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
@@ -15,7 +15,10 @@ export function FtthFacts({ftth}: {ftth: FtthData}) {
 
   return (
     <FactList>
-      <FactRow label={t('fields.ftth.olt')} value={olt?.name} />
+      <FactRow
+        label={t('fields.ftth.olt')}
+        value={isOltId(ftth.olt) ? olt?.name : ftth.olt}
+      />
       <FactRow
         label={t('fields.ftth.ctoId')}
         value={[box?.label, portLabel].filter(Boolean).join(' · ')}
