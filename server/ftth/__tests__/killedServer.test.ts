@@ -1,8 +1,4 @@
-import {spawn, type ChildProcess} from 'node:child_process';
-import {once} from 'node:events';
-import {createInterface} from 'node:readline';
 import {createApiClient} from '../../../dev/server/createApiClient';
-import {DEV_ENVIRONMENT} from '../../../dev/server/createDevSettings';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -11,11 +7,15 @@ import {
   startLocalServer,
   type LocalServer,
 } from '../../../dev/server/startLocalServer';
+import {
+  startServerProcess,
+  type ServerProcess,
+} from '../../../dev/server/startServerProcess';
 import {startTestServer} from '../../__tests__/support/setUpTestServer';
 import {addNewLine, addOlt, listConfiguredOnus} from './plantFixture';
 
 let databaseUrl: string;
-let serverProcess: ChildProcess | undefined;
+let serverProcess: ServerProcess | undefined;
 let restartedServer: LocalServer | undefined;
 
 beforeAll(async () => {
@@ -23,34 +23,10 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  serverProcess?.kill('SIGKILL');
+  await serverProcess?.stop('SIGKILL');
   await restartedServer?.close();
   await dropDatabase(databaseUrl);
 });
-
-/** Starts the release entry point in a child process and returns its URL. */
-async function startServerProcess(smtpUrl: string): Promise<string> {
-  serverProcess = spawn(
-    process.execPath,
-    ['--import', 'tsx', require.resolve('../../commands/serve')],
-    {
-      env: {
-        ...DEV_ENVIRONMENT,
-        DATABASE_URL: databaseUrl,
-        SMTP_URL: smtpUrl,
-        LOG_LEVEL: 'info',
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
-  for await (const line of createInterface(serverProcess.stdout)) {
-    const {msg, port} = JSON.parse(line);
-    if (msg === 'Server started') {
-      return `http://${DEV_ENVIRONMENT.LISTEN_ADDRESS}:${port}`;
-    }
-  }
-  throw new Error('The server process ended before it listened');
-}
 
 test('a job whose server is killed half-way ends with one ONU and one service port', async () => {
   const setupServer = await startTestServer(databaseUrl);
@@ -67,14 +43,16 @@ test('a job whose server is killed half-way ends with one ONU and one service po
       return 'hang';
     };
   });
-  const url = await startServerProcess(setupServer.inbox.smtpUrl);
-  await createApiClient(url, setupServer.technician.token).post(
+  serverProcess = await startServerProcess({
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: setupServer.inbox.smtpUrl,
+  });
+  await createApiClient(serverProcess.url, setupServer.technician.token).post(
     `${line.path}/provision`,
     {},
   );
   await isHalfway;
-  serverProcess.kill('SIGKILL');
-  await once(serverProcess, 'exit');
+  await serverProcess.stop('SIGKILL');
 
   olt.behavior.findFault = () => null;
   restartedServer = await startLocalServer(databaseUrl);
