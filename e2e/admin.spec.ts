@@ -76,6 +76,29 @@ test.describe('the owner', () => {
     ).toBeVisible();
   });
 
+  test('returns to More after giving up administration', async ({
+    page,
+    connectApi,
+  }) => {
+    const owner = await connectApi('owner');
+    await owner.post('/operators', {
+      name: 'Ines Mota',
+      email: 'ines@valleyfibre.example',
+      groupId: owner.operator.groupId,
+    });
+    await clickButton(page, /^Operators/);
+    await clickButton(page, /^Olivia Park/);
+    await clickButton(page, 'Edit');
+    await selectOption(page, 'Permission group', 'Office');
+    await clickButton(page, 'Save');
+    await clickButton(page.getByRole('dialog'), 'Save');
+
+    await expect(page.getByRole('button', {name: 'Sign out'})).toBeVisible();
+    await expect(
+      page.getByRole('button', {name: 'Administration'}),
+    ).toBeHidden();
+  });
+
   test('adds a stock group with a serialized product', async ({page}) => {
     await clickButton(page, /^Stock groups and products/);
     await clickButton(page, 'Add stock group');
