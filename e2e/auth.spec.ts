@@ -1,5 +1,6 @@
 import {DEMO_LOGINS} from '../dev/demo/logins';
 import {parseSignInMessage} from '../dev/server/startInbox';
+import {createChallenge} from '../server/auth/challenges';
 import {requestCode, submitCode} from './support/session';
 import {expect, test} from './support/test';
 
@@ -111,4 +112,19 @@ test('the operator who signs in after a sign-out starts at Home', async ({
   await submitCode(page, code);
 
   await expect(page.getByRole('heading', {level: 1})).toContainText('Luis');
+});
+
+test("an administrator's code signs in while mail is down", async ({
+  page,
+  server,
+}) => {
+  server.inbox.setRejection(550);
+  const {code} = await createChallenge(server.context, email);
+
+  await page.goto('./');
+  await page.getByRole('textbox', {name: 'Work e-mail'}).fill(email);
+  await page.getByRole('button', {name: 'I already have a code'}).click();
+  await submitCode(page, code);
+
+  await expect(page).toHaveURL('home');
 });

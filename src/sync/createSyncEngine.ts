@@ -141,16 +141,20 @@ export function createSyncEngine(environment: SyncEnvironment) {
     });
   }
 
+  async function saveLastSignIn(serverUrl: string, email: string) {
+    const text = JSON.stringify({serverUrl, email});
+    store.dispatch(lastSignInChanged({serverUrl, email}));
+    // Sign-in proceeds even if the addresses cannot be stored.
+    await toOutcome(storage.setMany({[LAST_SIGN_IN_KEY]: text}));
+  }
+
   const sessionActions = {
     takeOver: () => start({takeOver: true}),
 
     async requestSignIn(serverUrl: string, email: string) {
       const outcome = await api.call({serverUrl}, requestSignIn, {email});
       if (outcome.ok) {
-        const text = JSON.stringify({serverUrl, email});
-        store.dispatch(lastSignInChanged({serverUrl, email}));
-        // The code is on its way even if the address cannot be remembered.
-        await toOutcome(storage.setMany({[LAST_SIGN_IN_KEY]: text}));
+        await saveLastSignIn(serverUrl, email);
       }
       return outcome;
     },
@@ -164,6 +168,7 @@ export function createSyncEngine(environment: SyncEnvironment) {
         return outcome;
       }
       const {token, ...profile} = outcome.value;
+      await saveLastSignIn(serverUrl, profile.operator.email);
       return toOutcome(
         sessionLock.runExclusive(async () => {
           await deleteSession({hasExpired: false});

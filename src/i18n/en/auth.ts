@@ -13,6 +13,7 @@ export const auth = {
   email: {
     label: 'Work e-mail',
     submit: 'Send sign-in code',
+    hasCode: 'I already have a code',
   },
   code: {
     title: 'Check your e-mail',
@@ -22,6 +23,11 @@ export const auth = {
     submit: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way',
+  },
+  issuedCode: {
+    title: 'Enter your code',
+    message:
+      'Use the latest code for {{email}}, from your e-mail or your administrator.',
   },
   link: {
     verifying: 'Signing you in…',

@@ -15,6 +15,7 @@ export const auth: typeof english = {
   email: {
     label: 'Correo del trabajo',
     submit: 'Enviar código de acceso',
+    hasCode: 'Ya tengo un código',
   },
   code: {
     title: 'Revisa tu correo',
@@ -24,6 +25,11 @@ export const auth: typeof english = {
     submit: 'Iniciar sesión',
     resend: 'Enviar otro código',
     resent: 'Te enviamos un código nuevo',
+  },
+  issuedCode: {
+    title: 'Escribe tu código',
+    message:
+      'Usa el último código de {{email}}, recibido por correo o de tu administrador.',
   },
   link: {
     verifying: 'Iniciando sesión…',

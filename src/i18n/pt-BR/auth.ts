@@ -15,6 +15,7 @@ export const auth: typeof english = {
   email: {
     label: 'E-mail de trabalho',
     submit: 'Enviar código de acesso',
+    hasCode: 'Já tenho um código',
   },
   code: {
     title: 'Confira seu e-mail',
@@ -24,6 +25,11 @@ export const auth: typeof english = {
     submit: 'Entrar',
     resend: 'Enviar outro código',
     resent: 'Enviamos um novo código',
+  },
+  issuedCode: {
+    title: 'Digite seu código',
+    message:
+      'Use o código mais recente de {{email}}, recebido por e-mail ou do administrador.',
   },
   link: {
     verifying: 'Entrando…',

@@ -11,6 +11,7 @@ const STEPS = {
   server: ServerStep,
   email: EmailStep,
   code: CodeStep,
+  issuedCode: CodeStep,
   link: LinkStep,
   notRegistered: NotRegisteredStep,
 };

@@ -18,6 +18,7 @@ export function CodeStep({flow}: {flow: SignInFlow}) {
   const styles = useStyles();
   const toast = useToast();
   const [code, setCode] = useState('');
+  const textKey = flow.step === 'issuedCode' ? 'issuedCode' : 'code';
   const submitCode = () => flow.verifyCode(code);
 
   async function resendCode() {
@@ -30,8 +31,8 @@ export function CodeStep({flow}: {flow: SignInFlow}) {
   return (
     <>
       <AuthMessage
-        title={t('auth.code.title')}
-        message={t('auth.code.message', {email: flow.email.trim()})}
+        title={t(`auth.${textKey}.title`)}
+        message={t(`auth.${textKey}.message`, {email: flow.email.trim()})}
       />
       <AuthField
         autoFocus

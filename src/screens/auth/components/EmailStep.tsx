@@ -42,6 +42,10 @@ export function EmailStep({flow}: {flow: SignInFlow}) {
         isBusy={flow.isBusy}
         onPress={flow.requestCode}
       />
+      <AuthLink
+        label={t('auth.email.hasCode')}
+        onPress={flow.enterIssuedCode}
+      />
       {serverAddress.kind === 'typed' && (
         <AuthLink
           prefix={t('auth.server.current', {

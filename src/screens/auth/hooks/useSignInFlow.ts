@@ -8,7 +8,13 @@ import {useDevice} from '../../../device/DeviceProvider';
 import {useSession, useSessionActions} from '../../../store/hooks';
 import type {SignInLink} from './useSignInLink';
 
-type SignInStep = 'server' | 'email' | 'code' | 'link' | 'notRegistered';
+type SignInStep =
+  | 'server'
+  | 'email'
+  | 'code'
+  | 'issuedCode'
+  | 'link'
+  | 'notRegistered';
 
 export type SignInFlow = ReturnType<typeof useSignInFlow>;
 
@@ -68,8 +74,19 @@ export function useSignInFlow(link: SignInLink) {
     return outcome.ok;
   }
 
+  function parseEmail() {
+    return parseInput(z.object({email: emailSchema}), {email});
+  }
+
+  /** Skips the request, which needs mail and would replace the code that the user holds. */
+  async function enterIssuedCode() {
+    if (await runRequest(async () => parseEmail())) {
+      goToStep('issuedCode');
+    }
+  }
+
   async function requestCode(): Promise<boolean> {
-    const parsed = parseInput(z.object({email: emailSchema}), {email});
+    const parsed = parseEmail();
     const isSent = await runRequest(async () =>
       parsed.ok ? requestSignIn(serverUrl, parsed.value.email) : parsed,
     );
@@ -109,6 +126,7 @@ export function useSignInFlow(link: SignInLink) {
     setEmail,
     goToStep,
     requestCode,
+    enterIssuedCode,
     verifyCode: (code: string) => verifyCredentials({email, code}),
     retryLink: () => verifyCredentials({token: linkToken}),
     chooseServer(url: string) {
