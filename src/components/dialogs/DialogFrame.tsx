@@ -14,6 +14,7 @@ import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {ButtonRow} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
+import {ToastHost} from '../feedback/ToastHost';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
 
 export interface DialogFrameProps {
@@ -98,6 +99,7 @@ export function DialogFrame({
           </View>
         </View>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
@@ -6,6 +7,7 @@ import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
+import {repeatLatestToast} from './useToast';
 
 /** Clears the tab bar and a screen's footer actions. */
 const BOTTOM_OFFSET = 88;
@@ -41,9 +43,25 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard tone="red" icon="error" message={text1} />,
 };
 
+/**
+ * A toast appears in the most recently mounted host. Each dialog has its own,
+ * because nothing outside a modal can be drawn over it.
+ */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShowingToast = useRef(false);
+
+  // A dialog that closes hands its toast to the host beneath it.
+  useEffect(
+    () => () => {
+      if (isShowingToast.current) {
+        repeatLatestToast();
+      }
+    },
+    [],
+  );
+
   return (
     <View style={styles.host}>
       <Toast
@@ -51,6 +69,8 @@ export function ToastHost() {
         position="bottom"
         bottomOffset={insets.bottom + BOTTOM_OFFSET}
         swipeable={false}
+        onShow={() => (isShowingToast.current = true)}
+        onHide={() => (isShowingToast.current = false)}
       />
     </View>
   );

@@ -1,14 +1,23 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, {type ToastShowParams} from 'react-native-toast-message';
 import type {Failure} from '../../api/failures';
 import {describeProblem} from '../../i18n/describe';
 
 const VISIBILITY_MS = {success: 3000, info: 4000, error: 6000};
 
+let latestToast: ToastShowParams | undefined;
+
+export function repeatLatestToast(): void {
+  if (latestToast) {
+    Toast.show(latestToast);
+  }
+}
+
 function showToast(type: keyof typeof VISIBILITY_MS, message: string): void {
-  Toast.show({type, text1: message, visibilityTime: VISIBILITY_MS[type]});
+  latestToast = {type, text1: message, visibilityTime: VISIBILITY_MS[type]};
+  Toast.show(latestToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
