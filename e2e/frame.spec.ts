@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {
   buildOperator,
@@ -6,6 +5,7 @@ import {
   buildStockGroup,
 } from '../server/__tests__/support/buildRecords';
 import {DESK_VIEWPORT, goOffline} from './support/device';
+import {listSeriousViolations} from './support/screenChecks';
 import {signInWithCode} from './support/session';
 import {expect, test} from './support/test';
 
@@ -26,13 +26,6 @@ async function editPhone(page: Page) {
     .getByRole('button', {name: 'Edit'})
     .click();
   await page.getByRole('textbox', {name: 'Phone'}).fill('555-0190');
-}
-
-async function listSeriousViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
-  return violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
 }
 
 test('a group sees only its own tabs and is refused the URLs of others', async ({
@@ -205,6 +198,27 @@ test.describe('at the desk', () => {
     );
     await expect(page).toHaveTitle('Adriana Conceição · Lastspan');
     expect(await listSeriousViolations(page)).toEqual([]);
+  });
+
+  test('Back and Forward retrace a move through the side bar', async ({
+    page,
+  }) => {
+    await page.getByRole('tab', {name: 'Customers'}).click();
+    await openCustomer(page, 'Adriana Conceição');
+    await page.getByRole('tab', {name: 'Tickets'}).click();
+    await expect(page).toHaveURL('tickets');
+    await page.getByRole('tab', {name: 'More'}).click();
+    await expect(page).toHaveURL('more');
+    const headings = page.getByRole('heading', {level: 1});
+
+    await page.goBack();
+    await expect(headings).toHaveText(['Tickets']);
+    await page.goBack();
+    await expect(headings).toHaveText(['Customers', 'Adriana Conceição']);
+    await page.goForward();
+
+    await expect(headings).toHaveText(['Tickets']);
+    await expect(page.getByRole('tab', {selected: true})).toHaveText(/Tickets/);
   });
 
   test('the side bar and the list ask before replacing a changed form', async ({

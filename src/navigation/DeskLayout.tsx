@@ -36,6 +36,7 @@ export function DeskLayout({
       ? getFocusedRouteNameFromRoute(route) ?? firstTabName
       : route.name,
   );
+  const tabsIndex = stack.map(route => route.name).lastIndexOf('Tabs');
   const {listIndex, mainIndex} = assignPanes(routes, names);
   const selectedRoutes =
     listIndex === undefined ? [] : stack.slice(listIndex + 1);
@@ -48,8 +49,9 @@ export function DeskLayout({
     const isHidden = index !== listIndex && index !== mainIndex;
     const isList =
       index !== mainIndex && isListRoute(routes, names[index] ?? '');
+    const isRecent = index >= stack.length - MOUNTED_SCREEN_COUNT;
     const isMounted =
-      index === 0 || isList || index >= stack.length - MOUNTED_SCREEN_COUNT;
+      route.name === 'Tabs' || (index > tabsIndex && (isList || isRecent));
 
     return (
       isMounted && (
@@ -70,7 +72,7 @@ export function DeskLayout({
 
   return (
     <SafeAreaView style={styles.desk}>
-      <SideBar activeName={names[0] ?? firstTabName} />
+      <SideBar activeName={names[tabsIndex] ?? firstTabName} />
       <View role="main" style={styles.panes}>
         <SelectedRoutesContext value={selectedRoutes}>
           {stack.map(renderPane)}

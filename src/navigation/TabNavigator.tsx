@@ -29,8 +29,17 @@ function TabScreen({route}: ComponentProps<typeof RouteScreen>) {
   );
 }
 
-export function TabNavigator() {
+function renderNothing() {
+  return <></>;
+}
+
+export function TabNavigator({route}: {route: {key: string}}) {
   const firstTab = useVisibleTabs()[0];
+  // The desk stacks tab navigators. Earlier ones keep their state for Back, but no screens.
+  const isLatest = useNavigationState(
+    ({routes}) =>
+      routes.filter(({name}) => name === 'Tabs').at(-1)?.key === route.key,
+  );
 
   return (
     <HasBackButtonContext value={false}>
@@ -38,6 +47,7 @@ export function TabNavigator() {
         initialRouteName={firstTab?.name}
         backBehavior="fullHistory"
         tabBar={renderTabBar}
+        screenLayout={isLatest ? undefined : renderNothing}
         screenOptions={{headerShown: false}}>
         {TAB_NAMES.map(name => (
           <Tab.Screen key={name} name={name} component={TabScreen} />

@@ -47,7 +47,7 @@ export function createLinking(
       const state = getStateFromPath(path, config);
       const route = state && findFocusedRoute(state);
       // Without a state the navigator opens the first tab that the operator may see.
-      if (!route || route.name === 'Tabs' || route.name === 'Home') {
+      if (!route || route.name === 'Tabs') {
         return undefined;
       }
       if (isTabName(route.name)) {

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import {useContext, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
+import {useIsDesk} from './LayoutProvider';
 import {
   isTabName,
   type RouteName,
@@ -42,6 +43,7 @@ export function useAppNavigation(): AppNavigation {
   const container = useContext(NavigationContainerRefContext);
   const callerKey = useContext(NavigationRouteContext)?.key;
   const changedForms = useChangedForms();
+  const isDesk = useIsDesk();
 
   return useMemo(() => {
     function pushRoute(name: string, params: object | undefined) {
@@ -71,12 +73,23 @@ export function useAppNavigation(): AppNavigation {
       }
     }
 
+    function openTab(name: TabName, params: object | undefined) {
+      const tabsParams = {screen: name, params};
+      const isCovered =
+        container?.getRootState()?.routes.at(-1)?.name !== 'Tabs';
+      // Popping erases the browser's history entries, so the desk pushes the tabs
+      // again. A changed form is popped all the same, which makes it ask first.
+      container?.dispatch(
+        isDesk && isCovered && !changedForms.hasForms()
+          ? StackActions.push('Tabs', tabsParams)
+          : CommonActions.navigate('Tabs', tabsParams, {pop: true}),
+      );
+    }
+
     return {
       navigate(name, ...[params]) {
         if (isTabName(name)) {
-          container?.dispatch(
-            CommonActions.navigate('Tabs', {screen: name, params}, {pop: true}),
-          );
+          openTab(name, params);
         } else {
           pushRoute(name, params);
         }
@@ -91,5 +104,5 @@ export function useAppNavigation(): AppNavigation {
         }
       },
     };
-  }, [navigation, container, callerKey, changedForms]);
+  }, [navigation, container, callerKey, changedForms, isDesk]);
 }
