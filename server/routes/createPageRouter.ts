@@ -16,7 +16,10 @@ export function createPageRouter(
   const router = Router();
   const assetDirectory = path.join(webAppDirectory, 'assets', path.sep);
 
-  router.get('/', (_request, response) => response.redirect('/app/'));
+  // A string path would match /app/ as well.
+  router.get(['/', /^\/app$/], (_request, response) =>
+    response.redirect('/app/'),
+  );
 
   router.get(SIGN_IN_PAGE_PATH, async (_request, response) => {
     const company = await records.get('company', COMPANY_ID);
