@@ -47,7 +47,7 @@ test('each invoice figure opens a list with the same count and sum, offline too'
   await signIn('office');
   await goOffline(page);
 
-  for (const label of ['Paid', 'Due', 'Overdue', 'Older arrears']) {
+  for (const label of ['Due', 'Overdue', 'Older arrears']) {
     const entry = page.getByRole('button', {name: new RegExp(`^${label} · `)});
     const [, count, amount] = (await entry.getAttribute('aria-label')).match(
       /· (\d+): (.+)/,

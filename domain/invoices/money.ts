@@ -75,11 +75,18 @@ export function formatMoney(amount: number, format: MoneyFormat): string {
   return fraction ? text.replace(LAST_DIGIT_RUN, fraction) : text;
 }
 
-/** Like `formatMoney`, without decimals that are all zero. It never rounds. */
-export function formatShortMoney(amount: number, format: MoneyFormat): string {
-  const {whole, fraction} = splitAmount(amount, format.currency);
-  return Number(fraction) === 0
-    ? getCurrencyFormatter(format, 0).format(Number(whole))
+/**
+ * Formats one of several amounts shown together. Decimals are left out only if
+ * they are zero in all of `otherAmounts` too. It never rounds.
+ */
+export function formatShortMoney(
+  amount: number,
+  format: MoneyFormat,
+  otherAmounts: readonly number[],
+): string {
+  const minorUnitCount = 10 ** getDecimalCount(format.currency);
+  return [amount, ...otherAmounts].every(each => each % minorUnitCount === 0)
+    ? getCurrencyFormatter(format, 0).format(amount / minorUnitCount)
     : formatMoney(amount, format);
 }
 

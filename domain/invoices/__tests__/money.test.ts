@@ -35,8 +35,12 @@ describe('formatMoney', () => {
   });
 
   test('the short form drops only decimals that are zero', () => {
-    expect(formatShortMoney(1842000, FORMATS.USD)).toBe('$18,420');
-    expect(formatShortMoney(1842050, FORMATS.USD)).toBe('$18,420.50');
+    expect(formatShortMoney(1842000, FORMATS.USD, [3900])).toBe('$18,420');
+    expect(formatShortMoney(1842050, FORMATS.USD, [])).toBe('$18,420.50');
+  });
+
+  test('the short form keeps zero decimals beside an amount with cents', () => {
+    expect(formatShortMoney(1842000, FORMATS.USD, [3990])).toBe('$18,420.00');
   });
 });
 

@@ -9,8 +9,8 @@ export const home = {
   openTickets: 'Open tickets',
   monthInvoices: '{{month}} invoices',
   toCollect: 'still to collect',
+  paidShare: '{{percent}}% paid',
   invoiceLegend: {
-    paid_month: 'Paid',
     due: 'Due',
     overdue: 'Overdue',
     arrears: 'Older arrears',

@@ -11,8 +11,8 @@ export const home: typeof english = {
   openTickets: 'Tickets abiertos',
   monthInvoices: 'Facturas de {{month}}',
   toCollect: 'por cobrar',
+  paidShare: '{{percent}}% pagado',
   invoiceLegend: {
-    paid_month: 'Pagadas',
     due: 'Por vencer',
     overdue: 'Vencidas',
     arrears: 'Deuda anterior',

@@ -11,8 +11,8 @@ export const home: typeof english = {
   openTickets: 'Chamados abertos',
   monthInvoices: 'Faturas de {{month}}',
   toCollect: 'a receber',
+  paidShare: '{{percent}}% pago',
   invoiceLegend: {
-    paid_month: 'Pagas',
     due: 'A vencer',
     overdue: 'Vencidas',
     arrears: 'Atrasos anteriores',

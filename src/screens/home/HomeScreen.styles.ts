@@ -40,16 +40,6 @@ export const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.panelInset,
   },
-  // Negative margins keep the 48-point target from making its row taller.
-  inlineLegend: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget,
-    marginVertical: -spacing.sm,
-    marginLeft: 'auto',
-  },
   stackedBar: {height: STACKED_BAR_HEIGHT},
-  leadFigure: {flexShrink: 1},
   legendDot: {width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill},
 }));

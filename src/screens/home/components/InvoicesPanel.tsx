@@ -8,7 +8,6 @@ import {
   GradientPanel,
   Row,
   Text,
-  Touchable,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
@@ -16,7 +15,7 @@ import {useCompany, useRecordQuery} from '../../../store/hooks';
 import {queryInvoiceTotals} from '../../invoices/queries';
 import {useStyles} from '../HomeScreen.styles';
 import {StackedBar} from './charts';
-import {LegendDot, LegendPill} from './LegendPill';
+import {LegendPill} from './LegendPill';
 
 const MONTH_SERIES = [
   {filter: 'paid_month', tone: 'green'},
@@ -49,15 +48,27 @@ export function InvoicesPanel({today}: {today: string}) {
 
   function formatAmount(filter: InvoiceFilter): string {
     return totals
-      ? formatShortMoney(totals[filter].amount, company)
+      ? formatShortMoney(
+          totals[filter].amount,
+          company,
+          LEGEND_ENTRIES.map(entry => totals[entry.filter].amount),
+        )
       : EMPTY_VALUE;
   }
 
-  function getLegendLabel(
-    filter: 'paid_month' | 'due' | 'overdue' | 'arrears',
-  ): string {
+  function getLegendLabel(filter: 'due' | 'overdue' | 'arrears'): string {
     const label = t(`home.invoiceLegend.${filter}`);
     return totals ? `${label} · ${formatNumber(totals[filter].count)}` : label;
+  }
+
+  /** Names the green part of the bar. It says 100% only when nothing is left to collect. */
+  function describePaidShare(): string | undefined {
+    if (!totals?.paid_month.amount) {
+      return undefined;
+    }
+    const billedAmount = totals.paid_month.amount + totals.month.amount;
+    const percent = Math.floor((100 * totals.paid_month.amount) / billedAmount);
+    return t('home.paidShare', {percent});
   }
 
   return (
@@ -65,25 +76,12 @@ export function InvoicesPanel({today}: {today: string}) {
       tone="amber"
       icon="receipt-long"
       title={t('home.monthInvoices', {month: formatDatePattern(today, 'LLLL')})}
-      summary={totals && formatNumber(totals.month.count)}
+      summary={describePaidShare()}
       onPress={() => navigation.navigate('Invoices', {filter: 'month'})}
       style={styles.panel}>
-      <Row wrap gap="none">
-        <Row wrap gap="sm" align="baseline" style={styles.leadFigure}>
-          <Text variant="figure">{formatAmount('month')}</Text>
-          <Text variant="secondary">{t('home.toCollect')}</Text>
-        </Row>
-        <Touchable
-          aria-label={`${getLegendLabel('paid_month')}: ${formatAmount(
-            'paid_month',
-          )}`}
-          onPress={() =>
-            navigation.navigate('Invoices', {filter: 'paid_month'})
-          }
-          style={styles.inlineLegend}>
-          <LegendDot tone="green" />
-          <Text variant="caption">{getLegendLabel('paid_month')}</Text>
-        </Touchable>
+      <Row wrap gap="sm" align="baseline">
+        <Text variant="figure">{formatAmount('month')}</Text>
+        <Text variant="secondary">{t('home.toCollect')}</Text>
       </Row>
       <View style={styles.stackedBar}>
         {totals && (

@@ -19,7 +19,7 @@ interface LegendPillProps {
   onPress: () => void;
 }
 
-export function LegendDot({tone}: {tone: Tone}) {
+function LegendDot({tone}: {tone: Tone}) {
   const styles = useStyles();
   const {tones} = useTheme();
   return (
