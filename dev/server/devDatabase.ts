@@ -2,6 +2,7 @@ import {SetupError} from '../../server/config/SetupError';
 import type {ServerContext} from '../../server/context';
 import {maskPassword} from '../../server/database/connection';
 import {MIGRATION_TABLE} from '../../server/database/migrate';
+import {addVisitAttachments} from '../demo/addVisitAttachments';
 import {generateProvider} from '../demo/generateProvider';
 import {DEMO_LOGINS} from '../demo/logins';
 import {createDatabaseIfMissing, queryOnce} from './databases';
@@ -30,6 +31,7 @@ export async function ensureDemoProvider(
   const operators = await context.records.list('operators');
   if (operators.length === 0) {
     await loadRecords(context, generateProvider().records);
+    await addVisitAttachments(context);
     return true;
   }
   const demoEmails: string[] = Object.values(DEMO_LOGINS).map(
