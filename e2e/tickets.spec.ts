@@ -1,3 +1,4 @@
+import {findDemoCustomer} from './support/customers';
 import {goOffline, goOnline, setLocation} from './support/device';
 import {expect, test} from './support/test';
 import {
@@ -215,4 +216,34 @@ test.describe('finishing', () => {
     );
     await expect.poll(fetchAttachments).toMatchObject([{kind: 'signature'}]);
   });
+});
+
+test('finishing an installation offline activates its pending service', async ({
+  page,
+  signIn,
+  server,
+}) => {
+  await setLocation(page, SITE);
+  await signIn('technician');
+  await goOffline(page);
+  await clickButton(page, /^Installation Farid Haddad/);
+  await clickButton(page, 'Start');
+  await page.getByRole('button', {name: 'Finish'}).press('Enter');
+  await fillField(page, 'Resolution', 'Installed the drop.');
+  await page.getByRole('switch', {name: 'Activate the service'}).check();
+  await clickButton(page, 'Tap to sign');
+  await drawSignature(page);
+
+  await page.getByRole('button', {name: 'Finish'}).press('Enter');
+  await expect(getVisibleText(page, 'Ticket closed')).toBeVisible();
+  await goOnline(page);
+
+  await expect
+    .poll(
+      async () =>
+        (
+          await findDemoCustomer(server, 'Farid Haddad')
+        ).service.status,
+    )
+    .toBe('active');
 });

@@ -43,6 +43,7 @@ export const ticketCollection = defineCollection({
   getReadScope: allowWith('ticket.view'),
   filterFields: ['customerId', 'serviceId', 'assigneeId', 'state'],
   summaryFields: [
+    'number',
     'category',
     'priority',
     'appointmentAt',

@@ -3,11 +3,13 @@ import {compareText} from '../core/text';
 import {TICKET_PRIORITIES, type TicketPriority} from '../tickets/records';
 import type {WorkOrderState} from './workOrder';
 
-/** `mine` selects the operator's own unfinished work. */
-export type WorkOrderFilter<State extends WorkOrderState = WorkOrderState> =
-  | 'mine'
-  | 'unfinished'
-  | State;
+export type StateFilter = WorkOrderState | 'unfinished';
+
+export interface WorkOrderFilter {
+  state: StateFilter;
+  /** Absent for everybody's work. */
+  assigneeId?: string;
+}
 
 export interface WorkOrderSummary {
   id: string;
@@ -51,26 +53,19 @@ export function compareWorkOrders(
 
 export function matchesFilter(
   summary: WorkOrderSummary,
-  filter: WorkOrderFilter,
-  operatorId: string,
+  {state, assigneeId}: WorkOrderFilter,
 ): boolean {
-  switch (filter) {
-    case 'mine':
-      return !summary.finishedAt && summary.assigneeId === operatorId;
-    case 'unfinished':
-      return !summary.finishedAt;
-    default:
-      return summary.state === filter;
-  }
+  const hasState =
+    state === 'unfinished' ? !summary.finishedAt : summary.state === state;
+  return hasState && (!assigneeId || summary.assigneeId === assigneeId);
 }
 
 /** The summaries that match `filter`, in list order. */
 export function filterWorkOrders<Summary extends WorkOrderSummary>(
   summaries: readonly Summary[],
   filter: WorkOrderFilter,
-  operatorId: string,
 ): Summary[] {
   return summaries
-    .filter(summary => matchesFilter(summary, filter, operatorId))
+    .filter(summary => matchesFilter(summary, filter))
     .sort(compareWorkOrders);
 }

@@ -16,6 +16,7 @@ export {SectionCard} from './cards/SectionCard';
 
 export {ActionTile} from './controls/ActionTile';
 export {Button, ButtonRow, type ButtonProps} from './controls/Button';
+export {Chip} from './controls/Chip';
 export {FilterChips} from './controls/FilterChips';
 export {IconButton} from './controls/IconButton';
 export {MenuRow, SwitchRow} from './controls/MenuRow';

@@ -23,16 +23,30 @@ function createSummary(
 }
 
 function listIds(summaries: WorkOrderSummary[], filter: WorkOrderFilter) {
-  return filterWorkOrders(summaries, filter, OPERATOR_ID).map(({id}) => id);
+  return filterWorkOrders(summaries, filter).map(({id}) => id);
 }
 
-test('"mine" selects the unfinished work of the operator', () => {
+test('selects the unfinished work of one operator', () => {
   const summaries = [
     createSummary('own'),
     createSummary('other', {assigneeId: 'other'}),
     createSummary('closed', {state: 'closed', finishedAt: MORNING}),
   ];
-  expect(listIds(summaries, 'mine')).toEqual(['own']);
+  expect(
+    listIds(summaries, {state: 'unfinished', assigneeId: OPERATOR_ID}),
+  ).toEqual(['own']);
+});
+
+test('combines an assignee with a final state', () => {
+  const closed = {state: 'closed', finishedAt: MORNING} as const;
+  const summaries = [
+    createSummary('unfinished'),
+    createSummary('own', closed),
+    createSummary('other', {...closed, assigneeId: 'other'}),
+  ];
+  expect(
+    listIds(summaries, {state: 'closed', assigneeId: OPERATOR_ID}),
+  ).toEqual(['own']);
 });
 
 test('orders by appointment, then unscheduled work by priority', () => {
@@ -42,7 +56,7 @@ test('orders by appointment, then unscheduled work by priority', () => {
     createSummary('afternoon', {appointmentAt: AFTERNOON}),
     createSummary('morning', {appointmentAt: MORNING}),
   ];
-  expect(listIds(summaries, 'unfinished')).toEqual([
+  expect(listIds(summaries, {state: 'unfinished'})).toEqual([
     'morning',
     'afternoon',
     'high',
@@ -55,5 +69,5 @@ test('orders finished work most recent first', () => {
     createSummary('earlier', {state: 'closed', finishedAt: MORNING}),
     createSummary('later', {state: 'closed', finishedAt: AFTERNOON}),
   ];
-  expect(listIds(summaries, 'closed')).toEqual(['later', 'earlier']);
+  expect(listIds(summaries, {state: 'closed'})).toEqual(['later', 'earlier']);
 });

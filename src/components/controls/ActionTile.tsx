@@ -8,10 +8,17 @@ import {usePressHandler, type PressProps} from './usePressHandler';
 interface ActionTileProps extends PressProps {
   icon: IconName;
   label: string;
+  /** Replaces `label` for screen readers, where the tile has room for a short form only. */
+  accessibilityLabel?: string;
 }
 
 /** An icon over a label. Tiles share the width of a `Row` equally. */
-export function ActionTile({icon, label, ...pressProps}: ActionTileProps) {
+export function ActionTile({
+  icon,
+  label,
+  accessibilityLabel,
+  ...pressProps
+}: ActionTileProps) {
   const styles = useStyles();
   const {handlePress, isBusy, isDisabled, disabledReason} =
     usePressHandler(pressProps);
@@ -19,6 +26,7 @@ export function ActionTile({icon, label, ...pressProps}: ActionTileProps) {
 
   return (
     <Touchable
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
       dimsWhenDisabled={!disabledReason}

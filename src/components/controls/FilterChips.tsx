@@ -1,9 +1,8 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {createStyles} from '../../theme/createStyles';
-import {Text} from '../basics/Text';
-import {Touchable} from '../basics/Touchable';
+import {Chip} from './Chip';
 import type {ChoiceProps} from './Option';
 
 /** Scrolling to the selected chip also reveals part of the next one. */
@@ -12,6 +11,8 @@ const NEXT_CHIP_MARGIN = 72;
 interface FilterChipsProps<Value extends string> extends ChoiceProps<Value> {
   /** Wraps instead of scrolling sideways. Always so at the desk, where a mouse cannot swipe. */
   wrap?: boolean;
+  /** `Chip`s before the options that are not part of the choice, such as a toggle. */
+  leading?: ReactNode;
 }
 
 export function FilterChips<Value extends string>({
@@ -20,6 +21,7 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
   wrap,
+  leading,
 }: FilterChipsProps<Value>) {
   const styles = useStyles();
   const shouldWrap = useIsDesk() || wrap;
@@ -38,32 +40,26 @@ export function FilterChips<Value extends string>({
 
   const chips = (
     <View
-      role="radiogroup"
+      role={leading ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.group, shouldWrap && styles.wrapped]}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            onLayout={({nativeEvent: {layout}}) =>
-              setChipEnds(ends => ({
-                ...ends,
-                [option.value]: layout.x + layout.width,
-              }))
-            }
-            style={styles.target}>
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text variant="value" color={isSelected ? 'onPrimary' : 'label'}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {leading}
+      {leading ? <View style={styles.divider} /> : null}
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          onLayout={({nativeEvent: {layout}}) =>
+            setChipEnds(ends => ({
+              ...ends,
+              [option.value]: layout.x + layout.width,
+            }))
+          }
+        />
+      ))}
     </View>
   );
 
@@ -83,26 +79,16 @@ export function FilterChips<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
+const useStyles = createStyles(({colors, spacing}) => ({
   // The row scrolls under the page gutter, up to the screen's edges.
   scroll: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
   scrollContent: {paddingHorizontal: spacing.lg},
   group: {flexDirection: 'row', columnGap: spacing.sm},
   wrapped: {flexWrap: 'wrap'},
-  target: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+  divider: {
+    width: 1,
+    height: 24,
+    alignSelf: 'center',
+    backgroundColor: colors.inputBorder,
   },
-  chip: {
-    minWidth: sizes.touchTarget,
-    alignItems: 'center',
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  selectedChip: {borderColor: colors.primary, backgroundColor: colors.primary},
 }));

@@ -21,6 +21,8 @@ export const customers = {
     saveAnyway: 'Save anyway',
   },
   location: {
+    setForCustomer: 'Set customer location',
+    setForService: 'Set install location',
     setFromDevice: 'Set location from device',
     coordinates: 'Coordinates',
     coordinatesHint: 'Paste a map link, or type as -23.55052, -46.63331',

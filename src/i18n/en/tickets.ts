@@ -20,6 +20,12 @@ export const tickets = {
       feasibility_one: '{{count}} request',
       feasibility_other: '{{count}} requests',
     },
+    search: {
+      ticket: 'No., customer or category',
+      feasibility: 'Name, phone or address',
+    },
+    emptySearchHint:
+      'The search covers unfinished work and the last {{days}} days.',
     emptyMine: 'Nothing assigned to you',
     emptyMineHint: 'Look under Open for work that you can take.',
     empty: 'No tickets here',
@@ -36,7 +42,7 @@ export const tickets = {
     details: 'Details',
     call: 'Call',
     route: 'Route',
-    setLocation: 'Set customer location',
+    setLocation: 'Set location',
   },
   assignment: {
     take: 'Take',
@@ -57,6 +63,8 @@ export const tickets = {
   finish: {
     title: 'Finish ticket',
     resolutionPlaceholder: 'What was wrong, and what did you do?',
+    activateService: 'Activate the service',
+    activateServiceHint: '{{plan}} is still pending.',
     readAndSign: 'Read and sign',
     removeContract: 'Remove contract signature',
     removeContractMessage:

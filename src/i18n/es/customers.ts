@@ -23,6 +23,8 @@ export const customers: typeof english = {
     saveAnyway: 'Guardar igualmente',
   },
   location: {
+    setForCustomer: 'Ubicar al cliente',
+    setForService: 'Ubicar la instalación',
     setFromDevice: 'Usar mi ubicación',
     coordinates: 'Coordenadas',
     coordinatesHint:

@@ -22,6 +22,12 @@ export const tickets: typeof english = {
       feasibility_one: '{{count}} solicitud',
       feasibility_other: '{{count}} solicitudes',
     },
+    search: {
+      ticket: 'N.º, cliente o categoría',
+      feasibility: 'Nombre, teléfono o calle',
+    },
+    emptySearchHint:
+      'La búsqueda abarca lo pendiente y los últimos {{days}} días.',
     emptyMine: 'No tienes nada asignado',
     emptyMineHint: 'Mira lo que está abierto para tomar un trabajo.',
     empty: 'No hay tickets aquí',
@@ -38,7 +44,7 @@ export const tickets: typeof english = {
     details: 'Detalles',
     call: 'Llamar',
     route: 'Ruta',
-    setLocation: 'Fijar ubicación',
+    setLocation: 'Ubicar',
   },
   assignment: {
     take: 'Tomar',
@@ -59,6 +65,8 @@ export const tickets: typeof english = {
   finish: {
     title: 'Finalizar ticket',
     resolutionPlaceholder: '¿Qué fallaba y qué hiciste?',
+    activateService: 'Activar el servicio',
+    activateServiceHint: '{{plan}} sigue pendiente.',
     readAndSign: 'Leer y firmar',
     removeContract: 'Quitar la firma del contrato',
     removeContractMessage: 'El ticket se finalizará sin contrato firmado.',

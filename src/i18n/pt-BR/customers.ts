@@ -23,6 +23,8 @@ export const customers: typeof english = {
     saveAnyway: 'Salvar mesmo assim',
   },
   location: {
+    setForCustomer: 'Marcar local do cliente',
+    setForService: 'Marcar local da instalação',
     setFromDevice: 'Usar minha localização',
     coordinates: 'Coordenadas',
     coordinatesHint: 'Cole um link de mapa ou digite como -23.55052, -46.63331',

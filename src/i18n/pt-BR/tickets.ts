@@ -22,6 +22,12 @@ export const tickets: typeof english = {
       feasibility_one: '{{count}} pedido',
       feasibility_other: '{{count}} pedidos',
     },
+    search: {
+      ticket: 'Nº, cliente ou categoria',
+      feasibility: 'Nome, telefone ou rua',
+    },
+    emptySearchHint:
+      'A busca cobre o que está pendente e os últimos {{days}} dias.',
     emptyMine: 'Nada atribuído a você',
     emptyMineHint: 'Veja o que está aberto para assumir um trabalho.',
     empty: 'Nenhum chamado aqui',
@@ -38,7 +44,7 @@ export const tickets: typeof english = {
     details: 'Detalhes',
     call: 'Ligar',
     route: 'Rota',
-    setLocation: 'Definir localização',
+    setLocation: 'Marcar local',
   },
   assignment: {
     take: 'Assumir',
@@ -59,6 +65,8 @@ export const tickets: typeof english = {
   finish: {
     title: 'Finalizar chamado',
     resolutionPlaceholder: 'Qual era o problema e o que você fez?',
+    activateService: 'Ativar o serviço',
+    activateServiceHint: '{{plan}} ainda está pendente.',
     readAndSign: 'Ler e assinar',
     removeContract: 'Remover a assinatura do contrato',
     removeContractMessage: 'O chamado será finalizado sem contrato assinado.',

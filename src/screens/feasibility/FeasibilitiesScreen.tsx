@@ -2,5 +2,5 @@ import type {ScreenProps} from '../../navigation/routeParams';
 import {FeasibilityList} from './components/FeasibilityList';
 
 export function FeasibilitiesScreen({route}: ScreenProps<'Feasibilities'>) {
-  return <FeasibilityList filterParam={route.params?.filter} />;
+  return <FeasibilityList params={route.params} />;
 }

@@ -1,4 +1,5 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import type {WorkOrderListParams} from '../workOrders/hooks/useWorkOrderFilter';
 import {ConvertFeasibilityScreen} from './ConvertFeasibilityScreen';
 import {FeasibilitiesScreen} from './FeasibilitiesScreen';
 import {FeasibilityDetailScreen} from './FeasibilityDetailScreen';
@@ -6,7 +7,7 @@ import {FeasibilityFormScreen} from './FeasibilityFormScreen';
 import {SignFeasibilityScreen} from './SignFeasibilityScreen';
 
 export type FeasibilityParams = {
-  Feasibilities: {filter?: string} | undefined;
+  Feasibilities: WorkOrderListParams | undefined;
   FeasibilityDetail: {feasibilityId: string};
   FeasibilityForm: {feasibilityId?: string} | undefined;
   ConvertFeasibility: {feasibilityId: string};

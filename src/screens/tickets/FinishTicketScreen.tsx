@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import type {Ticket} from '../../../domain/tickets/records';
 import {
   Button,
+  Card,
   DetailScreen,
   Input,
   MessageScreen,
   MissingRecordScreen,
   Notice,
   SectionCard,
+  SwitchRow,
 } from '../../components';
 import {describeProblem} from '../../i18n/describe';
 import type {ScreenProps} from '../../navigation/routeParams';
@@ -34,8 +36,14 @@ function FinishForm({ticket, draftState}: FinishFormProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {data: customer} = useRecord('customers', ticket.customerId);
-  const {resolution, changeResolution, errors, problem, finishTicket} =
-    useFinishTicket(ticket, draftState);
+  const {
+    resolution,
+    changeResolution,
+    errors,
+    problem,
+    activation,
+    finishTicket,
+  } = useFinishTicket(ticket, draftState);
   const {location, refreshLocation} = useSigningLocation(draftState);
   const {draft, updateDraft} = draftState;
   const ticketId = ticket.id;
@@ -71,6 +79,18 @@ function FinishForm({ticket, draftState}: FinishFormProps) {
           error={errors?.resolution}
         />
       </SectionCard>
+      {activation && (
+        <Card>
+          <SwitchRow
+            label={t('tickets.finish.activateService')}
+            description={t('tickets.finish.activateServiceHint', {
+              plan: activation.plan,
+            })}
+            value={activation.isChosen}
+            onChange={activation.setChoice}
+          />
+        </Card>
+      )}
       <CustomerSignatureCard
         signature={draft.signature}
         error={errors?.signature}

@@ -8,14 +8,15 @@ import {FeasibilityList} from '../feasibility/components/FeasibilityList';
 import {WorkOrderList} from '../workOrders/components/WorkOrderList';
 import {loadTicketItems, TicketCard} from './components/TicketCard';
 import {TICKET_ICON} from './describeTicket';
+import {searchTickets} from './searchTickets';
 
 export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const canViewRequests = usePermission('feasibility.view');
   const isDispatcher = usePermission('ticket.assign');
-  const {filter, segment} = route.params ?? {};
-  const showsRequests = canViewRequests && segment === 'feasibility';
+  const showsRequests =
+    canViewRequests && route.params?.segment === 'feasibility';
   const segments = canViewRequests && (
     <Segments
       label={t('tickets.list.segments')}
@@ -25,21 +26,25 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
       ]}
       value={showsRequests ? 'feasibility' : 'tickets'}
       onChange={value =>
-        navigation.setParams({segment: value, filter: undefined})
+        navigation.setParams({
+          segment: value,
+          filter: undefined,
+          assignee: undefined,
+        })
       }
     />
   );
 
   if (showsRequests) {
-    return <FeasibilityList filterParam={filter} headerContent={segments} />;
+    return <FeasibilityList params={route.params} headerContent={segments} />;
   }
   return (
     <WorkOrderList
       type="ticket"
       title={t('tickets.title')}
       states={TICKET_STATES}
-      defaultFilter={isDispatcher ? 'unfinished' : 'mine'}
-      filterParam={filter}
+      isMineByDefault={!isDispatcher}
+      params={route.params}
       headerContent={segments}
       addAction={{
         label: t('tickets.newTicket'),
@@ -47,6 +52,7 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
       }}
       empty={{icon: TICKET_ICON, title: t('tickets.list.empty')}}
       loadItems={loadTicketItems}
+      searchItems={searchTickets}
       renderItem={ticket => <TicketCard ticket={ticket} />}
     />
   );

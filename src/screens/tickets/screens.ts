@@ -1,4 +1,5 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import type {WorkOrderListParams} from '../workOrders/hooks/useWorkOrderFilter';
 import {FinishTicketScreen} from './FinishTicketScreen';
 import {SignContractScreen} from './SignContractScreen';
 import {SignTicketScreen} from './SignTicketScreen';
@@ -7,7 +8,9 @@ import {TicketFormScreen} from './TicketFormScreen';
 import {TicketsScreen} from './TicketsScreen';
 
 export type TicketsParams = {
-  Tickets: {filter?: string; segment?: 'tickets' | 'feasibility'} | undefined;
+  Tickets:
+    | (WorkOrderListParams & {segment?: 'tickets' | 'feasibility'})
+    | undefined;
   TicketDetail: {ticketId: string};
   TicketForm:
     | {customerId?: string; serviceId?: string; ticketId?: string}

@@ -37,10 +37,12 @@ export function useContactActions(
 
 /** Adds setting the location from the device. The caller renders `dialog`. */
 export function useCustomerActions(customer: Customer) {
+  const {t} = useTranslation();
   const submitWrite = useSubmitWrite();
   const contactActions = useContactActions(customer);
   const canSetLocation = usePermission('customer.edit');
   const {setLocation, dialog} = useSetLocation(
+    t('customers.location.setForCustomer'),
     getCoordinates(customer),
     coordinates =>
       submitWrite(updateCustomer, {id: customer.id, ...coordinates}),

@@ -6,6 +6,7 @@ import {useFormatter} from '../../../i18n/useFormatter';
 import {LocationFixSummary} from './LocationFixSummary';
 
 interface SetLocationDialogProps {
+  title: string;
   fix: LocationFix;
   savedCoordinates: Coordinates | null;
   onRetry: () => Promise<void>;
@@ -14,6 +15,7 @@ interface SetLocationDialogProps {
 }
 
 export function SetLocationDialog({
+  title,
   fix,
   savedCoordinates,
   onRetry,
@@ -25,7 +27,7 @@ export function SetLocationDialog({
 
   return (
     <Dialog
-      title={t('customers.location.setFromDevice')}
+      title={title}
       onDismiss={onDismiss}
       actions={
         <>

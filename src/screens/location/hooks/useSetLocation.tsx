@@ -9,6 +9,7 @@ import {useDevicePosition} from './useDevicePosition';
 
 /** `setLocation` reads the device's position, and `dialog` asks before saving it. */
 export function useSetLocation(
+  dialogTitle: string,
   savedCoordinates: Coordinates | null,
   saveCoordinates: (coordinates: Coordinates) => Promise<Outcome<unknown>>,
 ) {
@@ -39,6 +40,7 @@ export function useSetLocation(
 
   const dialog = fix && (
     <SetLocationDialog
+      title={dialogTitle}
       fix={fix}
       savedCoordinates={savedCoordinates}
       onRetry={refreshFix}

@@ -35,8 +35,10 @@ export function InstallLocationCard({
   const destination =
     coordinates ?? (customer ? getDestination(customer) : null);
   const openDirections = useOpenDirections(destination);
-  const {setLocation, dialog} = useSetLocation(coordinates, position =>
-    submitWrite(updateService, {id: service.id, ...position}),
+  const {setLocation, dialog} = useSetLocation(
+    t('customers.location.setForService'),
+    coordinates,
+    position => submitWrite(updateService, {id: service.id, ...position}),
   );
 
   return (

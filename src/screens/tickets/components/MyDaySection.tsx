@@ -13,7 +13,10 @@ const MAX_CARD_COUNT = 12;
 async function loadOwnWork(reader: LocalReader, operatorId: string) {
   async function listOwnIds(collection: 'tickets' | 'feasibilities') {
     const summaries = await reader.listSummaries(collection);
-    return filterWorkOrders(summaries, 'mine', operatorId).map(({id}) => id);
+    return filterWorkOrders(summaries, {
+      state: 'unfinished',
+      assigneeId: operatorId,
+    }).map(({id}) => id);
   }
 
   const [ticketIds, requestIds] = await Promise.all([
@@ -59,7 +62,7 @@ export function MyDaySection() {
         <Button
           variant="text"
           label={t('tickets.showAll', {total: work.ticketCount})}
-          onPress={() => navigation.navigate('Tickets', {filter: 'mine'})}
+          onPress={() => navigation.navigate('Tickets', {assignee: 'me'})}
         />
       )}
       {work.requests.map(request => (
@@ -69,7 +72,7 @@ export function MyDaySection() {
         <Button
           variant="text"
           label={t('tickets.showAll', {total: work.requestCount})}
-          onPress={() => navigation.navigate('Feasibilities', {filter: 'mine'})}
+          onPress={() => navigation.navigate('Feasibilities', {assignee: 'me'})}
         />
       )}
       {work.ticketCount + work.requestCount === 0 && (

@@ -46,6 +46,7 @@ function CustomerActionTiles({
         <ActionTile
           icon="my-location"
           label={t('tickets.detail.setLocation')}
+          accessibilityLabel={t('customers.location.setForCustomer')}
           onPress={setLocation}
         />
       )}

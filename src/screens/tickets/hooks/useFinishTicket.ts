@@ -13,8 +13,9 @@ import {
 } from '../../../store/hooks';
 import {prepareSignatureWrite} from '../../attachments/capturedSignature';
 import {listSignatures, type FinishDraftState} from './useFinishDraft';
+import {useServiceActivation} from './useServiceActivation';
 
-/** Checks the draft, then queues its signatures and the close together or not at all. */
+/** Checks the draft, then queues its signatures, the close and any activation together or not at all. */
 export function useFinishTicket(
   ticket: Ticket,
   {draft, updateDraft, clearDraft}: FinishDraftState,
@@ -25,6 +26,7 @@ export function useFinishTicket(
   const toast = useToast();
   const submitWrites = useSubmitWrites();
   const bases = useFormBases('tickets', ticket);
+  const activation = useServiceActivation(ticket);
   const [resolution, setResolution] = useState(draft.resolution);
   const [showsErrors, setShowsErrors] = useState(false);
   const [problem, setProblem] = useState<Failure>();
@@ -69,6 +71,7 @@ export function useFinishTicket(
         {id: ticket.id, to: 'closed', resolution},
         {bases},
       ),
+      ...(activation?.submissions ?? []),
     ]);
     if (!outcome.ok) {
       setProblem(outcome.problem);
@@ -84,6 +87,7 @@ export function useFinishTicket(
     changeResolution,
     errors: showsErrors ? errors : undefined,
     problem,
+    activation,
     finishTicket,
   };
 }

@@ -1,19 +1,19 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {RETENTION_DAYS} from '../../../../domain/core/defineCollection';
 import {
   PARENT_COLLECTIONS,
   type ParentType,
 } from '../../../../domain/history/parents';
 import {
   filterWorkOrders,
-  type WorkOrderFilter,
+  type StateFilter,
 } from '../../../../domain/workOrders/filterWorkOrders';
 import {
   isFinished,
   type WorkOrderState,
 } from '../../../../domain/workOrders/workOrder';
 import {
-  FilterChips,
   ListScreen,
   RecordList,
   useToast,
@@ -21,13 +21,16 @@ import {
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {
-  useActor,
   useLoadOlder,
   usePermission,
   useRecordQuery,
 } from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
-import {describeState} from '../describeState';
+import {
+  useWorkOrderFilter,
+  type WorkOrderListParams,
+} from '../hooks/useWorkOrderFilter';
+import {WorkOrderFilterBar} from './WorkOrderFilterBar';
 
 const PAGE_SIZE = 40;
 
@@ -35,14 +38,15 @@ interface WorkOrderListProps<Item> {
   type: ParentType;
   title: string;
   states: readonly WorkOrderState[];
-  /** The route's `filter` param. An absent or unknown value selects `defaultFilter`. */
-  filterParam: string | undefined;
-  defaultFilter: WorkOrderFilter;
+  params: WorkOrderListParams | undefined;
+  isMineByDefault?: boolean;
   headerContent?: ReactNode;
   addAction: {label: string; onPress: () => void};
   empty: {icon: IconName; title: string};
   /** Must keep its identity between renders. */
   loadItems: (reader: LocalReader, ids: string[]) => Promise<Item[]>;
+  /** Resolves to the matches in list order. Must keep its identity between renders. */
+  searchItems: (reader: LocalReader, text: string) => Promise<{id: string}[]>;
   renderItem: (item: Item) => ReactElement;
 }
 
@@ -51,53 +55,70 @@ export function WorkOrderList<Item extends {id: string}>({
   type,
   title,
   states,
-  filterParam,
-  defaultFilter,
+  params = {},
+  isMineByDefault = false,
   headerContent,
   addAction,
   empty,
   loadItems,
+  searchItems,
   renderItem,
 }: WorkOrderListProps<Item>) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const {operatorId} = useActor();
   const canCreate = usePermission(`${type}.create`);
 
   const collection = PARENT_COLLECTIONS[type];
-  const filterOptions: {value: WorkOrderFilter; label: string}[] = [
-    {value: 'mine', label: t('tickets.list.mine')},
-    {value: 'unfinished', label: t('tickets.list.unfinished')},
-    ...states.map(state => ({
-      value: state,
-      label: describeState(t, type, state).label,
-    })),
-  ];
-  const filter =
-    filterOptions.find(({value}) => value === filterParam)?.value ??
-    defaultFilter;
-  const finalState = states.find(
-    state => state === filter && isFinished({type, state}),
-  );
-  const archive = useLoadOlder(collection, {state: finalState});
+  const filter = useWorkOrderFilter(params, states, isMineByDefault);
+  const {state, assigneeId} = filter;
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const query = searchText?.trim();
+  const finalState =
+    state !== 'unfinished' && isFinished({type, state}) ? state : undefined;
+  const archive = useLoadOlder(collection, {state: finalState, assigneeId});
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
 
   const {data, isLoading} = useRecordQuery(
     async reader => {
-      const summaries = await reader.listSummaries(collection);
-      const matches = filterWorkOrders(summaries, filter, operatorId);
+      const matches = query
+        ? await searchItems(reader, query)
+        : filterWorkOrders(await reader.listSummaries(collection), {
+            state,
+            assigneeId,
+          });
       const ids = matches.slice(0, itemLimit).map(({id}) => id);
       return {items: await loadItems(reader, ids), matchCount: matches.length};
     },
-    [collection, filter, operatorId, itemLimit, loadItems],
+    [collection, state, assigneeId, query, itemLimit, loadItems, searchItems],
   );
   const hasMoreOnDevice = (data?.matchCount ?? 0) > itemLimit;
-  const countKey = filter === 'mine' ? 'mine' : type;
+  const countKey = assigneeId && !query ? 'mine' : type;
 
-  function changeFilter(nextFilter: WorkOrderFilter) {
+  function changeFilter(nextState: StateFilter, isMine: boolean) {
     setItemLimit(PAGE_SIZE);
-    navigation.setParams({filter: nextFilter});
+    navigation.setParams({
+      filter: nextState,
+      assignee: isMine ? 'me' : undefined,
+    });
+  }
+
+  function getEmptyState(): {icon: IconName; title: string; message: string} {
+    if (query) {
+      return {
+        icon: 'search-off',
+        title: t('common.noMatches'),
+        message: t('tickets.list.emptySearchHint', {days: RETENTION_DAYS}),
+      };
+    }
+    if (assigneeId && state === 'unfinished') {
+      return {
+        icon: 'task-alt',
+        title: t('tickets.list.emptyMine'),
+        message: t('tickets.list.emptyMineHint'),
+      };
+    }
+    return {...empty, message: t('tickets.list.emptyHint')};
   }
 
   async function loadOlder() {
@@ -121,28 +142,26 @@ export function WorkOrderList<Item extends {id: string}>({
         items={data?.items ?? []}
         isLoading={isLoading}
         header={
-          <FilterChips
-            label={t('tickets.list.filter')}
-            options={filterOptions}
-            value={filter}
-            onChange={changeFilter}
+          <WorkOrderFilterBar
+            type={type}
+            states={states}
+            filter={filter}
+            onFilterChange={changeFilter}
+            searchText={searchText}
+            onSearchTextChange={setSearchText}
           />
         }
-        empty={
-          filter === 'mine'
-            ? {
-                icon: 'task-alt',
-                title: t('tickets.list.emptyMine'),
-                message: t('tickets.list.emptyMineHint'),
-              }
-            : {...empty, message: t('tickets.list.emptyHint')}
-        }
+        empty={getEmptyState()}
         renderItem={renderItem}
         onEndReached={() =>
           hasMoreOnDevice && setItemLimit(itemLimit + PAGE_SIZE)
         }
         onLoadOlder={
-          finalState && archive.hasMore && !hasMoreOnDevice && loadOlder
+          !query &&
+          finalState &&
+          archive.hasMore &&
+          !hasMoreOnDevice &&
+          loadOlder
         }
       />
     </ListScreen>

@@ -22,7 +22,7 @@ async function loadCandidates(reader: LocalReader, type: ParentType) {
       operator,
       groupName: groups.find(group => group.id === operator.groupId)?.name,
       ticketCount: tickets.filter(ticket =>
-        matchesFilter(ticket, 'mine', operator.id),
+        matchesFilter(ticket, {state: 'unfinished', assigneeId: operator.id}),
       ).length,
     }));
 }
