@@ -58,6 +58,8 @@ export function createHttpApi({transfer}: Pick<Device, 'transfer'>): Api {
   const client = axios.create({
     responseType: 'text',
     validateStatus: () => true,
+    // The API uses no cookies, and the asynchronous cookie read delays each request.
+    withXSRFToken: false,
   });
 
   /** Times out on a stall, not on total time, so a large page arrives over a slow link. */
