@@ -51,6 +51,9 @@ test('an owner corrects a column, leaves out a refused row and imports customers
   const rows = page.getByRole('group', {name: 'Rows'});
   await expect(rows).toContainText('Row 5');
   await expect(rows).toContainText('E-mail “zelia@”');
+  await expect(
+    page.getByText('Columns that are not imported: Zap'),
+  ).toBeVisible();
   await selectOption(page, 'Zap: Do not import', 'Phone');
   await page.getByRole('radio', {name: 'New 2'}).click();
   await expect(rows).toContainText('012.345.678-90 · 555-7001 · Fibra 300');

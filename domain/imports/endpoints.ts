@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {defineEndpoint, defineFileEndpoint} from '../core/defineEndpoint';
 import {idSchema} from '../core/fields';
+import {mapFeatureFields} from '../map/fields';
 import {IMPORT_FIELDS} from './columns';
 import {MAX_IMPORT_BYTES} from './limits';
 import {
@@ -12,7 +13,7 @@ import {
 
 export const DEFAULT_PORT_COUNT = 16;
 
-export const portCountSchema = z.int().min(1).max(128);
+export const portCountSchema = mapFeatureFields.ports.unwrap();
 
 const importOptionsSchema = z.strictObject({
   dryRun: z.boolean().default(false),

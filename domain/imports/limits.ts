@@ -12,4 +12,7 @@ export const MAX_LISTED_ROWS = 1000;
 /** The header must be among this many non-empty rows at the top of a sheet. */
 export const HEADER_SEARCH_ROWS = 50;
 
+/** Rows of one customer, and namesakes of one row. Each is compared with all the others. */
+export const MAX_RELATED_ROWS = 1000;
+
 export const MAX_IMPORT_COLUMNS = 256;

@@ -20,7 +20,8 @@ export const importProblems = {
   unknown_box: 'No splitter box has this label.',
   ambiguous_box: 'Several splitter boxes have this label.',
   unknown_olt: 'No OLT has this name.',
-  port_count_too_low: 'A service uses a port above the new port count.',
+  too_many_related:
+    'More than max rows share this document, or this name without one.',
   details_differ: 'An earlier row gives this customer a value that is kept.',
   row_repeated: 'The row repeats an earlier row.',
   not_a_data_row: 'The row is a total, a footer or a repeated header.',

@@ -1,3 +1,4 @@
+import {MAX_RELATED_ROWS} from '../../../domain/imports/limits';
 import {buildMapFeature} from '../../__tests__/support/buildRecords';
 import {setUpImportServer} from './setUpImportServer';
 
@@ -172,4 +173,17 @@ test("the customer's position selects among boxes with one label", async () => {
   expect(await server.context.records.list('ftth')).toMatchObject([
     {ctoId: distantBox.id},
   ]);
+});
+
+test('rows beyond the limit for one customer are refused', async () => {
+  const lines = Array.from(
+    {length: MAX_RELATED_ROWS + 2},
+    (_item, index) => `Ana,1,user${index}`,
+  );
+
+  const {counts} = await previewCustomers(
+    ['Name,Document,Login', ...lines].join('\n'),
+  );
+
+  expect(counts).toMatchObject({created: MAX_RELATED_ROWS, refused: 2});
 });

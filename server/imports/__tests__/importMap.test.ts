@@ -134,7 +134,7 @@ test('a box cannot lose a port that is in use', async () => {
   );
 
   expect(body.errors['rows.1.ports']).toMatchObject({
-    code: 'port_count_too_low',
+    code: 'ports_below_used',
     params: {port: 12},
   });
 });

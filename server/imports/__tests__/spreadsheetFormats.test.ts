@@ -180,7 +180,9 @@ test.each([
 
 /** Declaring the size in the central directory is quicker than compressing 50 MB. */
 function buildOversizedArchive(): Buffer {
-  const archive = Buffer.from(zipSync({'sheet.xml': strToU8('<a/>')}));
+  const archive = Buffer.from(
+    zipSync({'sheet.xml': strToU8('<a/>')}, {level: 0}),
+  );
   const unpackedSizeOffset = archive.indexOf('PK\x01\x02') + 24;
   archive.writeUInt32LE(MAX_IMPORT_BYTES + 1, unpackedSizeOffset);
   return archive;

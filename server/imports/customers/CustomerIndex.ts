@@ -42,6 +42,7 @@ export class CustomerIndex {
   readonly customersById = new Map<string, CustomerEntry>();
   readonly customersByDocument = new MultiMap<CustomerEntry>();
   readonly customersByName = new MultiMap<CustomerEntry>();
+  readonly undocumentedByName = new MultiMap<CustomerEntry>();
   readonly servicesById = new Map<string, ServiceEntry>();
   readonly servicesByUser = new MultiMap<ServiceEntry>();
   readonly servicesBySerial = new MultiMap<ServiceEntry>();
@@ -76,9 +77,11 @@ export class CustomerIndex {
   /** Adding an entry again makes it known under its new name and document too. */
   addCustomer(entry: CustomerEntry): void {
     const {id, document, name} = entry.customer;
+    const nameKey = foldIdentifier(name);
     this.customersById.set(id, entry);
     this.customersByDocument.add(toDocumentKey(document), entry);
-    this.customersByName.add(foldIdentifier(name), entry);
+    this.customersByName.add(nameKey, entry);
+    this.undocumentedByName[document ? 'remove' : 'add'](nameKey, entry);
   }
 
   addService(entry: ServiceEntry): void {

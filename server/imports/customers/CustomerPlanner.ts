@@ -2,6 +2,7 @@ import type {AnyRecord} from '../../../domain/core/collections';
 import {listChangedFields} from '../../../domain/core/recordChanges';
 import type {Customer} from '../../../domain/customers/records';
 import {IMPORT_FIELDS, type ImportField} from '../../../domain/imports/columns';
+import {MAX_RELATED_ROWS} from '../../../domain/imports/limits';
 import type {RowReport} from '../../../domain/imports/reports';
 import {RowRefusedError} from '../RowRefusedError';
 import type {
@@ -112,6 +113,11 @@ export class CustomerPlanner {
   applyRow(row: CustomerRow): AppliedRow {
     const entry = matchCustomer(this.index, row);
     const earlierRows = entry?.rows ?? [];
+    if (earlierRows.length >= MAX_RELATED_ROWS) {
+      throw new RowRefusedError('too_many_related', 'document', {
+        max: MAX_RELATED_ROWS,
+      });
+    }
     const original = earlierRows.find(earlier => isSameRow(earlier, row));
     if (original) {
       return skipRepeatedRow(original.number);

@@ -17,6 +17,17 @@ const TEXT_PREFIX = /^'(?=[-=+@\d＝＋－＠])/;
 
 const SCIENTIFIC_NOTATION = /^(\d)(?:[.,](\d+))?E\+(\d+)$/i;
 const ZERO_FRACTION = /^(\d+)[.,]00?$/;
+const INTEGER = /^\+?(\d+|\d[.,\s]\d{3})$/;
+const ACCOUNTING_NEGATIVE = /^\(([\d.]+)\)$|^([\d.]+)-$/;
+const DECIMAL_WITH_EXPONENT = /^[-+]?\d+(\.\d+)?E[-+]?\d+$/i;
+
+/** Rewrites a decimal comma, an exponent, and the negatives (23.5) and 23.5-. */
+function normalizeDegrees(text = ''): string {
+  const decimal = text.replace(',', '.').replace(ACCOUNTING_NEGATIVE, '-$1$2');
+  return DECIMAL_WITH_EXPONENT.test(decimal)
+    ? Number(decimal).toFixed(12)
+    : decimal;
+}
 
 export type ColumnIndexes = ReadonlyMap<string | null, number>;
 
@@ -79,7 +90,7 @@ export class RowCells {
     return parseRowValue(
       field,
       schema,
-      /^\+?\d+$/.test(text) ? Number(text) : text,
+      INTEGER.test(text) ? Number(text.replace(/\D/g, '')) : text,
     );
   }
 
@@ -101,12 +112,11 @@ export class RowCells {
     if (texts.includes(undefined)) {
       throw new RowRefusedError('required', fields[texts.indexOf(undefined)]);
     }
-    const angles =
-      fields.length > 1 ? texts.map(text => text?.replace(',', '.')) : texts;
+    const angles = fields.length > 1 ? texts.map(normalizeDegrees) : texts;
     const position = parseCoordinates(angles.join('; '));
     if (!position.ok) {
       const {code, params} = position.problem;
-      throw new RowRefusedError(code, fields[0], params);
+      throw new RowRefusedError(code, 'coordinates', params);
     }
     // Other systems write 0, 0 for an unknown position.
     const {lat, lng} = position.value;

@@ -1,16 +1,22 @@
 /** Decides which known customer a row describes. */
-import {splitWords} from '../../../domain/core/text';
+import {foldIdentifier, splitWords} from '../../../domain/core/text';
+import {toDocumentKey} from '../../../domain/customers/search';
+import {MAX_RELATED_ROWS} from '../../../domain/imports/limits';
 import {RowRefusedError} from '../RowRefusedError';
 import {
   toUserKey,
   type CustomerEntry,
   type CustomerIndex,
 } from './CustomerIndex';
-import {isSameValue} from './mergeCustomer';
 import type {CustomerRow} from './parseRow';
 
 const CONTACT_FIELDS = ['phone', 'email', 'address'] as const;
 const NAME_PARTICLE = /^(d[aeo]s?|del|la|los|e|y)$/;
+
+type Contact = Pick<CustomerRow, (typeof CONTACT_FIELDS)[number]>;
+
+/** Folding costs far more than comparing, and namesakes are compared pairwise. */
+const contactKeyCache = new WeakMap<Contact, string[]>();
 
 function hasCommonName({name}: CustomerRow, {customer}: CustomerEntry) {
   if (name === undefined || name === customer.name) {
@@ -29,11 +35,19 @@ function listServiceOwners(index: CustomerIndex, row: CustomerRow) {
   ].map(({owner}) => owner);
 }
 
+function listContactKeys(contact: Contact): string[] {
+  const keys =
+    contactKeyCache.get(contact) ??
+    CONTACT_FIELDS.map(field => toDocumentKey(contact[field] ?? '')).filter(
+      Boolean,
+    );
+  contactKeyCache.set(contact, keys);
+  return keys;
+}
+
 function hasCommonContact(row: CustomerRow, {customer}: CustomerEntry) {
-  return CONTACT_FIELDS.some(field => {
-    const value = row[field];
-    return value && isSameValue(field, value, customer[field]);
-  });
+  const customerKeys = listContactKeys(customer);
+  return listContactKeys(row).some(key => customerKeys.includes(key));
 }
 
 /** True if neither a contact detail nor a line shows that a namesake is someone else. */
@@ -57,6 +71,23 @@ function selectOnlyMatch(groups: (readonly CustomerEntry[])[]) {
   return matches[0];
 }
 
+/** The customers with the name of `row` whose documents do not rule them out. */
+function listNamesakes(
+  index: CustomerIndex,
+  row: CustomerRow,
+  holders: CustomerEntry[],
+) {
+  if (holders.length > 0) {
+    return holders.filter(
+      ({customer}) => foldIdentifier(customer.name) === row.nameKey,
+    );
+  }
+  const nameIndex = row.document
+    ? index.undocumentedByName
+    : index.customersByName;
+  return nameIndex.get(row.nameKey);
+}
+
 function findByContent(index: CustomerIndex, row: CustomerRow) {
   // In an export, rows with different ids are different customers.
   const isEligible = (entry: CustomerEntry) =>
@@ -65,17 +96,26 @@ function findByContent(index: CustomerIndex, row: CustomerRow) {
   const holders = index.customersByDocument
     .get(row.documentKey)
     .filter(isEligible);
+  if (holders.length === 1) {
+    return holders[0];
+  }
   const isCandidate = (entry: CustomerEntry) =>
     holders.length > 0
       ? holders.includes(entry)
       : !(row.document && entry.customer.document) && isEligible(entry);
-  const namesakes = index.customersByName.get(row.nameKey).filter(isCandidate);
+  const namesakes = listNamesakes(index, row, holders);
+  if (namesakes.length > MAX_RELATED_ROWS) {
+    throw new RowRefusedError('too_many_related', 'name', {
+      max: MAX_RELATED_ROWS,
+    });
+  }
+  const candidates = namesakes.filter(isEligible);
   return selectOnlyMatch([
     listServiceOwners(index, row).filter(
       entry => isCandidate(entry) && hasCommonName(row, entry),
     ),
-    namesakes.filter(entry => hasCommonContact(row, entry)),
-    namesakes.filter(
+    candidates.filter(entry => hasCommonContact(row, entry)),
+    candidates.filter(
       entry => holders.length > 0 || isIndistinguishable(row, entry),
     ),
     holders,

@@ -1,12 +1,9 @@
-import {createLineSchema, createTextSchema} from '../../../domain/core/fields';
 import {portCountSchema} from '../../../domain/imports/endpoints';
+import {mapFeatureFields} from '../../../domain/map/fields';
 import type {MapFeature, MapFeatureKind} from '../../../domain/map/records';
 import {parseRowValue, RowRefusedError} from '../RowRefusedError';
 import type {Placemark} from '../runWorker';
 import {toLabelKey} from '../toLabelKey';
-
-const labelSchema = createLineSchema();
-const noteSchema = createTextSchema();
 
 /** "Portas: 16", "16 puertos" and the splitter ratio "1x16". */
 const PORT_COUNT_PATTERNS = [
@@ -49,7 +46,7 @@ export function parsePoint(
   if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
     throw new RowRefusedError('coordinates_out_of_range', 'coordinates');
   }
-  const label = parseRowValue('name', labelSchema, placemark.name);
+  const label = parseRowValue('name', mapFeatureFields.label, placemark.name);
   return {
     number,
     kind,
@@ -57,7 +54,7 @@ export function parsePoint(
     lng,
     label,
     labelKey: toLabelKey(label),
-    note: parseRowValue('note', noteSchema, placemark.description),
+    note: parseRowValue('note', mapFeatureFields.note, placemark.description),
     ports: kind === 'cto' ? parsePortCount(placemark) : undefined,
   };
 }

@@ -101,7 +101,7 @@ function planStoredFeature(
     const params = {port: highestPort};
     return {
       outcome: 'refused',
-      problem: {code: 'port_count_too_low', field: 'ports', params},
+      problem: {code: 'ports_below_used', field: 'ports', params},
     };
   }
   const note = point.note || stored.note;

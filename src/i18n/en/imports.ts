@@ -65,6 +65,8 @@ export const imports = {
     sheetHint: '1 of {{total}} sheets. Import each one separately.',
     hasHeader: 'The file has column titles',
     openResult: 'View customers',
+    unusedColumns: 'Columns that are not imported: {{names}}',
+    unusedSheets: 'Sheets that are not imported: {{names}}',
   },
   network: {
     title: 'Import the network',
@@ -180,7 +182,8 @@ export const imports = {
       'Several boxes have this name. Rename them on the map, or add the customer’s coordinates.',
     unknown_olt:
       'Add this OLT under Administration first, or set the column to “Do not import”.',
-    port_count_too_low: 'A customer is connected to port {{port}} of this box.',
+    too_many_related:
+      'More than {{max}} rows have this value. Check that the right column is chosen.',
     details_differ: 'Not used. The customer keeps the value in row {{row}}.',
     row_repeated: 'Repeats number {{row}}.',
     not_a_data_row: 'A total, a footer or repeated column titles.',

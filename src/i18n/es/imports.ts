@@ -67,6 +67,8 @@ export const imports: typeof english = {
     sheetHint: '1 de {{total}} hojas. Importa cada una por separado.',
     hasHeader: 'El archivo tiene títulos de columna',
     openResult: 'Ver clientes',
+    unusedColumns: 'Columnas que no se importan: {{names}}',
+    unusedSheets: 'Hojas que no se importan: {{names}}',
   },
   network: {
     title: 'Importar la red',
@@ -181,8 +183,8 @@ export const imports: typeof english = {
       'Varias cajas tienen este nombre. Cámbialo en el mapa o añade las coordenadas del cliente.',
     unknown_olt:
       'Añade primero esta OLT en Administración, o marca la columna como «No importar».',
-    port_count_too_low:
-      'Hay un cliente conectado al puerto {{port}} de esta caja.',
+    too_many_related:
+      'Más de {{max}} filas tienen este valor. Revisa que la columna elegida sea la correcta.',
     details_differ:
       'No se usa. El cliente conserva el valor de la fila {{row}}.',
     row_repeated: 'Repite el número {{row}}.',

@@ -67,6 +67,8 @@ export const imports: typeof english = {
     sheetHint: '1 de {{total}} abas. Importe cada uma separadamente.',
     hasHeader: 'O arquivo tem títulos de coluna',
     openResult: 'Ver clientes',
+    unusedColumns: 'Colunas que não são importadas: {{names}}',
+    unusedSheets: 'Abas que não são importadas: {{names}}',
   },
   network: {
     title: 'Importar a rede',
@@ -181,7 +183,8 @@ export const imports: typeof english = {
       'Várias caixas têm este nome. Renomeie-as no mapa ou inclua as coordenadas do cliente.',
     unknown_olt:
       'Cadastre esta OLT em Administração primeiro, ou marque a coluna como “Não importar”.',
-    port_count_too_low: 'Há um cliente conectado à porta {{port}} desta caixa.',
+    too_many_related:
+      'Mais de {{max}} linhas têm este valor. Confira se a coluna escolhida é a certa.',
     details_differ: 'Não é usado. O cliente fica com o valor da linha {{row}}.',
     row_repeated: 'Repete o número {{row}}.',
     not_a_data_row: 'Um total, um rodapé ou títulos repetidos.',

@@ -9,6 +9,7 @@ import {
   type ColumnSettings,
 } from './components/ColumnMappingCard';
 import {ImportScreenFrame} from './components/ImportScreenFrame';
+import {UnusedDataNotice} from './components/UnusedDataNotice';
 import {useImportFlow} from './hooks/useImportFlow';
 
 const EXTENSIONS = ['csv', 'tsv', 'txt', 'xlsx', 'xls'];
@@ -38,6 +39,7 @@ export function ImportCustomersScreen() {
       icon="table-chart"
       flow={flow}
       totals={totals}
+      notices={report && <UnusedDataNotice report={report} />}
       hasCorrections={settings !== DEFAULT_SETTINGS}
       resultAction={
         canOpen('Customers') ? (

@@ -4,8 +4,8 @@ import {Button, Notice} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import type {ImportFlow} from '../hooks/useImportFlow';
 
-/** After these failures the server may have finished the import. */
-const UNKNOWN_RESULT_CODES = [
+/** Failures that the file did not cause. The server may have finished the import. */
+const INTERRUPTION_CODES = [
   'timeout',
   'network_error',
   'unavailable',
@@ -18,8 +18,8 @@ export function ImportFailure({flow}: {flow: ImportFlow}) {
     return null;
   }
   const {problem, dryRun} = flow.failure;
-  const isResultUnknown =
-    !dryRun && UNKNOWN_RESULT_CODES.includes(problem.code);
+  const isInterrupted = INTERRUPTION_CODES.includes(problem.code);
+  const isResultUnknown = isInterrupted && !dryRun;
   const reason =
     problem.code === 'too_large'
       ? t('imports.fileTooLarge', {megabytes: MAX_IMPORT_MEGABYTES})
@@ -31,12 +31,14 @@ export function ImportFailure({flow}: {flow: ImportFlow}) {
       icon="error-outline"
       title={isResultUnknown ? undefined : t('imports.nothingImported')}
       message={isResultUnknown ? t('imports.resultUnknown') : reason}>
-      <Button
-        needsConnection
-        variant="outlined"
-        label={t('imports.checkAgain')}
-        onPress={flow.refreshPreview}
-      />
+      {(isInterrupted || flow.report) && (
+        <Button
+          needsConnection
+          variant="outlined"
+          label={t('imports.checkAgain')}
+          onPress={flow.refreshPreview}
+        />
+      )}
     </Notice>
   );
 }

@@ -27,6 +27,8 @@ interface ImportScreenFrameProps {
   icon: IconName;
   flow: ImportFlow;
   totals: RecordTotal[];
+  /** Shown below the totals. */
+  notices?: ReactNode;
   /** Leaving the preview asks first when the operator has corrected the mapping. */
   hasCorrections: boolean;
   /** The button that follows a finished import. */
@@ -72,6 +74,7 @@ export function ImportScreenFrame({
   icon,
   flow,
   totals,
+  notices,
   hasCorrections,
   resultAction,
   children,
@@ -125,7 +128,11 @@ export function ImportScreenFrame({
           message={t(`imports.${subject}.tip`)}
         />
       )}
-      {report && <ReportSummary report={report} totals={totals} />}
+      {report && (
+        <ReportSummary report={report} totals={totals}>
+          {notices}
+        </ReportSummary>
+      )}
       {report && <ReportRows report={report} subject={subject} />}
     </DetailScreen>
   );

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {
   ImportReport,
@@ -13,9 +14,10 @@ export interface RecordTotal extends RecordCounts {
 interface ReportSummaryProps {
   report: ImportReport;
   totals: RecordTotal[];
+  children?: ReactNode;
 }
 
-export function ReportSummary({report, totals}: ReportSummaryProps) {
+export function ReportSummary({report, totals, children}: ReportSummaryProps) {
   const {t} = useTranslation();
   const {formatNumber} = useFormatter();
   const {dryRun, counts} = report;
@@ -37,6 +39,7 @@ export function ReportSummary({report, totals}: ReportSummaryProps) {
           />
         ))}
       </FactList>
+      {children}
       {counts.refused > 0 && (
         <Notice
           tone={dryRun ? 'red' : 'amber'}
