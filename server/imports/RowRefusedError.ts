@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import {parseInput} from '../../domain/core/parseInput';
 import type {ProblemCode, ProblemParams} from '../../domain/core/problems';
+import type {Refusal} from '../../domain/core/result';
 import type {ReportedField, RowProblem} from '../../domain/imports/reports';
 
 /** Ends the handling of one row. The planner reports it and takes the next row. */
@@ -31,10 +32,12 @@ export function parseRowValue<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
 ): z.output<Schema> {
-  const parsed = parseInput(schema, value);
-  if (parsed.ok) {
-    return parsed.value;
+  // Parsing without error details is faster, and nearly every value is valid.
+  const parsed = schema.safeParse(value);
+  if (parsed.success) {
+    return parsed.data;
   }
-  const [error = parsed.problem] = Object.values(parsed.problem.errors ?? {});
+  const {problem} = parseInput(schema, value) as Refusal;
+  const [error = problem] = Object.values(problem.errors ?? {});
   throw new RowRefusedError(error.code, field, error.params);
 }

@@ -14,7 +14,6 @@ import {
 import type {FieldError, ProblemCode} from '../../domain/core/problems';
 import {
   listChangedFields,
-  stampVersion,
   type RecordChange,
 } from '../../domain/core/recordChanges';
 import {
@@ -29,14 +28,14 @@ import type {ServerContext} from '../context';
 import type {ChangeOrigin} from '../database/audit';
 import {matchAny} from '../database/conditions';
 import type {RecordStore} from '../database/recordStore';
-import {saveChanges} from '../database/saveChanges';
-import {runTransaction, type Transaction} from '../database/transaction';
+import {runTransaction} from '../database/transaction';
 import {splitIntoBatches} from '../database/writeRows';
 import {
   createProgressReporter,
   deleteProgress,
   type ReportProgress,
 } from './progress';
+import {saveImport} from './saveImport';
 
 const MAX_PLAN_ATTEMPTS = 5;
 
@@ -47,7 +46,6 @@ type PlanReport = Omit<ImportReport, 'dryRun'>;
 
 export interface ImportPlan<Report extends PlanReport> {
   report: Report;
-  /** In an order that satisfies the foreign keys. */
   changes: RecordChange[];
   /** Records that the plan does not edit but that must not change under it. */
   dependencies: RecordEntry[];
@@ -107,21 +105,6 @@ function refuseRows({counts, rows}: PlanReport): Refusal {
   return {ok: false, problem: {code: 'rows_refused', params, errors}};
 }
 
-async function saveInBatches(
-  transaction: Transaction,
-  changes: RecordChange[],
-  origin: ChangeOrigin,
-  reportProgress: ReportProgress,
-): Promise<void> {
-  const now = new Date().toISOString();
-  const batches = splitIntoBatches(changes);
-  for (const [index, batch] of batches.entries()) {
-    await reportProgress({phase: 'saving', fraction: index / batches.length});
-    const stampedChanges = batch.map(change => stampVersion(change, now));
-    await saveChanges(transaction, stampedChanges, origin);
-  }
-}
-
 async function executeJob<Content, Report extends PlanReport>(
   context: ServerContext,
   {origin, options, readFile, planImport}: ImportJob<Content, Report>,
@@ -148,7 +131,7 @@ async function executeJob<Content, Report extends PlanReport>(
         return refuseRows(plan.report);
       }
       if (await lockPlannedRecords(transaction.records, plan)) {
-        await saveInBatches(transaction, plan.changes, origin, reportProgress);
+        await saveImport(transaction, plan.changes, origin, reportProgress);
         return accept(plan.report);
       }
     }
