@@ -29,6 +29,7 @@ export const importCustomers = defineEndpoint({
   route: 'POST /imports/customers',
   summary: 'Import customers and their services from CSV, XLSX or XLS',
   permission: 'admin.manage',
+  readPermissions: ['customer.view', 'map.view'],
   maxFileBytes: MAX_IMPORT_BYTES,
   input: importOptionsSchema.extend({
     /** Overrides the column of a field: a header, a 0-based index, or null for none. */
@@ -50,6 +51,7 @@ export const importMap = defineEndpoint({
   route: 'POST /imports/map',
   summary: 'Import poles, splitter boxes and markers from KML or KMZ',
   permission: 'admin.manage',
+  readPermissions: ['map.view'],
   maxFileBytes: MAX_IMPORT_BYTES,
   input: importOptionsSchema.extend({
     /** Overrides the kind of a folder, given by its path or its name. */
@@ -74,6 +76,7 @@ export const exportCustomers = defineFileEndpoint({
   route: 'GET /exports/customers',
   summary: 'Download every customer as CSV, one row per service',
   permission: 'admin.manage',
+  readPermissions: ['customer.view', 'map.view'],
   input: z.object({}),
   contentType: 'text/csv',
 });
@@ -83,6 +86,7 @@ export const exportInvoices = defineFileEndpoint({
   route: 'GET /exports/invoices',
   summary: 'Download every invoice as CSV',
   permission: 'admin.manage',
+  readPermissions: ['customer.view', 'invoice.view'],
   input: z.object({}),
   contentType: 'text/csv',
 });

@@ -19,7 +19,6 @@ export const importProblems = {
   pppoe_user_taken: 'A service of another customer has this PPPoE user.',
   unknown_box: 'No splitter box has this label.',
   ambiguous_box: 'Several splitter boxes have this label.',
-  unknown_olt: 'No OLT has this name.',
   too_many_related:
     'More than max rows share this document, or this name without one.',
   details_differ: 'An earlier row gives this customer a value that is kept.',

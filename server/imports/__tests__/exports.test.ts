@@ -45,6 +45,7 @@ beforeEach(() =>
         port: 3,
         onuSerial: 'HWTC00000001',
         vlan: 100,
+        olt: 'Unregistered OLT',
       }),
     ],
   }),

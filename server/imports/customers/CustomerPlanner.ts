@@ -162,7 +162,7 @@ export class CustomerPlanner {
     const planned = {
       match,
       service: mergeService(current.service, row, customer),
-      ftth: mergeFtth(current.ftth, row, box, network.findOltId(row)),
+      ftth: mergeFtth(current.ftth, row, box, network.resolveOlt(row)),
     };
     if (match?.rowNumber) {
       const [field] = listServiceChanges(planned);

@@ -59,11 +59,8 @@ export class NetworkIndex {
     return match[0];
   }
 
-  findOltId({olt}: CustomerRow): string | undefined {
-    const oltId = olt && this.oltIdsByName.get(toLabelKey(olt));
-    if (olt && !oltId) {
-      throw new RowRefusedError('unknown_olt', 'olt');
-    }
-    return oltId;
+  /** The id of a registered OLT, or else the name as the row gives it. */
+  resolveOlt({olt}: CustomerRow): string | undefined {
+    return olt && (this.oltIdsByName.get(toLabelKey(olt)) ?? olt);
   }
 }

@@ -61,12 +61,12 @@ export function mergeFtth(
   ftth: FtthData,
   row: CustomerRow,
   box: MapFeature | undefined,
-  oltId: string | undefined,
+  olt: string | undefined,
 ): FtthData {
   const newBox = box?.id === ftth.ctoId ? undefined : box;
   return resetOutdatedProvisioning(ftth, {
     ...ftth,
-    olt: oltId ?? (ftth.olt || newBox?.oltId || ''),
+    olt: olt ?? (ftth.olt || newBox?.oltId || ''),
     ctoId: box?.id ?? ftth.ctoId,
     // A port number does not carry over to another box.
     port: row.port ?? (newBox ? null : ftth.port),

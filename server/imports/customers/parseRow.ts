@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema} from '../../../domain/core/fields';
+import {createLineSchema, idSchema} from '../../../domain/core/fields';
 import {foldIdentifier} from '../../../domain/core/text';
 import {customerFields} from '../../../domain/customers/fields';
 import {toDocumentKey} from '../../../domain/customers/search';
@@ -9,6 +9,7 @@ import {serviceFields} from '../../../domain/services/fields';
 import {parseRowValue} from '../RowRefusedError';
 import type {RowCells} from './RowCells';
 
+const oltSchema = createLineSchema();
 const portSchema = z.int().min(1);
 
 /** A document of zeros stands for an unknown one. */
@@ -96,7 +97,7 @@ export function parseRow(number: number, cells: RowCells) {
       onuSerialSchema,
       cells.readIdentifier('onuSerial'),
     ),
-    olt: cells.readText('olt'),
+    olt: parseText('olt', oltSchema),
     box: cells.readIdentifier('box'),
     port: cells.readInteger('port', portSchema),
     vlan: cells.readInteger('vlan', vlanSchema),

@@ -64,7 +64,7 @@ async function* readRows(records: RecordStore, {language}: Company) {
         serviceLat: service.lat,
         serviceLng: service.lng,
         onuSerial: line?.onuSerial,
-        olt: olts.get(line?.olt ?? '')?.name,
+        olt: olts.get(line?.olt ?? '')?.name ?? line?.olt,
         box: boxes.get(line?.ctoId ?? '')?.label,
         port: line?.port,
         vlan: line?.vlan,

@@ -180,8 +180,6 @@ export const imports = {
       'Not on the map. Import the network first, or set the box and port columns to “Do not import”.',
     ambiguous_box:
       'Several boxes have this name. Rename them on the map, or add the customer’s coordinates.',
-    unknown_olt:
-      'Add this OLT under Administration first, or set the column to “Do not import”.',
     too_many_related:
       'More than {{max}} rows have this value. Check that the right column is chosen.',
     details_differ: 'Not used. The customer keeps the value in row {{row}}.',

@@ -181,8 +181,6 @@ export const imports: typeof english = {
       'No está en el mapa. Importa primero la red, o marca las columnas de caja y puerto como «No importar».',
     ambiguous_box:
       'Varias cajas tienen este nombre. Cámbialo en el mapa o añade las coordenadas del cliente.',
-    unknown_olt:
-      'Añade primero esta OLT en Administración, o marca la columna como «No importar».',
     too_many_related:
       'Más de {{max}} filas tienen este valor. Revisa que la columna elegida sea la correcta.',
     details_differ:

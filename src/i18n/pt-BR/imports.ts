@@ -181,8 +181,6 @@ export const imports: typeof english = {
       'Não está no mapa. Importe a rede primeiro, ou marque as colunas de caixa e porta como “Não importar”.',
     ambiguous_box:
       'Várias caixas têm este nome. Renomeie-as no mapa ou inclua as coordenadas do cliente.',
-    unknown_olt:
-      'Cadastre esta OLT em Administração primeiro, ou marque a coluna como “Não importar”.',
     too_many_related:
       'Mais de {{max}} linhas têm este valor. Confira se a coluna escolhida é a certa.',
     details_differ: 'Não é usado. O cliente fica com o valor da linha {{row}}.',
