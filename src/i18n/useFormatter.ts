@@ -1,6 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {i18n} from 'i18next';
-import {useTranslation} from 'react-i18next';
+import {useContext} from 'react';
+import {I18nContext, useTranslation} from 'react-i18next';
 import {useCompany} from '../store/hooks';
 import {createFormatter, type Formatter} from './createFormatter';
 import {resolveLanguage} from './languages';
@@ -17,7 +18,9 @@ const getFormatter = weakMapMemoize(
 );
 
 export function useFormatter(): Formatter {
-  const {i18n: instance} = useTranslation();
+  // `useTranslation` gives each component its own copy of the instance, which is no cache key.
+  const {i18n: instance} = useContext(I18nContext);
+  const {language} = useTranslation().i18n;
   const {timeZone, numberLocale} = useCompany();
-  return getFormatter(instance, instance.language, timeZone, numberLocale);
+  return getFormatter(instance, language, timeZone, numberLocale);
 }
