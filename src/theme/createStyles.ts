@@ -18,3 +18,15 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return styles;
   };
 }
+
+/** Builds one named style for each of `tokens`, such as one for each colour. */
+export function mapToStyles<Name extends string, Token, Style>(
+  tokens: Record<Name, Token>,
+  toStyle: (token: Token) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Token>(tokens).map(([name, token]) => [
+    name,
+    toStyle(token),
+  ]);
+  return Object.fromEntries(entries);
+}

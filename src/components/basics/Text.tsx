@@ -1,10 +1,11 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type {ThemeColors, Tone} from '../../theme/colors';
+import {createStyles, mapToStyles} from '../../theme/createStyles';
 import type {TextVariant} from '../../theme/theme';
-import {useTheme} from '../../theme/useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,18 +23,37 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const {typography, colors, tones} = useTheme();
+  const variantStyles = useVariantStyles();
+  const colorStyles = useColorStyles();
+  const toneStyles = useToneStyles();
   const defaultColor =
     variant === 'secondary' || variant === 'caption' ? 'label' : 'text';
-  const colorStyle = {
-    color: tone ? tones[tone].foreground : colors[color ?? defaultColor],
-    textAlign: align,
-  };
 
   return (
     <NativeText
       {...textProps}
-      style={[typography[variant], colorStyle, style]}
+      style={[
+        variantStyles[variant],
+        tone ? toneStyles[tone] : colorStyles[color ?? defaultColor],
+        align && alignStyles[align],
+        style,
+      ]}
     />
   );
 }
+
+const useVariantStyles = createStyles(({typography}) => typography);
+
+const useColorStyles = createStyles(({colors}) =>
+  mapToStyles(colors, color => ({color})),
+);
+
+const useToneStyles = createStyles(({tones}) =>
+  mapToStyles(tones, ({foreground}) => ({color: foreground})),
+);
+
+const alignStyles = StyleSheet.create({
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});

@@ -1,10 +1,10 @@
 import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
+import {createStyles, mapToStyles} from '../../theme/createStyles';
 import type {Theme} from '../../theme/theme';
-import {useTheme} from '../../theme/useTheme';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof Theme['spacing'] | 'none';
-  align?: FlexStyle['alignItems'];
+  align?: keyof typeof alignStyles;
   justify?: FlexStyle['justifyContent'];
   /** Takes the remaining space of the parent. */
   fill?: boolean;
@@ -18,14 +18,18 @@ export function Column({
   style,
   ...viewProps
 }: ColumnProps) {
-  const {spacing} = useTheme();
-  const flexStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
+  const gapStyles = useGapStyles();
   return (
-    <View {...viewProps} style={[flexStyle, fill && styles.fill, style]} />
+    <View
+      {...viewProps}
+      style={[
+        gap !== 'none' && gapStyles[gap],
+        align && alignStyles[align],
+        justify && {justifyContent: justify},
+        fill && styles.fill,
+        style,
+      ]}
+    />
   );
 }
 
@@ -43,6 +47,18 @@ export function Row({
     />
   );
 }
+
+const useGapStyles = createStyles(({spacing}) =>
+  mapToStyles(spacing, gap => ({gap})),
+);
+
+const alignStyles = StyleSheet.create({
+  'flex-start': {alignItems: 'flex-start'},
+  'flex-end': {alignItems: 'flex-end'},
+  center: {alignItems: 'center'},
+  baseline: {alignItems: 'baseline'},
+  stretch: {alignItems: 'stretch'},
+});
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
