@@ -3,6 +3,7 @@
  * buckets. Totals and lists both follow from that, so their counts are equal.
  */
 import type {SummaryOf} from '../core/collections';
+import {selectFirst} from '../core/selectFirst';
 import {compareText} from '../core/text';
 
 export type InvoiceSummary = SummaryOf<'invoices'>;
@@ -105,11 +106,14 @@ export function filterInvoices(
   invoices: readonly InvoiceSummary[],
   filter: InvoiceFilter,
   today: string,
+  limit = Infinity,
 ): InvoiceSummary[] {
   const getBucket = createClassifier(today);
   const buckets: Bucket[] = FILTER_BUCKETS[filter];
-  const matches = invoices
-    .filter(invoice => buckets.includes(getBucket(invoice)))
-    .sort(compareInvoices);
-  return getSegment(filter) === 'unpaid' ? matches : matches.reverse();
+  const direction = getSegment(filter) === 'unpaid' ? 1 : -1;
+  return selectFirst(
+    invoices.filter(invoice => buckets.includes(getBucket(invoice))),
+    limit,
+    (left, right) => direction * compareInvoices(left, right),
+  );
 }

@@ -95,7 +95,7 @@ export async function queryInvoiceList(
         isTruncated: false,
       }
     : await searchInvoices(reader, searchText.trim());
-  const page = selectMatches(invoices, filter, today).slice(0, limit);
+  const page = selectMatches(invoices, filter, today, limit);
   const items: InvoiceListItem[] = customerId
     ? page
     : await addCustomerNames(reader, page);

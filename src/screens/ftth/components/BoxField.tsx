@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
 import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
 import {compareText} from '../../../../domain/core/text';
@@ -15,7 +16,8 @@ async function listBoxesByDistance(
   return features
     .filter(({kind, removedAt}) => kind === 'cto' && removedAt === null)
     .map(box => ({
-      ...box,
+      id: box.id,
+      label: box.label,
       distanceMeters: origin ? getDistanceMeters(origin, box) : 0,
     }))
     .sort(
@@ -44,16 +46,19 @@ export function BoxField({form, origin}: BoxFieldProps) {
   const {formatDistance} = useFormatter();
   const workspace = useWorkspace();
   const {data: options = []} = useRecordQuery(
-    async reader =>
-      (await listBoxesByDistance(reader, origin)).map(box => ({
+    async reader => {
+      // Thousands of boxes share a few rounded distances.
+      const describeDistance = weakMapMemoize((distance: string) =>
+        t('ftth.form.boxDistance', {distance}),
+      );
+      return (await listBoxesByDistance(reader, origin)).map(box => ({
         value: box.id,
         label: box.label,
         description: origin
-          ? t('ftth.form.boxDistance', {
-              distance: formatDistance(box.distanceMeters),
-            })
+          ? describeDistance(formatDistance(box.distanceMeters))
           : undefined,
-      })),
+      }));
+    },
     [origin?.lat, origin?.lng, t],
   );
 

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {ListCard, SyncMarker} from '../../../components';
@@ -42,7 +43,7 @@ export async function loadTicketItems(
   });
 }
 
-export function TicketCard({ticket}: {ticket: TicketListItem}) {
+export const TicketCard = memo(({ticket}: {ticket: TicketListItem}) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDateTime} = useFormatter();
@@ -71,4 +72,4 @@ export function TicketCard({ticket}: {ticket: TicketListItem}) {
       onPress={() => navigation.navigate('TicketDetail', {ticketId: ticket.id})}
     />
   );
-}
+});
