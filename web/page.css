@@ -46,6 +46,11 @@ body {
   display: flex;
 }
 
+/* Otherwise each navigation restyles every covered screen. Scroll positions are kept. */
+[aria-hidden='true'] [data-screen] {
+  content-visibility: hidden;
+}
+
 #https-required {
   padding: 48px 24px;
   text-align: center;

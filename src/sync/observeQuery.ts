@@ -13,6 +13,8 @@ export interface QueryObserver<Value> {
   onError(error: unknown): void;
   /** Keeps the last result on disk and delivers it first. It must be small and hold no secret. */
   storageKey?: string;
+  /** Awaited between a change and the run that it causes. */
+  waitBeforeRerun?(): Promise<void>;
 }
 
 /** Wraps `reader` to add each collection that it reads to `names`. */
@@ -39,7 +41,7 @@ function trackCollections(
 export function observeQuery<Value>(
   {replica, environment}: SyncContext,
   query: RecordQuery<Value>,
-  {onResult, onError, storageKey}: QueryObserver<Value>,
+  {onResult, onError, storageKey, waitBeforeRerun}: QueryObserver<Value>,
 ): Unsubscribe {
   const readCollections = new Set<CollectionName>();
   let isActive = true;
@@ -89,10 +91,16 @@ export function observeQuery<Value>(
     isRunning = false;
   }
 
+  async function rerunQuery() {
+    isRunning = true;
+    await waitBeforeRerun?.();
+    await runWhileStale();
+  }
+
   const unsubscribe = replica.subscribe(changedCollections => {
     isStale ||= changedCollections.some(name => readCollections.has(name));
-    if (!isRunning) {
-      void runWhileStale();
+    if (isStale && !isRunning) {
+      void rerunQuery();
     }
   });
   if (storageKey) {

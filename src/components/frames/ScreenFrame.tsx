@@ -4,6 +4,9 @@ import {createStyles} from '../../theme/createStyles';
 import {SyncBanner} from './SyncBanner';
 import {useScreenInsets} from './useScreenInsets';
 
+/** Becomes `data-screen` in a browser, where web/page.css skips covered screens. */
+const SCREEN_MARKER = {dataSet: {screen: ''}};
+
 interface ScreenFrameProps {
   header: ReactNode;
   /** Lifts the desk's width limit, for maps. */
@@ -19,6 +22,7 @@ export function ScreenFrame({header, isFullWidth, children}: ScreenFrameProps) {
     // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View
+        {...SCREEN_MARKER}
         style={[
           styles.content,
           !isFullWidth && styles.limited,

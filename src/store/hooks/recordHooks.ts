@@ -1,4 +1,11 @@
-import {useCallback, useEffect, useState, type DependencyList} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type DependencyList,
+} from 'react';
 import type {
   CollectionName,
   FilterFieldOf,
@@ -19,6 +26,9 @@ interface QueryResult<Value> {
   error?: unknown;
 }
 
+/** Lets a screen postpone the reruns of every query inside it. */
+export const RerunDelayContext = createContext(async () => {});
+
 /**
  * A live query over the cache with the queued changes laid over it. While new
  * `deps` load, `data` is the previous result. Errors go to the error boundary.
@@ -29,6 +39,7 @@ export function useRecordQuery<Value>(
   {storageKey}: {storageKey?: string} = {},
 ): QueryState<Value> {
   const workspace = useWorkspace();
+  const waitBeforeRerun = useContext(RerunDelayContext);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- The caller lists the dependencies.
   const query = useCallback((reader: LocalReader) => runQuery(reader), deps);
   const [result, setResult] = useState<QueryResult<Value>>({});
@@ -37,6 +48,7 @@ export function useRecordQuery<Value>(
     () =>
       workspace.observeQuery(query, {
         storageKey,
+        waitBeforeRerun,
         // A rerun with the same value keeps the state, so nothing renders.
         onResult: data =>
           setResult(previous =>
@@ -46,7 +58,7 @@ export function useRecordQuery<Value>(
           ),
         onError: error => setResult({query, error}),
       }),
-    [workspace, query, storageKey],
+    [workspace, query, storageKey, waitBeforeRerun],
   );
 
   if (result.error) {
