@@ -1,3 +1,4 @@
+export {Deferred} from './basics/Deferred';
 export {Gradient} from './basics/Gradient';
 export {Icon, type IconName} from './basics/Icon';
 export {IconTile} from './basics/IconTile';

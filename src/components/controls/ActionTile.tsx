@@ -1,8 +1,8 @@
-import {ActivityIndicator} from 'react-native-paper';
 import {createStyles} from '../../theme/createStyles';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
+import {Spinner} from '../feedback/Spinner';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
 interface ActionTileProps extends PressProps {
@@ -33,7 +33,7 @@ export function ActionTile({
       onPress={handlePress}
       style={[styles.tile, isDisabled && styles.disabled]}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden size={22} />
+        <Spinner size={22} />
       ) : (
         <Icon name={icon} size={22} tone={tone} />
       )}

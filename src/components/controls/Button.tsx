@@ -5,7 +5,6 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import type {Tone} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
@@ -13,6 +12,7 @@ import {Icon, type IconName} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
+import {Spinner} from '../feedback/Spinner';
 import {isDoubleTap, type Tap} from './isDoubleTap';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
@@ -87,7 +87,7 @@ export function Button({
       ]}
       dimsWhenDisabled={false}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden size={18} color={color} />
+        <Spinner size={18} color={color} />
       ) : (
         icon && <Icon name={icon} color={color} />
       )}

@@ -1,11 +1,11 @@
 import {useContext} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import type {Tone} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Touchable} from '../basics/Touchable';
+import {Spinner} from '../feedback/Spinner';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
@@ -43,7 +43,7 @@ export function IconButton({
       style={[styles.target, isFloating && styles.floating, style]}>
       <View style={[styles.face, isOnHeader && styles.headerFace]}>
         {isBusy ? (
-          <ActivityIndicator aria-hidden size={20} color={color} />
+          <Spinner size={20} color={color} />
         ) : (
           <Icon name={icon} size={22} color={color} />
         )}

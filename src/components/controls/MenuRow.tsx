@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
-import {ActivityIndicator, Switch} from 'react-native-paper';
+import {Switch} from 'react-native-paper';
 import type {Tone} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
@@ -8,6 +8,7 @@ import {Icon, type IconName} from '../basics/Icon';
 import {IconTile} from '../basics/IconTile';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
+import {Spinner} from '../feedback/Spinner';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
 interface RowLabelProps {
@@ -72,7 +73,7 @@ export function MenuRow({
         trailing
       )}
       {isBusy ? (
-        <ActivityIndicator aria-hidden size={20} />
+        <Spinner size={20} />
       ) : (
         hasChevron && <Icon name="chevron-right" />
       )}

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import type {Tone} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Button, type ButtonProps} from '../controls/Button';
+import {Spinner} from './Spinner';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -55,7 +55,7 @@ export function LoadingState({message}: {message?: string}) {
 
   return (
     <View role="status" style={styles.container}>
-      <ActivityIndicator aria-hidden size={36} />
+      <Spinner size={36} />
       <Text color="label" align="center">
         {message ?? t('common.loading')}
       </Text>

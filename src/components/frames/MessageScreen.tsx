@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {displayName} from '../../../app.json';
 import {useIsOnline, useSyncStatus} from '../../store/hooks';
+import {Deferred} from '../basics/Deferred';
 import {
   EmptyState,
   LoadingState,
@@ -24,10 +25,13 @@ export function MissingRecordScreen({isLoading}: {isLoading?: boolean}) {
   const {progress, isSyncing} = useSyncStatus();
 
   if (isLoading || (isOnline && (progress !== null || isSyncing))) {
+    // A record that is in memory arrives before this frame would be painted.
     return (
-      <DetailScreen title={displayName}>
-        <LoadingState />
-      </DetailScreen>
+      <Deferred>
+        <DetailScreen title={displayName}>
+          <LoadingState />
+        </DetailScreen>
+      </Deferred>
     );
   }
   return (

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useIsOnline, useSyncNow, useSyncStatus} from '../../store/hooks';
+import {useIsOnline, useSyncNow, useSyncProgress} from '../../store/hooks';
 import {createStyles} from '../../theme/createStyles';
 import {Column} from '../basics/layout';
 import {Button} from '../controls/Button';
@@ -49,7 +49,7 @@ function EmptyList({
   ...emptyProps
 }: EmptyStateProps & {isLoading?: boolean}) {
   const isOnline = useIsOnline();
-  const isFirstSync = useSyncStatus().progress !== null;
+  const isFirstSync = useSyncProgress() !== null;
   return isLoading || (isFirstSync && isOnline) ? (
     <LoadingState />
   ) : (

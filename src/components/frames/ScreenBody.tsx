@@ -2,6 +2,7 @@ import {createContext, useState, type ReactNode} from 'react';
 import {Dimensions, ScrollView, View} from 'react-native';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
+import {Deferred} from '../basics/Deferred';
 import {Column} from '../basics/layout';
 import {ScrollToFieldContext, useScrollToField} from './useScrollToField';
 
@@ -71,7 +72,9 @@ export function ScreenBody({
             {children}
           </Column>
           {aside ? (
-            <Column style={hasTwoColumns && styles.asideColumn}>{aside}</Column>
+            <Column style={hasTwoColumns && styles.asideColumn}>
+              <Deferred>{aside}</Deferred>
+            </Column>
           ) : null}
         </ScrollToFieldContext>
       </View>

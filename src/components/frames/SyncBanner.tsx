@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useIsDesk} from '../../navigation/LayoutProvider';
-import {useIsOnline, useSyncStatus} from '../../store/hooks';
+import {useIsOnline, useSyncProgress} from '../../store/hooks';
 import {createStyles} from '../../theme/createStyles';
 import {Column} from '../basics/layout';
 import {Text} from '../basics/Text';
@@ -15,7 +15,7 @@ export function SyncBanner() {
   const isFocused = useIsFocused();
   const isDesk = useIsDesk();
   const isOnline = useIsOnline();
-  const {progress} = useSyncStatus();
+  const progress = useSyncProgress();
 
   if ((isDesk && !isFocused) || (isOnline && progress === null)) {
     return null;

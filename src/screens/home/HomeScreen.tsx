@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ListScreen, Row} from '../../components';
+import {Deferred, ListScreen, Row} from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {useCompany, useOperator, usePermission} from '../../store/hooks';
@@ -53,8 +53,16 @@ export function HomeScreen() {
       headerAction={<HeaderBell />}
       title={t(`home.greetings.${dayPeriod}`, {name: firstName})}
       subtitle={`${company.name} · ${formatDatePattern(today, 'EEE d MMM')}`}>
-      {canViewDashboard && <Indicators today={today} />}
-      <MyDaySection />
+      {canViewDashboard ? (
+        <>
+          <Indicators today={today} />
+          <Deferred>
+            <MyDaySection />
+          </Deferred>
+        </>
+      ) : (
+        <MyDaySection />
+      )}
     </ListScreen>
   );
 }

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Ticket} from '../../../domain/tickets/records';
 import {isFinished, toWorkOrder} from '../../../domain/workOrders/workOrder';
 import {
+  Deferred,
   DetailScreen,
   MissingRecordScreen,
   SectionCard,
@@ -58,10 +59,12 @@ function TicketDetail({ticket}: {ticket: Ticket}) {
       <TicketDocumentsCard ticket={ticket} />
       <CollectedInfoCard ticket={ticket} />
       <TicketFactsCard ticket={ticket} />
-      <PhotosCard workOrder={workOrder} />
-      <TicketMaterialsCard ticket={ticket} />
-      <SignatureCard parentId={ticket.id} kind="signature" />
-      <SignatureCard parentId={ticket.id} kind="contract_signature" />
+      <Deferred>
+        <PhotosCard workOrder={workOrder} />
+        <TicketMaterialsCard ticket={ticket} />
+        <SignatureCard parentId={ticket.id} kind="signature" />
+        <SignatureCard parentId={ticket.id} kind="contract_signature" />
+      </Deferred>
     </DetailScreen>
   );
 }

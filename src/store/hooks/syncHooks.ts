@@ -32,6 +32,11 @@ export function useSyncStatus() {
   return useAppSelector(selectSyncStatus);
 }
 
+/** From 0 to 1 during a full pull, else null. Unlike the whole status, a save does not change it. */
+export function useSyncProgress(): number | null {
+  return useAppSelector(state => state.sync.progress);
+}
+
 export function useSyncNow() {
   return useWorkspace().syncNow;
 }

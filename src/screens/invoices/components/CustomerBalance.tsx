@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatMoney} from '../../../../domain/invoices/money';
 import {Text} from '../../../components';
@@ -7,7 +6,7 @@ import {
   useCompany,
   usePermission,
   useRecordQuery,
-  useSyncStatus,
+  useSyncProgress,
 } from '../../../store/hooks';
 import {queryBalance} from '../queries';
 
@@ -15,8 +14,7 @@ interface CustomerBalanceProps {
   customerId: string;
 }
 
-/** Memoized, because its parent renders on every change of the sync status. */
-const BalanceText = memo(({customerId}: CustomerBalanceProps) => {
+function BalanceText({customerId}: CustomerBalanceProps) {
   const {t} = useTranslation();
   const {formatDate, getToday} = useFormatter();
   const company = useCompany();
@@ -47,12 +45,12 @@ const BalanceText = memo(({customerId}: CustomerBalanceProps) => {
       {t('invoices.balance.due', {amount, date: formatDate(balance.dueDate)})}
     </Text>
   );
-});
+}
 
 /** What the customer owes, in one line. It is hidden until a full pull has brought every invoice. */
 export function CustomerBalance({customerId}: CustomerBalanceProps) {
   const canView = usePermission('invoice.view');
-  const {progress} = useSyncStatus();
+  const progress = useSyncProgress();
   return canView && progress === null ? (
     <BalanceText customerId={customerId} />
   ) : null;

@@ -2,7 +2,7 @@
 import {useEffect, useMemo} from 'react';
 import {useDevice} from '../../../device/DeviceProvider';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useSettings, useSyncStatus, useWorkspace} from '../../../store/hooks';
+import {useSettings, useSyncProgress, useWorkspace} from '../../../store/hooks';
 import {createNotificationTracker} from '../createNotificationTracker';
 import {useNotifications} from '../hooks/useNotifications';
 import {
@@ -18,7 +18,7 @@ export function NotificationPresenter() {
   const showNotifications = useShowNotifications();
   const enabledKinds = useSettings().notifications;
   // A full pull arrives in pages, each of which would otherwise be shown separately.
-  const isFullPullRunning = useSyncStatus().progress !== null;
+  const isFullPullRunning = useSyncProgress() !== null;
   const tracker = useMemo(
     () => createNotificationTracker(localValues),
     [localValues],
