@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, type ButtonProps} from '../controls/Button';
 import {Dialog} from '../dialogs/Dialog';
@@ -6,38 +7,47 @@ import {Notice} from '../feedback/Notice';
 import {DetailScreen, type DetailScreenProps} from '../frames/DetailScreen';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import type {FormActions} from './useAppForm';
+import type {AppForm} from './useAppForm';
 
-interface FormProps {
-  form: FormActions;
+interface FormProps<Values extends FieldValues> {
+  form: AppForm<Values>;
   /** Overrides of the submit button, which is labelled "Save" by default. */
   submit?: Partial<Omit<ButtonProps, 'onPress'>>;
 }
 
-export function SubmitButton({form, submit}: FormProps) {
+export function SubmitButton<Values extends FieldValues>({
+  form,
+  submit,
+}: FormProps<Values>) {
   const {t} = useTranslation();
+  // Subscribed here, so that the start of a save renders only this button.
+  const {isSubmitting} = useFormState({control: form.control});
   return (
     <Button
       label={t('common.save')}
       {...submit}
-      isLoading={form.isSubmitting}
+      isLoading={isSubmitting}
       onPress={form.submit}
     />
   );
 }
 
 /** The failure that belongs to no field. `FormScreen` and `FormDialog` include it. */
-export function FormError({form}: {form: FormActions}) {
+export function FormError<Values extends FieldValues>({
+  form,
+}: {
+  form: AppForm<Values>;
+}) {
   return form.errorMessage ? (
     <Notice tone="red" icon="error" message={form.errorMessage} />
   ) : null;
 }
 
-export function FormScreen({
+export function FormScreen<Values extends FieldValues>({
   form,
   submit,
   ...screenProps
-}: FormProps & Omit<DetailScreenProps, 'actions' | 'banner'>) {
+}: FormProps<Values> & Omit<DetailScreenProps, 'actions' | 'banner'>) {
   const {t} = useTranslation();
   const isDesk = useIsDesk();
   const navigation = useAppNavigation();
@@ -62,7 +72,8 @@ export function FormScreen({
   );
 }
 
-interface FormDialogProps extends FormProps {
+interface FormDialogProps<Values extends FieldValues>
+  extends FormProps<Values> {
   title: string;
   cancelLabel?: string;
   onDismiss: () => void;
@@ -70,14 +81,14 @@ interface FormDialogProps extends FormProps {
 }
 
 /** Mount it, together with its form hook, only while it is open. */
-export function FormDialog({
+export function FormDialog<Values extends FieldValues>({
   form,
   submit,
   title,
   cancelLabel,
   onDismiss,
   children,
-}: FormDialogProps) {
+}: FormDialogProps<Values>) {
   const {t} = useTranslation();
 
   function requestDismiss() {

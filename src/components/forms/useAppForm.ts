@@ -25,19 +25,13 @@ export interface AppFormOptions<Values extends FieldValues, Saved> {
   resetsAfterSave?: boolean;
 }
 
-/** What a form's frame needs, whatever its values are. */
-export interface FormActions {
+export interface AppForm<Values extends FieldValues>
+  extends UseFormReturn<Values> {
   submit: () => Promise<void>;
-  isSubmitting: boolean;
   /** The last failure, unless every part of it is shown beside a field. */
   errorMessage: string | undefined;
   /** Resolves to true when nothing is unsaved or the user agrees to lose it. */
   confirmLeave: () => Promise<boolean>;
-}
-
-export interface AppForm<Values extends FieldValues>
-  extends UseFormReturn<Values>,
-    FormActions {
   /** The names of the mounted fields, in display order. */
   mountedFields: Set<FieldPath<Values>>;
 }
@@ -54,7 +48,7 @@ export function useAppForm<Values extends FieldValues, Saved>({
   const form = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
   });
-  const {isDirty, isSubmitting, errors} = form.formState;
+  const {isDirty, errors} = form.formState;
   const [mountedFields] = useState(() => new Set<FieldPath<Values>>());
   // A ref, because a second tap or Enter can arrive before the next render.
   const phase = useRef<'editing' | 'submitting' | 'saved'>('editing');
@@ -104,7 +98,9 @@ export function useAppForm<Values extends FieldValues, Saved>({
     }
     phase.current = 'submitting';
     // A stale error on a field that has since unmounted would block the submit.
-    form.clearErrors();
+    if (Object.keys(errors).length > 0) {
+      form.clearErrors();
+    }
     try {
       await form.handleSubmit(saveValues)();
     } finally {
@@ -117,7 +113,6 @@ export function useAppForm<Values extends FieldValues, Saved>({
   return {
     ...form,
     submit,
-    isSubmitting,
     errorMessage: errors.root?.message,
     confirmLeave,
     mountedFields,
