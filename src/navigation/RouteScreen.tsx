@@ -1,4 +1,4 @@
-import {useContext} from 'react';
+import {memo, useContext} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {RerunDelayContext} from '../store/hooks';
 import {CrashScreen, NoPermissionScreen} from './fallbackScreens';
@@ -7,7 +7,7 @@ import {RouteTableContext, useCanOpen} from './useCanOpen';
 import {useCoveredListDelay} from './useCoveredListDelay';
 
 /** Renders a route's screen behind its permission check and its own error boundary. */
-export function RouteScreen({route}: {route: {name: string; params?: object}}) {
+function RouteScreenView({route}: {route: {name: string; params?: object}}) {
   const definition = useContext(RouteTableContext)[route.name];
   const canOpen = useCanOpen();
   const waitWhileCovered = useCoveredListDelay(route.name);
@@ -23,3 +23,6 @@ export function RouteScreen({route}: {route: {name: string; params?: object}}) {
     </ErrorBoundary>
   );
 }
+
+/** Memoized, so that switching tabs renders neither tab's content again. */
+export const RouteScreen = memo(RouteScreenView);
