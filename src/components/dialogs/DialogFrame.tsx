@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -14,8 +13,8 @@ import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {ButtonRow} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
-import {ToastHost} from '../feedback/ToastHost';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
+import {ModalLayer} from './ModalLayer';
 
 export interface DialogFrameProps {
   title: string;
@@ -43,13 +42,7 @@ export function DialogFrame({
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onDismiss}>
+    <ModalLayer label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           accessible={false}
@@ -99,8 +92,7 @@ export function DialogFrame({
           </View>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -95,8 +95,7 @@ export function ConfirmProvider({children}: {children: ReactNode}) {
 
 /**
  * Draws the pending question if this is the most recently mounted outlet. Each
- * open dialog mounts one, because iOS presents a modal over another only when
- * it is nested inside it.
+ * open dialog mounts one, because iOS cannot present two sibling modals.
  */
 export function ConfirmOutlet() {
   const {t} = useTranslation();
