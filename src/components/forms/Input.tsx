@@ -61,6 +61,8 @@ export function Input({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
+          // iOS moves a multiline input clear of the keyboard only if it does not scroll itself.
+          scrollEnabled={inputProps.numberOfLines !== undefined}
           {...INPUT_KINDS[kind]}
           {...inputProps}
           onFocus={event => {
