@@ -8,17 +8,30 @@ const INSTALL_MARKER_KEY = 'isInstalled';
 /** Android rejects an empty username. */
 const USERNAME = 'lastspan';
 
-async function readSecret(service: string): Promise<string | null> {
+const MAX_READ_ATTEMPTS = 3;
+const RETRY_DELAY_MS = 300;
+
+/**
+ * Null makes the caller replace the secret, and with it the key of unsent work.
+ * Android reports a busy keystore and a lost key alike, so a failure is retried.
+ */
+async function readSecret(
+  service: string,
+  attempt = 1,
+): Promise<string | null> {
   try {
     const credentials = await Keychain.getGenericPassword({service});
     return credentials ? credentials.password : null;
   } catch (error) {
-    // A locked keychain is temporary: null would make the caller replace the secret.
     const {code} = error as {code?: string};
     if (code === Keychain.ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED) {
-      throw error;
+      throw error; // The keychain is locked, which is temporary.
     }
-    return null;
+    if (attempt === MAX_READ_ATTEMPTS) {
+      return null;
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, RETRY_DELAY_MS));
+    return readSecret(service, attempt + 1);
   }
 }
 

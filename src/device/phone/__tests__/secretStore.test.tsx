@@ -32,10 +32,19 @@ test('a reinstall discards the secrets that iOS kept', async () => {
   expect(await launchStore().get('token')).toBeNull();
 });
 
+test('a transient keystore failure does not lose the secret', async () => {
+  await launchStore().set('key', 'def');
+  Keychain.getGenericPassword.mockRejectedValueOnce(new Error('System error'));
+  expect(await launchStore().get('key')).toBe('def');
+});
+
 test('a secret that cannot be decrypted reads as absent', async () => {
-  Keychain.getGenericPassword.mockRejectedValueOnce(
-    new Error('Decryption failed'),
-  );
+  await launchStore().set('token', 'abc');
+  const error = new Error('Decryption failed');
+  Keychain.getGenericPassword
+    .mockRejectedValueOnce(error)
+    .mockRejectedValueOnce(error)
+    .mockRejectedValueOnce(error);
   expect(await launchStore().get('token')).toBeNull();
 });
 
