@@ -3,6 +3,7 @@ import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {RecordSet} from '../../domain/core/collections';
 import {deriveId} from '../../domain/core/ids';
+import {RecentChanges} from '../../server/sync/RecentChanges';
 import {generateProvider} from '../demo/generateProvider';
 import {MemoryDevice} from '../memoryDevice/MemoryDevice';
 import {
@@ -112,6 +113,8 @@ export async function startWorld() {
     /** Returns the server and the devices to their initial state. */
     async reset() {
       await restoreBaseline(pool);
+      // The restore rewinds rows within one epoch, which the server cannot detect.
+      server.context.recentChanges = new RecentChanges(server.context.records);
       if (++scheduleCount % SCHEDULES_PER_VACUUM === 0) {
         await pool.query('vacuum');
       }
