@@ -17,7 +17,7 @@ import {
   SERVICE_PROFILES,
   type OnuConfiguration,
   type SimulatedPlant,
-} from './simulatedPlant';
+} from './SimulatedPlant';
 
 const HOST_NAME = 'MA5800-X7';
 const UNKNOWN_COMMAND = "  % Unknown command, the error locates at '^'";

@@ -1,5 +1,5 @@
 import {formatOnuSerialAsHex} from '../../domain/ftth/onuSerial';
-import type {OnuConfiguration, OnuView, PhysicalOnu} from './simulatedPlant';
+import type {OnuConfiguration, OnuView, PhysicalOnu} from './SimulatedPlant';
 
 const RULE = `  ${'-'.repeat(77)}`;
 const TIMESTAMP = '2025-03-04 08:41:24';

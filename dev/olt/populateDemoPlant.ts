@@ -6,7 +6,7 @@ import type {RecordStore} from '../../server/database/recordStore';
 import {formatOwnerLabel} from '../../server/olt/provisionOnu';
 import {getDemoOperatorId} from '../demo/admin';
 import {DEMO_VLAN} from '../demo/ftth';
-import type {PhysicalOnu} from './simulatedPlant';
+import type {PhysicalOnu} from './SimulatedPlant';
 import type {SimulatedOlt} from './startSimulatedOlt';
 
 const BOXES_PER_PON_PORT = 4;

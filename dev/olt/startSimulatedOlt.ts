@@ -4,7 +4,7 @@ import {createServer, type AddressInfo, type Socket} from 'node:net';
 import {Server, type Connection, type ServerChannel} from 'ssh2';
 import type {OltSettings} from '../../server/olt/connectToOlt';
 import {createHuaweiCli} from './huaweiCli';
-import {SimulatedPlant} from './simulatedPlant';
+import {SimulatedPlant} from './SimulatedPlant';
 import {serveTerminal, type TerminalBehavior} from './simulatedTerminal';
 import {createZteCli} from './zteCli';
 

@@ -3,7 +3,7 @@ import {
   type CommandRule,
   type SimulatedCli,
 } from './simulatedCli';
-import type {OnuConfiguration, OnuView, SimulatedPlant} from './simulatedPlant';
+import type {OnuConfiguration, OnuView, SimulatedPlant} from './SimulatedPlant';
 import {
   createManagementRules,
   createOnuRules,

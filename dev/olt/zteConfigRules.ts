@@ -4,7 +4,7 @@ import {
   SERVICE_PROFILES,
   type OnuConfiguration,
   type SimulatedPlant,
-} from './simulatedPlant';
+} from './SimulatedPlant';
 
 export const INVALID_INPUT =
   "%Error 20202: Invalid input detected at '^' marker.Invalid parameter";

@@ -1,4 +1,4 @@
-import type {OnuConfiguration, OnuView, PhysicalOnu} from './simulatedPlant';
+import type {OnuConfiguration, OnuView, PhysicalOnu} from './SimulatedPlant';
 
 export const EMPTY_RESULT =
   '%Code 32310-GPONSRV : No related information to show.';

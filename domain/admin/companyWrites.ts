@@ -1,11 +1,10 @@
 import {z} from 'zod';
+import {isTimeZone} from '../core/dates';
 import {defineWrite} from '../core/defineWrite';
 import {createLineSchema, createTextSchema, idSchema} from '../core/fields';
 import {accept} from '../core/result';
-import {isTimeZone} from '../invoices/dates';
-import {LANGUAGES} from './records';
+import {LANGUAGES, MAX_CONTRACT_LENGTH} from './records';
 
-export const MAX_CONTRACT_LENGTH = 50_000;
 export const MAX_LOGO_BYTES = 1_000_000;
 
 /** A language with an optional region, such as `es` or `pt-BR`. */

@@ -6,6 +6,8 @@ import {PERMISSIONS, type Actor} from '../core/permissions';
 /** A server holds one company, always under this id. */
 export const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
 
+export const MAX_CONTRACT_LENGTH = 50_000;
+
 export const LANGUAGES = ['en', 'es', 'pt-BR'] as const;
 export type Language = (typeof LANGUAGES)[number];
 

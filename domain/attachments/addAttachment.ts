@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Company} from '../admin/records';
+import {checkCoordinatePair} from '../core/checkCoordinatePair';
 import {defineWrite} from '../core/defineWrite';
 import {
   idSchema,
@@ -72,8 +73,9 @@ export const addAttachment = defineWrite({
     if (!isPermitted) {
       return refuse('forbidden');
     }
-    if ((lat === null) !== (lng === null)) {
-      return refuse('required', {field: lat === null ? 'lat' : 'lng'});
+    const coordinateRefusal = checkCoordinatePair(input);
+    if (coordinateRefusal) {
+      return coordinateRefusal;
     }
     if (kind === 'photo' && photoCount >= MAX_PHOTO_COUNT) {
       return refuse('too_many_photos', {params: {max: MAX_PHOTO_COUNT}});

@@ -1,13 +1,12 @@
 import {adminEndpoints} from '../admin/endpoints';
 import {attachmentEndpoints} from '../attachments/endpoints';
+import {authEndpoints} from '../auth/endpoints';
 import {documentEndpoints} from '../documents/endpoints';
 import {ftthEndpoints} from '../ftth/endpoints';
 import {importEndpoints} from '../imports/endpoints';
 import {mapEndpoints} from '../map/endpoints';
 import {notificationEndpoints} from '../notifications/endpoints';
 import {routeEndpoints} from '../routes/endpoints';
-import {stockEndpoints} from '../stock/endpoints';
-import {authEndpoints} from '../auth/endpoints';
 import {syncEndpoints} from '../sync/endpoints';
 import type {AnyEndpoint} from './defineEndpoint';
 
@@ -23,5 +22,4 @@ export const ENDPOINTS: readonly AnyEndpoint[] = [
   ...mapEndpoints,
   ...notificationEndpoints,
   ...routeEndpoints,
-  ...stockEndpoints,
 ];

@@ -1,21 +1,18 @@
 /** The catalogue of expected failures. Nothing branches on message text. */
 import {adminProblems} from '../admin/problems';
 import {attachmentProblems} from '../attachments/problems';
-import {customerProblems} from '../customers/problems';
+import {authProblems} from '../auth/problems';
 import {documentProblems} from '../documents/problems';
 import {feasibilityProblems} from '../feasibility/problems';
 import {ftthProblems} from '../ftth/problems';
-import {historyProblems} from '../history/problems';
 import {importProblems} from '../imports/problems';
 import {invoiceProblems} from '../invoices/problems';
 import {loanProblems} from '../loans/problems';
 import {mapProblems} from '../map/problems';
-import {notificationProblems} from '../notifications/problems';
 import {routeProblems} from '../routes/problems';
-import {serviceProblems} from '../services/problems';
 import {stockProblems} from '../stock/problems';
 import {ticketProblems} from '../tickets/problems';
-import {authProblems} from '../auth/problems';
+import {workOrderProblems} from '../workOrders/problems';
 import type {AnyRecord} from './collections';
 
 /** The API's `title` for each code. The app has its own translated wording. */
@@ -36,6 +33,10 @@ export const PROBLEM_TITLES = {
   invalid_characters: 'The text contains NUL or an unpaired surrogate.',
   invalid_date: 'The value is not a valid date between 1970 and 2999.',
   invalid_email: 'The value is not an e-mail address.',
+  invalid_coordinates: 'The text is not one latitude and one longitude.',
+  coordinates_out_of_range:
+    'The latitude exceeds 90 or the longitude exceeds 180.',
+  link_without_coordinates: 'The URL contains no coordinates.',
   too_long: 'The value is longer than max.',
   below_minimum: 'The value is less than min.',
   above_maximum: 'The value is greater than max.',
@@ -43,20 +44,17 @@ export const PROBLEM_TITLES = {
   ...authProblems,
   ...adminProblems,
   ...attachmentProblems,
-  ...customerProblems,
   ...documentProblems,
   ...feasibilityProblems,
   ...ftthProblems,
-  ...historyProblems,
   ...importProblems,
   ...invoiceProblems,
   ...loanProblems,
   ...mapProblems,
-  ...notificationProblems,
   ...routeProblems,
-  ...serviceProblems,
   ...stockProblems,
   ...ticketProblems,
+  ...workOrderProblems,
 };
 
 export type ProblemCode = keyof typeof PROBLEM_TITLES;

@@ -1,8 +1,8 @@
 import {z} from 'zod';
+import {checkCoordinatePair} from '../core/checkCoordinatePair';
 import {defineWrite} from '../core/defineWrite';
 import {idSchema} from '../core/fields';
 import {accept} from '../core/result';
-import {checkCoordinatePair} from './checkCoordinatePair';
 import {customerFields} from './fields';
 
 /** A repeated document number is accepted: one person may hold several accounts. */

@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {LANGUAGES} from '../admin/records';
+import {LANGUAGES, MAX_CONTRACT_LENGTH} from '../admin/records';
+import {isTimeZone} from '../core/dates';
 import {allowWith, defineCollection} from '../core/defineCollection';
 import {
   createLineSchema,
@@ -9,9 +10,6 @@ import {
   recordShape,
 } from '../core/fields';
 import {hasPermission, type Permission} from '../core/permissions';
-import {isTimeZone} from '../invoices/dates';
-
-export const MAX_CONTRACT_LENGTH = 50000;
 
 /** A document's id is that of its invoice, contract signature or ticket. */
 export const DOCUMENT_TYPES = ['invoice', 'contract', 'visit_report'] as const;

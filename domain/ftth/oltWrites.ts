@@ -77,7 +77,7 @@ function checkOlt(olt: Draft<'olts'>, olts: Olt[]): Refusal | undefined {
   if (emptyField) {
     return refuse('required', {field: emptyField});
   }
-  // Conversations are serialized by OLT id, so one device needs one record.
+  // SSH sessions are serialized by OLT id, so one device needs one record.
   const isAddressTaken = otherOlts.some(
     other =>
       ![olt.vendor, other.vendor].includes('manual') &&

@@ -1,9 +1,9 @@
-/** Failures of a conversation with an OLT. `detail` holds a serial, a profile or one reply line. */
+/** Failures of a session with an OLT. `detail` holds a serial, a profile or one reply line. */
 const oltProblems = {
   olt_unreachable: 'The OLT refused or dropped the SSH connection.',
   olt_timeout: 'The OLT did not answer before the deadline.',
   olt_busy:
-    'The OLT is saving, at its session limit or in another conversation.',
+    'The OLT is saving, at its session limit or locked by another request.',
   olt_login_refused: 'The OLT refused the username or password.',
   olt_host_key_changed: 'The host key differs from the pinned key.',
   olt_algorithm_mismatch: 'The SSH handshake with the OLT failed.',

@@ -1,8 +1,8 @@
 import {z} from 'zod';
+import {getDateInZone, getNoonInZone} from '../core/dates';
 import {defineWrite} from '../core/defineWrite';
 import {createLineSchema, dateSchema, idSchema} from '../core/fields';
 import {accept, refuse} from '../core/result';
-import {getDateInZone, getNoonInZone} from './dates';
 import {PAYMENT_METHODS} from './records';
 import {checkUnpaid, loadInvoice} from './rules';
 

@@ -1,12 +1,15 @@
 /** The fields and checks that several invoice writes share. */
 import {z} from 'zod';
+import {getDateInZone, shiftDate} from '../core/dates';
 import type {WriteContext} from '../core/defineWrite';
 import {createTextSchema} from '../core/fields';
 import type {RuleReader} from '../core/RecordReader';
 import {refuse, type Refusal} from '../core/result';
-import {getDateInZone, getEarliestDueDate, MAX_BACKDATE_DAYS} from './dates';
 import {MAX_AMOUNT} from './money';
 import type {Invoice} from './records';
+
+/** An operator may set a due date at most this many days in the past. */
+const MAX_BACKDATE_DAYS = 30;
 
 export const amountSchema = z
   .int()
@@ -19,6 +22,10 @@ export const reversalReasonSchema = createTextSchema(500).min(1);
 
 export function loadInvoice(reader: RuleReader, {id}: {id: string}) {
   return reader.getRequired('invoices', id);
+}
+
+export function getEarliestDueDate(today: string): string {
+  return shiftDate(today, -MAX_BACKDATE_DAYS);
 }
 
 export function checkDueDate(

@@ -1,9 +1,9 @@
 import {z} from 'zod';
+import {checkCoordinatePair} from '../core/checkCoordinatePair';
 import {defineWrite} from '../core/defineWrite';
 import {idSchema} from '../core/fields';
 import {hasPermission} from '../core/permissions';
 import {accept, refuse} from '../core/result';
-import {checkCoordinatePair} from '../customers/checkCoordinatePair';
 import {serviceFields} from './fields';
 
 export const updateService = defineWrite({

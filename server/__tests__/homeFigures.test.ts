@@ -1,6 +1,6 @@
 import {generateProvider} from '../../dev/demo/generateProvider';
+import {getDateInZone, shiftDate} from '../../domain/core/dates';
 import {countCustomers, countOpenTickets} from '../../domain/home/figures';
-import {getDateInZone, shiftDate} from '../../domain/invoices/dates';
 import {filterInvoices, sumInvoices} from '../../domain/invoices/filters';
 import {buildInvoice} from './support/buildRecords';
 import {setUpTestServer} from './support/setUpTestServer';

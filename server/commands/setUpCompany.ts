@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {COMPANY_ID, LANGUAGES} from '../../domain/admin/records';
+import {isTimeZone} from '../../domain/core/dates';
 import type {DraftSet} from '../../domain/core/defineWrite';
 import {createLineSchema, emailSchema} from '../../domain/core/fields';
 import {createId} from '../../domain/core/ids';
 import {DEFAULT_GROUP_PERMISSIONS} from '../../domain/core/permissions';
-import {isTimeZone} from '../../domain/invoices/dates';
 import {isCurrency} from '../admin/regionalOptions';
 import {SetupError} from '../config/SetupError';
 import {changeRecords} from '../database/changeRecords';

@@ -4,12 +4,12 @@ import {
   findLatestAttachment,
   selectAttachments,
 } from '../../domain/attachments/selectAttachments';
+import {getDateInZone} from '../../domain/core/dates';
 import type {RecordReader} from '../../domain/core/RecordReader';
 import {accept, refuse, type Result} from '../../domain/core/result';
 import {trackReads} from '../../domain/core/trackReads';
 import {isReadingOfTicket, sortNewestFirst} from '../../domain/ftth/readings';
 import {sortHistory} from '../../domain/history/sortHistory';
-import {getDateInZone} from '../../domain/invoices/dates';
 import {getInvoiceStatus} from '../../domain/invoices/status';
 import type {Ticket} from '../../domain/tickets/records';
 import type {ServerContext} from '../context';

@@ -16,7 +16,7 @@ import {changeRecords} from '../database/changeRecords';
 import {matchField} from '../database/conditions';
 import type {RecordStore} from '../database/recordStore';
 import {readLineStatus, type LineStatus} from '../olt/readLineStatus';
-import {readFromOlt} from './oltConversation';
+import {readFromOlt} from './oltSession';
 
 const BASELINE_READING_COUNT = 100;
 

@@ -1,5 +1,5 @@
 /**
- * One conversation per OLT at a time. A PostgreSQL advisory lock excludes
+ * One session per OLT at a time. A PostgreSQL advisory lock excludes
  * other processes, and is released when its process dies. The lock has a
  * connection of its own, so slow OLTs cannot exhaust the request pool; a mutex
  * in front of it keeps that to one connection per OLT.
@@ -8,7 +8,7 @@ import {E_TIMEOUT, Mutex, withTimeout} from 'async-mutex';
 import type {ServerContext} from '../context';
 import {createPool} from '../database/connection';
 import {isLockFailure} from '../database/errors';
-import {OltError} from '../olt/oltError';
+import {OltError} from '../olt/OltError';
 
 const mutexesByOltId = new Map<string, Mutex>();
 

@@ -12,7 +12,7 @@ import type {
 } from '../../domain/ftth/records';
 import type {ServerContext} from '../context';
 import {changeRecords} from '../database/changeRecords';
-import type {OltError} from '../olt/oltError';
+import type {OltError} from '../olt/OltError';
 
 /** FTTH data as it was when its job started. */
 export type RequestedFtth = FtthData & {provisionJob: ProvisionJob};

@@ -9,9 +9,9 @@ import {findOtherHolderName} from '../../domain/ftth/splitterBox';
 import type {ServerContext} from '../context';
 import {matchField} from '../database/conditions';
 import {defineTask, type JobAttempt} from '../jobs/tasks';
-import {OltError} from '../olt/oltError';
+import {OltError} from '../olt/OltError';
 import {provisionOnu, type ProvisionOrder} from '../olt/provisionOnu';
-import {runOltConversation} from './oltConversation';
+import {runOltSession} from './oltSession';
 import {
   isAwaitingResult,
   recordFailure,
@@ -21,7 +21,7 @@ import {
   type RequestedFtth,
 } from './provisionStatus';
 
-const CONVERSATION_LIMITS = {waitTimeoutMs: 60_000, timeoutMs: 300_000};
+const SESSION_TIMEOUTS = {waitTimeoutMs: 60_000, timeoutMs: 300_000};
 
 /** With the job queue's backoff, a busy OLT is retried for about four minutes. */
 const MAX_ATTEMPTS = 6;
@@ -105,19 +105,17 @@ async function clearPreviousOlt(
   }
   await recordStep(context, ftth, 'clear_old_olt');
   const order = await buildOrder(context, ftth, olt);
-  await runOltConversation(
-    context,
-    {...CONVERSATION_LIMITS, oltId, signal},
-    driver => provisionOnu(driver, order, async () => {}),
+  await runOltSession(context, {...SESSION_TIMEOUTS, oltId, signal}, driver =>
+    provisionOnu(driver, order, async () => {}),
   );
 }
 
 async function executeRequest(ftth: RequestedFtth, attempt: JobAttempt) {
   const {context, signal} = attempt;
   const oltId = getProvisioningOltId(ftth);
-  await runOltConversation(
+  await runOltSession(
     context,
-    {...CONVERSATION_LIMITS, oltId, signal},
+    {...SESSION_TIMEOUTS, oltId, signal},
     async (driver, olt) => {
       await assertRequestIsValid(context, ftth, olt);
       const order = await buildOrder(context, ftth, olt);

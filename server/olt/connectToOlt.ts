@@ -1,11 +1,11 @@
 import type {Duplex} from 'node:stream';
 import {huaweiDialect} from './huawei/huaweiDialect';
-import {HuaweiDriver} from './huawei/huaweiDriver';
-import type {OltDriver, ProvisioningSettings} from './oltDriver';
-import {ShellSession} from './ssh/shellSession';
+import {HuaweiDriver} from './huawei/HuaweiDriver';
+import type {OltDriver, ProvisioningSettings} from './OltDriver';
+import {ShellSession} from './ssh/ShellSession';
 import {openSshConnection, type SshSettings} from './ssh/sshConnection';
 import {createZteDialect} from './zte/zteDialect';
-import {ZteDriver} from './zte/zteDriver';
+import {ZteDriver} from './zte/ZteDriver';
 
 export interface OltSettings extends SshSettings, ProvisioningSettings {
   vendor: 'huawei' | 'zte';

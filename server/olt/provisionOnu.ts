@@ -5,8 +5,8 @@
  */
 import {createHash} from 'node:crypto';
 import type {ProvisionStep} from '../../domain/ftth/records';
-import type {AuthorizedOnu, OltDriver, UnauthorizedOnu} from './oltDriver';
-import {assertReply, OltError} from './oltError';
+import type {AuthorizedOnu, OltDriver, UnauthorizedOnu} from './OltDriver';
+import {assertReply, OltError} from './OltError';
 
 interface TargetOnu {
   serial: string;

@@ -1,5 +1,5 @@
-import type {AuthorizedOnu, OltDriver, OnuSignal} from './oltDriver';
-import {OltError} from './oltError';
+import type {AuthorizedOnu, OltDriver, OnuSignal} from './OltDriver';
+import {OltError} from './OltError';
 
 export interface LineStatus {
   onu: AuthorizedOnu;

@@ -1,4 +1,4 @@
-import {assertReply} from './oltError';
+import {assertReply} from './OltError';
 
 export const HORIZONTAL_RULE = /^ *-{20,} *$/m;
 

@@ -8,7 +8,6 @@ import {importsModule} from './imports';
 import {mapModule} from './map';
 import {notificationsModule} from './notifications';
 import {routesModule} from './routes';
-import {stockModule} from './stock';
 import {syncModule} from './sync';
 
 const modules: readonly AreaModule[] = [
@@ -22,7 +21,6 @@ const modules: readonly AreaModule[] = [
   mapModule,
   notificationsModule,
   routesModule,
-  stockModule,
 ];
 
 export const HANDLERS = modules.flatMap(area => area.handlers ?? []);

@@ -12,10 +12,10 @@ import {
 } from '../../domain/ftth/provisioning';
 import type {Olt} from '../../domain/ftth/records';
 import {collectInfo} from '../ftth/collectInfo';
-import {readFromOlt} from '../ftth/oltConversation';
+import {readFromOlt} from '../ftth/oltSession';
 import {provisionTask} from '../ftth/provisionTask';
 import {enqueueJob} from '../jobs/tasks';
-import type {OltDriver} from '../olt/oltDriver';
+import type {OltDriver} from '../olt/OltDriver';
 import {defineEffect, type AreaModule} from './areaModule';
 import {implementEndpoint} from './implementEndpoint';
 

@@ -1,8 +1,8 @@
 import {createRuleRunner, NOW} from '../../core/__tests__/createRuleRunner';
+import {getDateInZone} from '../../core/dates';
 import {createId} from '../../core/ids';
 import {emailInvoice} from '../../documents/writes';
 import {createInvoice} from '../createInvoice';
-import {getDateInZone} from '../dates';
 import {recordPayment} from '../recordPayment';
 import {undoPayment, voidInvoice} from '../reversals';
 import {updateInvoice} from '../updateInvoice';

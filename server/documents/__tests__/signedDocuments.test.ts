@@ -1,4 +1,4 @@
-import {MAX_CONTRACT_LENGTH} from '../../../domain/documents/records';
+import {MAX_CONTRACT_LENGTH} from '../../../domain/admin/records';
 import {
   buildFtth,
   buildHistoryEntry,

@@ -2,8 +2,8 @@ import {createId} from '../../../domain/core/ids';
 import {buildMapFeature} from '../../__tests__/support/buildRecords';
 import {setUpTestServer} from '../../__tests__/support/setUpTestServer';
 import {startTestOlt} from '../../olt/__tests__/simulatorFixture';
-import {runOltConversation} from '../oltConversation';
 import {runWithAdvisoryLock} from '../oltLock';
+import {runOltSession} from '../oltSession';
 import {addLine, addNewLine, addOlt, PON_PORT} from './plantFixture';
 
 const server = setUpTestServer({LOG_LEVEL: 'silent'});
@@ -93,16 +93,16 @@ test('an OLT whose lock another database session holds is reported as busy', asy
   const options = {oltId: createId(), waitTimeoutMs: 100, timeoutMs: 20_000};
   await runWithAdvisoryLock(server.context, options, () =>
     expect(
-      runOltConversation(server.context, options, async () => {}),
+      runOltSession(server.context, options, async () => {}),
     ).rejects.toMatchObject({code: 'olt_busy'}),
   );
 });
 
-test('a conversation with a silent OLT ends at its timeout', async () => {
+test('a session with a silent OLT ends at its timeout', async () => {
   const olt = await addOlt(server);
   olt.behavior.findFault = () => 'hang';
   const options = {oltId: olt.id, waitTimeoutMs: 20_000, timeoutMs: 300};
   await expect(
-    runOltConversation(server.context, options, async () => {}),
+    runOltSession(server.context, options, async () => {}),
   ).rejects.toMatchObject({code: 'olt_timeout'});
 });

@@ -1,6 +1,6 @@
 import type {z} from 'zod';
 import type {Coordinates} from '../../../domain/core/geo';
-import {parseCoordinates} from '../../../domain/feasibility/parseCoordinates';
+import {parseCoordinates} from '../../../domain/core/parseCoordinates';
 import type {ImportField} from '../../../domain/imports/columns';
 import type {ServiceStatus} from '../../../domain/services/records';
 import {parseRowValue, RowRefusedError} from '../RowRefusedError';

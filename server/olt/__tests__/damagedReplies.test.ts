@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import * as huaweiReplies from '../../../dev/olt/huaweiReplies';
-import {LINE_PROFILES, SimulatedPlant} from '../../../dev/olt/simulatedPlant';
+import {LINE_PROFILES, SimulatedPlant} from '../../../dev/olt/SimulatedPlant';
 import * as zteReplies from '../../../dev/olt/zteReplies';
 import * as huawei from '../huawei/huaweiParsers';
 import {parsePortSummary} from '../huawei/huaweiSummaryParser';
-import {OltError} from '../oltError';
+import {OltError} from '../OltError';
 import * as zte from '../zte/zteParsers';
 
 const PON_PORT = '1/12/13';

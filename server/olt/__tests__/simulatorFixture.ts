@@ -4,7 +4,7 @@ import {
   type SimulatedOltOptions,
 } from '../../../dev/olt/startSimulatedOlt';
 import {connectToOlt, type OltSettings} from '../connectToOlt';
-import type {OltDriver} from '../oltDriver';
+import type {OltDriver} from '../OltDriver';
 
 const runningSimulators: SimulatedOlt[] = [];
 

@@ -1,6 +1,6 @@
-import {OltError} from '../oltError';
+import {OltError} from '../OltError';
 import {splitLines} from '../replyParsing';
-import type {ShellDialect} from '../ssh/shellSession';
+import type {ShellDialect} from '../ssh/ShellSession';
 
 /** Replies that are worded as failures but mean an empty result. */
 export const EMPTY_RESULTS = {

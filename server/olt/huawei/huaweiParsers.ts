@@ -4,8 +4,8 @@
  * returned as printed, in 16 characters.
  */
 import type {DownCause, OnuState} from '../../../domain/ftth/signalGrade';
-import type {ServicePort} from '../oltDriver';
-import {assertReply} from '../oltError';
+import type {ServicePort} from '../OltDriver';
+import {assertReply} from '../OltError';
 import {
   DOWN_CAUSE_PATTERN,
   HORIZONTAL_RULE,

@@ -1,5 +1,5 @@
 import type {OnuState} from '../../../domain/ftth/signalGrade';
-import {assertReply} from '../oltError';
+import {assertReply} from '../OltError';
 import {matchGroups, parseOptionalNumber} from '../replyParsing';
 import {parseDownCause, readTableRows} from './huaweiParsers';
 

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import type {Duplex} from 'node:stream';
 import {Client, type Algorithms, type ClientErrorExtensions} from 'ssh2';
-import {OltError} from '../oltError';
+import {OltError} from '../OltError';
 
 export interface SshSettings {
   host: string;

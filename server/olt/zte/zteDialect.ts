@@ -1,6 +1,6 @@
-import {OltError} from '../oltError';
+import {OltError} from '../OltError';
 import {splitLines} from '../replyParsing';
-import type {ShellDialect} from '../ssh/shellSession';
+import type {ShellDialect} from '../ssh/ShellSession';
 
 /** Worded as a failure, but means an empty result. Its number varies by firmware. */
 export const EMPTY_RESULT =

@@ -1,7 +1,7 @@
 /** Parsers for C300 and C320 replies. Each checks the format of every row and value it uses. */
 import type {DownCause, OnuState} from '../../../domain/ftth/signalGrade';
-import type {AuthorizedOnu, ServicePort, UnauthorizedOnu} from '../oltDriver';
-import {assertReply} from '../oltError';
+import type {AuthorizedOnu, ServicePort, UnauthorizedOnu} from '../OltDriver';
+import {assertReply} from '../OltError';
 import {
   DOWN_CAUSE_PATTERN,
   HORIZONTAL_RULE,

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {getEarliestDueDate, shiftDate} from '../../../domain/invoices/dates';
+import {shiftDate} from '../../../domain/core/dates';
 import {formatMoneyInput} from '../../../domain/invoices/money';
 import {parseMoney} from '../../../domain/invoices/parseMoney';
 import {createInvoice} from '../../../domain/invoices/createInvoice';
 import type {Invoice} from '../../../domain/invoices/records';
+import {getEarliestDueDate} from '../../../domain/invoices/rules';
 import {updateInvoice} from '../../../domain/invoices/updateInvoice';
 import {
   DateField,

@@ -1,7 +1,7 @@
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '../../../../domain/core/geo';
-import {parseCoordinates} from '../../../../domain/feasibility/parseCoordinates';
+import {parseCoordinates} from '../../../../domain/core/parseCoordinates';
 import {Input, useFormField, type FieldProps} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 

@@ -1,7 +1,7 @@
 import {Duplex} from 'node:stream';
 import {huaweiDialect} from '../huawei/huaweiDialect';
 import {command} from '../ssh/command';
-import {ShellSession} from '../ssh/shellSession';
+import {ShellSession} from '../ssh/ShellSession';
 
 /** Runs `display ont info` on a shell that prints `output` and then disconnects. */
 async function runWithOutput(output: string, receivedInput: string[] = []) {

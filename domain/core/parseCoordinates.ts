@@ -1,6 +1,6 @@
 /** Parses coordinates as they are copied from maps, messages and GPS units. */
-import type {Coordinates} from '../core/geo';
-import {accept, refuse, type Result} from '../core/result';
+import type {Coordinates} from './geo';
+import {accept, refuse, type Result} from './result';
 
 const MAX_INPUT_LENGTH = 2000;
 

@@ -1,4 +1,4 @@
-import {refuse, type Refusal} from '../core/result';
+import {refuse, type Refusal} from './result';
 
 /** Refuses a record that has only one of `lat` and `lng`. */
 export function checkCoordinatePair({

@@ -4,19 +4,19 @@ import type {Olt} from '../../domain/ftth/records';
 import type {ServerContext} from '../context';
 import {changeRecords} from '../database/changeRecords';
 import {connectToOlt} from '../olt/connectToOlt';
-import type {OltDriver} from '../olt/oltDriver';
-import {OltError} from '../olt/oltError';
+import type {OltDriver} from '../olt/OltDriver';
+import {OltError} from '../olt/OltError';
 import {runWithOltLock} from './oltLock';
 
 /** Covers the wait for the lock too, and leaves time to answer within the app's 20 s timeout. */
 const READ_TIMEOUT_MS = 16_000;
 const READ_LOCK_TIMEOUT_MS = 8_000;
 
-type Conversation<Value> = (driver: OltDriver, olt: Olt) => Promise<Value>;
+type OltOperation<Value> = (driver: OltDriver, olt: Olt) => Promise<Value>;
 
-interface ConversationOptions {
+interface SessionOptions {
   oltId: string;
-  /** The longest wait for another conversation to end. */
+  /** The longest wait for another session to end. */
   waitTimeoutMs: number;
   /** The longest total time, including that wait. */
   timeoutMs: number;
@@ -39,11 +39,11 @@ async function pinHostKey(
   );
 }
 
-async function logInAndConverse<Value>(
+async function connectAndRun<Value>(
   context: ServerContext,
   oltId: string,
   signal: AbortSignal,
-  converse: Conversation<Value>,
+  operation: OltOperation<Value>,
 ): Promise<Value> {
   const olt = await context.records.get('olts', oltId);
   if (!olt || olt.vendor === 'manual') {
@@ -57,17 +57,17 @@ async function logInAndConverse<Value>(
     if (olt.hostKeyFingerprint === null) {
       await pinHostKey(context, olt, connection.hostKeyFingerprint);
     }
-    return await converse(connection.driver, olt);
+    return await operation(connection.driver, olt);
   } finally {
     connection.close();
   }
 }
 
-/** Takes the OLT's lock, logs in, pins the host key at the first login and runs `converse`. */
-export async function runOltConversation<Value>(
+/** Takes the OLT's lock, logs in, pins the host key at the first login and runs `operation`. */
+export async function runOltSession<Value>(
   context: ServerContext,
-  {signal, timeoutMs, ...lockRequest}: ConversationOptions,
-  converse: Conversation<Value>,
+  {signal, timeoutMs, ...lockRequest}: SessionOptions,
+  operation: OltOperation<Value>,
 ): Promise<Value> {
   // Node 20 can garbage-collect an AbortSignal.timeout() that only AbortSignal.any() references.
   const timeout = new AbortController();
@@ -75,11 +75,11 @@ export async function runOltConversation<Value>(
   const signals = signal ? [timeout.signal, signal] : [timeout.signal];
   try {
     return await runWithOltLock(context, lockRequest, lockLostSignal =>
-      logInAndConverse(
+      connectAndRun(
         context,
         lockRequest.oltId,
         AbortSignal.any([...signals, lockLostSignal]),
-        converse,
+        operation,
       ),
     );
   } finally {
@@ -87,11 +87,11 @@ export async function runOltConversation<Value>(
   }
 }
 
-/** Runs a read-only conversation for a request. An `OltError` becomes a refusal. */
+/** Runs a read-only session for a request. An `OltError` becomes a refusal. */
 export async function readFromOlt<Value>(
   context: ServerContext,
   oltId: string,
-  converse: Conversation<Value>,
+  operation: OltOperation<Value>,
 ): Promise<Result<Value>> {
   if (!(await context.records.get('olts', oltId))) {
     return refuse('not_found');
@@ -102,7 +102,7 @@ export async function readFromOlt<Value>(
     timeoutMs: READ_TIMEOUT_MS,
   };
   try {
-    return accept(await runOltConversation(context, options, converse));
+    return accept(await runOltSession(context, options, operation));
   } catch (error) {
     if (!(error instanceof OltError)) {
       throw error;

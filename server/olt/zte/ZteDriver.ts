@@ -5,10 +5,10 @@ import type {
   ProvisioningSettings,
   ServicePort,
   UnauthorizedOnu,
-} from '../oltDriver';
-import {assertReply, OltError} from '../oltError';
+} from '../OltDriver';
+import {assertReply, OltError} from '../OltError';
 import {command, type Command} from '../ssh/command';
-import type {ShellSession} from '../ssh/shellSession';
+import type {ShellSession} from '../ssh/ShellSession';
 import {
   parseAttenuation,
   parseConfigurationSection,

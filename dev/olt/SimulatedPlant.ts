@@ -1,4 +1,4 @@
-import type {ServicePort} from '../../server/olt/oltDriver';
+import type {ServicePort} from '../../server/olt/OltDriver';
 
 export type OutageCause = 'power_loss' | 'signal_loss';
 

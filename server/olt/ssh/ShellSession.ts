@@ -1,7 +1,7 @@
 import {on} from 'node:events';
 import type {Duplex} from 'node:stream';
 import {stripVTControlCharacters} from 'node:util';
-import {assertReply, OltError} from '../oltError';
+import {assertReply, OltError} from '../OltError';
 import type {Command} from './command';
 
 /** A pager or question, matched at the end of the output, and its answer. */

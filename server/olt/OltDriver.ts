@@ -39,7 +39,7 @@ export interface ServicePort {
 }
 
 /**
- * One logged-in conversation with an OLT. Serials are in the 12-character
+ * One logged-in session with an OLT. Serials are in the 12-character
  * form. Every method throws `OltError` for a refused or unrecognized reply.
  */
 export interface OltDriver {

@@ -1,9 +1,6 @@
 /** Calendar days are `YYYY-MM-DD` strings, which compare in date order. */
 import {formatInTimeZone, fromZonedTime, getTimezoneOffset} from 'date-fns-tz';
 
-/** A person may set a due date at most this many days in the past. */
-export const MAX_BACKDATE_DAYS = 30;
-
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function isTimeZone(name: string): boolean {
@@ -28,8 +25,4 @@ export function getNoonInZone(date: string, timeZone: string): string {
 export function shiftDate(date: string, dayCount: number): string {
   const shiftedTime = Date.parse(`${date}T00:00:00Z`) + dayCount * DAY_MS;
   return new Date(shiftedTime).toISOString().slice(0, date.length);
-}
-
-export function getEarliestDueDate(today: string): string {
-  return shiftDate(today, -MAX_BACKDATE_DAYS);
 }

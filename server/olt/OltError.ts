@@ -1,6 +1,6 @@
 import type {OltFailureCode} from '../../domain/ftth/problems';
 
-/** An expected failure of an OLT conversation. */
+/** An expected failure of an OLT session. */
 export class OltError extends Error {
   /**
    * @param detail One line that is shown to operators. Never pass a whole

@@ -1,3 +1,0 @@
-import type {AreaModule} from './areaModule';
-
-export const stockModule: AreaModule = {};
