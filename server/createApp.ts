@@ -5,7 +5,7 @@ import {API_MARKER_HEADER} from '../domain/sync/endpoints';
 import type {ServerContext} from './context';
 import {logRequests} from './middleware/logRequests';
 import {handleError, sendProblem} from './middleware/problems';
-import {setSecurityHeaders} from './middleware/securityHeaders';
+import {setApiSecurityHeaders} from './middleware/securityHeaders';
 import {createApiRouter} from './routes/createApiRouter';
 import {createPageRouter} from './routes/createPageRouter';
 
@@ -32,7 +32,7 @@ export function createApp(
   app.set('etag', false);
 
   app.use(logRequests(context.logger));
-  app.use(setSecurityHeaders(context.settings));
+  app.use(setApiSecurityHeaders(context.settings));
   app.use((_request, response, next) => {
     response.set({[API_MARKER_HEADER]: '1', 'Cache-Control': 'no-store'});
     next();

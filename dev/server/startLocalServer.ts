@@ -40,6 +40,12 @@ async function hasActiveJobs({pool}: ServerContext): Promise<boolean> {
   return Boolean(rowCount);
 }
 
+export async function waitForJobs(context: ServerContext): Promise<void> {
+  while (await hasActiveJobs(context)) {
+    await sleep(JOB_POLL_INTERVAL_MS);
+  }
+}
+
 /** Starts the real server in this process, on a free port, with an inbox of its own. */
 export async function startLocalServer(
   databaseUrl: string,
@@ -67,11 +73,7 @@ export async function startLocalServer(
     anonymous: createApiClient(url),
     signIn: email => signInByCode(url, inbox, email),
     insert: records => loadRecords(context, records),
-    async waitForJobs() {
-      while (await hasActiveJobs(context)) {
-        await sleep(JOB_POLL_INTERVAL_MS);
-      }
-    },
+    waitForJobs: () => waitForJobs(context),
     async close() {
       await server.close();
       await Promise.all([context.close(), inbox.close()]);

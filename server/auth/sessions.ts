@@ -9,13 +9,11 @@ const LIVE_CONDITION = `(last_used_at > now() - interval '30 days')`;
 /** A condition on `sessions`: a session ends after 30 idle days. */
 export const isSessionLive = sql.raw<boolean>(LIVE_CONDITION);
 
-/** Activity is recorded once a minute at most, so that most requests write nothing. */
-const ACTIVITY_CUTOFF = `now() - interval '1 minute'`;
-
+/** Recent activity is not recorded again, so that most requests write nothing. */
 const SELECT_SESSION = `
   select sessions.id, operator_id, stock_group_id, to_json(perms) as permissions,
-    last_used_at > ${ACTIVITY_CUTOFF} as has_recent_use,
-    (last_sync_at > ${ACTIVITY_CUTOFF}) is true as has_recent_sync,
+    last_used_at > now() - interval '2 minutes' as has_recent_use,
+    (last_sync_at > now() - interval '1 minute') is true as has_recent_sync,
     (select sync_xid from company) as company_version
   from sessions
   join operators on operators.id = operator_id
@@ -64,14 +62,16 @@ export async function resumeSession(
   return {id, actor, hasRecentSync, companyVersion};
 }
 
+/** A sync also counts as use. */
 export async function recordActivity(
   database: Database,
   sessionId: string,
   column: 'lastUsedAt' | 'lastSyncAt',
 ): Promise<void> {
+  const now = sql<string>`now()`;
   await database
     .updateTable('sessions')
-    .set(column, sql<string>`now()`)
+    .set({lastUsedAt: now, [column]: now})
     .where('id', '=', sessionId)
     .execute();
 }

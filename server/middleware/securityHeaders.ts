@@ -1,5 +1,9 @@
 import type {RequestHandler} from 'express';
-import helmet from 'helmet';
+import helmet, {
+  contentSecurityPolicy,
+  strictTransportSecurity,
+  xContentTypeOptions,
+} from 'helmet';
 import type {Settings} from '../config/settings';
 
 type Directives = Record<string, string[]>;
@@ -33,7 +37,13 @@ const GOOGLE_MAPS_DIRECTIVES: Directives = {
   'worker-src': ['blob:'],
 };
 
-export function setSecurityHeaders(settings: Settings): RequestHandler {
+const HSTS_OPTIONS = {includeSubDomains: false};
+
+function usesHttps({publicUrl}: Settings): boolean {
+  return publicUrl.startsWith('https:');
+}
+
+export function setPageSecurityHeaders(settings: Settings): RequestHandler {
   const additions = settings.googleMapsApiKey ? GOOGLE_MAPS_DIRECTIVES : {};
   const directives = Object.fromEntries(
     Object.entries(APP_DIRECTIVES).map(([name, sources]) => [
@@ -45,8 +55,16 @@ export function setSecurityHeaders(settings: Settings): RequestHandler {
     contentSecurityPolicy: {useDefaults: false, directives},
     // Google Maps keys are restricted by referrer.
     referrerPolicy: {policy: 'strict-origin'},
-    strictTransportSecurity: settings.publicUrl.startsWith('https:') && {
-      includeSubDomains: false,
-    },
+    strictTransportSecurity: usesHttps(settings) && HSTS_OPTIONS,
   });
+}
+
+/** An API response is never a page, and a page's headers would double an empty sync's size. */
+export function setApiSecurityHeaders(settings: Settings): RequestHandler[] {
+  const directives = {'default-src': ["'none'"], 'frame-ancestors': ["'none'"]};
+  return [
+    contentSecurityPolicy({useDefaults: false, directives}),
+    xContentTypeOptions(),
+    ...(usesHttps(settings) ? [strictTransportSecurity(HSTS_OPTIONS)] : []),
+  ];
 }

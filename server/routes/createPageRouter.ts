@@ -8,6 +8,7 @@ import {
   SIGN_IN_PAGE_POLICY,
 } from '../auth/signInPage';
 import type {ServerContext} from '../context';
+import {setPageSecurityHeaders} from '../middleware/securityHeaders';
 
 export function createPageRouter(
   {records, settings}: ServerContext,
@@ -15,6 +16,8 @@ export function createPageRouter(
 ): Router {
   const router = Router();
   const assetDirectory = path.join(webAppDirectory, 'assets', path.sep);
+
+  router.use(['/app', SIGN_IN_PAGE_PATH], setPageSecurityHeaders(settings));
 
   // A string path would match /app/ as well.
   router.get(['/', /^\/app$/], (_request, response) =>
