@@ -25,11 +25,34 @@ const COLUMNS = [
   'customerId',
 ] as const;
 
+/** Every time zone's offset is a multiple of this, so no such interval spans two days. */
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+
+/** Formatting through Intl is slow, and invoices share few amounts and dates. */
+function memoizeByNumber(formatValue: (value: number) => string) {
+  const cache = new Map<number, string>();
+  return (value: number) => {
+    const text = cache.get(value) ?? formatValue(value);
+    cache.set(value, text);
+    return text;
+  };
+}
+
+function createDateFormatter(timeZone: string) {
+  const formatInterval = memoizeByNumber(index =>
+    formatInTimeZone(index * QUARTER_HOUR_MS, timeZone, 'yyyy-MM-dd'),
+  );
+  return (instant: string) =>
+    formatInterval(Math.floor(Date.parse(instant) / QUARTER_HOUR_MS));
+}
+
 async function* readRows(records: RecordStore, company: Company) {
   const translate = getImportText(company.language);
-  const formatDate = (instant: string | Date) =>
-    formatInTimeZone(instant, company.timeZone, 'yyyy-MM-dd');
-  const today = formatDate(new Date());
+  const formatDate = createDateFormatter(company.timeZone);
+  const today = formatDate(new Date().toISOString());
+  const formatAmount = memoizeByNumber(amount =>
+    formatMoneyInput(amount, company),
+  );
 
   for await (const invoices of readPages(records, 'invoices', 'number')) {
     const customerIds = invoices.map(({customerId}) => customerId);
@@ -44,7 +67,7 @@ async function* readRows(records: RecordStore, company: Company) {
         customer: customer?.name,
         document: customer?.document,
         description: invoice.description,
-        amount: formatMoneyInput(invoice.amount, company),
+        amount: formatAmount(invoice.amount),
         currency: company.currency,
         issueDate: formatDate(invoice.createdAt),
         dueDate: invoice.dueDate,
