@@ -80,8 +80,8 @@ describe('a full pull', () => {
       .filter(shard => shard.collection === 'customers')
       .map(shard => shard.rowCount);
     expect(rowCounts).toEqual([2000, 2000, 2000, 2000, 2000, 500]);
-    expect(pages[1].progress).toBeGreaterThan(0.5);
-    expect(pages[1].progress).toBeLessThan(1);
+    expect(pages[1].progress).toBeCloseTo(4000 / 10500, 1);
+    expect(pages[2].progress).toBeCloseTo(8000 / 10500, 1);
   });
 
   test('omits long-finished tickets and their history', async () => {

@@ -23,7 +23,9 @@ import {matchWorkingSet} from './workingSet';
 
 /** One query and one shard. Other requests run between two batches. */
 const BATCH_ROWS = 2000;
-const PAGE_ROWS = 10000;
+
+/** A device parses and stores a page in one task, which blocks its input. */
+const PAGE_ROWS = 4000;
 
 type RowPosition = NonNullable<FullPosition['after']>;
 
