@@ -37,6 +37,9 @@ test('the release build goes from create-owner to a closed ticket', async ({
     ]);
     await release.startServer();
     await signInWithCode(desk, release.inbox, OWNER_EMAIL);
+    await expect(desk.getByRole('group', {name: 'First steps'})).toContainText(
+      'Import customers',
+    );
   });
 
   await test.step('the owner imports customers', async () => {

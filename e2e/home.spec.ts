@@ -117,3 +117,22 @@ test('without dashboard.view, Home is My day alone', async ({
   await expect(getCard(page, 'My day')).toBeVisible();
   await expect(page.getByRole('group')).toHaveCount(1);
 });
+
+test('a group with neither indicators nor work gets shortcuts', async ({
+  page,
+  signIn,
+  server,
+}) => {
+  for (const permission of [
+    'dashboard.view',
+    'ticket.view',
+    'feasibility.view',
+  ] as const) {
+    await revokePermission(server, 'technician', permission);
+  }
+  await signIn('technician');
+
+  await page.getByRole('button', {name: 'Stock'}).click();
+
+  await expect(page).toHaveURL('stock');
+});

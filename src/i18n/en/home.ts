@@ -1,8 +1,15 @@
 export const home = {
   greetings: {
+    short: 'Hello, {{name}}',
     morning: 'Good morning, {{name}}',
     afternoon: 'Good afternoon, {{name}}',
     evening: 'Good evening, {{name}}',
+  },
+  setup: {
+    title: 'First steps',
+    message:
+      'Start at the top. These pages are also under More, in Administration.',
+    done: 'Done',
   },
   customers: 'Customers',
   total: 'total',

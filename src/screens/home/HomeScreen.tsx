@@ -9,6 +9,8 @@ import {useNotifications} from '../notifications/hooks/useNotifications';
 import {MyDaySection} from '../tickets/components/MyDaySection';
 import {CustomersPanel} from './components/CustomersPanel';
 import {InvoicesPanel} from './components/InvoicesPanel';
+import {SetupCard} from './components/SetupCard';
+import {Shortcuts} from './components/Shortcuts';
 import {TicketsPanel} from './components/TicketsPanel';
 
 function getDayPeriod(hour: number) {
@@ -31,29 +33,35 @@ function Indicators({today}: {today: string}) {
   );
 }
 
-/** A phone's header is narrow, so it shows the bell only while a notification is unread. */
-function HeaderBell() {
-  const isDesk = useIsDesk();
-  const {unreadCount} = useNotifications();
-  return isDesk || unreadCount > 0 ? <NotificationBell /> : null;
-}
-
 export function HomeScreen() {
   const {t} = useTranslation();
   const {formatDatePattern} = useFormatter();
   const company = useCompany();
   const [firstName] = useOperator().name.split(' ');
   const canViewDashboard = usePermission('dashboard.view');
+  const canViewFigures = usePermission([
+    'customer.view',
+    'ticket.view',
+    'invoice.view',
+  ]);
+  const hasIndicators = canViewDashboard && canViewFigures;
+  const canViewWork = usePermission(['ticket.view', 'feasibility.view']);
+  const isAdministrator = usePermission('admin.manage');
+  const isDesk = useIsDesk();
+  const hasUnread = useNotifications().unreadCount > 0;
   const today = useToday();
   const dayPeriod = getDayPeriod(Number(useCompanyTime('H')));
+  // A phone's header is narrow: the bell appears only when needed, and shortens the greeting.
+  const greeting = hasUnread && !isDesk ? 'short' : dayPeriod;
 
   return (
     <ListScreen
       scroll
-      headerAction={<HeaderBell />}
-      title={t(`home.greetings.${dayPeriod}`, {name: firstName})}
+      headerAction={(isDesk || hasUnread) && <NotificationBell />}
+      title={t(`home.greetings.${greeting}`, {name: firstName})}
       subtitle={`${company.name} · ${formatDatePattern(today, 'EEE d MMM')}`}>
-      {canViewDashboard ? (
+      {isAdministrator && <SetupCard />}
+      {hasIndicators ? (
         <>
           <Indicators today={today} />
           <Deferred>
@@ -63,6 +71,7 @@ export function HomeScreen() {
       ) : (
         <MyDaySection />
       )}
+      {!hasIndicators && !canViewWork && <Shortcuts />}
     </ListScreen>
   );
 }
