@@ -5,10 +5,11 @@ import {
   FIRST_NAMES,
   LAST_NAMES,
   NAMED_CUSTOMERS,
+  RARE_FIRST_NAMES,
   STREET_NAMES,
   STREET_TYPES,
 } from './names';
-import {CUSTOMERS_PER_BLOCK, pickPositionInBlock} from './townGrid';
+import {locateCustomer, pickPositionInBlock} from './townGrid';
 
 /** Monthly price in cents by plan. */
 export const PLAN_PRICES: Record<string, number> = {
@@ -18,12 +19,17 @@ export const PLAN_PRICES: Record<string, number> = {
   'Fibre 1000': 7900,
 };
 
-export function generateContact(demo: DemoContext) {
+/** A smaller provider repeats few first names, so it needs no rare ones. */
+const RARE_NAME_START_INDEX = 200;
+
+export function generateContact(demo: DemoContext, firstName?: string) {
   const lastNames = Array.from({length: demo.pickInteger(1, 2)}, () =>
     demo.pickItem(LAST_NAMES),
   );
   return {
-    name: [demo.pickItem(FIRST_NAMES), ...new Set(lastNames)].join(' '),
+    name: [firstName ?? demo.pickItem(FIRST_NAMES), ...new Set(lastNames)].join(
+      ' ',
+    ),
     phone: `(${demo.pickInteger(201, 989)}) 555-${demo.pickInteger(
       1000,
       9999,
@@ -67,7 +73,7 @@ export function generateCustomers(
   for (let index = 0; index < customerCount; index++) {
     const namedCustomer = NAMED_CUSTOMERS[index];
     const contact = namedCustomer ?? {
-      ...generateContact(demo),
+      ...generateContact(demo, RARE_FIRST_NAMES[index - RARE_NAME_START_INDEX]),
       status: pickStatus(demo),
     };
     const words = splitWords(contact.name);
@@ -80,7 +86,7 @@ export function generateCustomers(
         3,
       )}-${demo.pickDigits(2)}`,
       email: `${login}@mail.example`,
-      ...pickPositionInBlock(demo, Math.floor(index / CUSTOMERS_PER_BLOCK)),
+      ...pickPositionInBlock(demo, locateCustomer(index).blockIndex),
     });
     generateService(demo, customer, login, namedCustomer !== undefined);
   }

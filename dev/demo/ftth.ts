@@ -5,7 +5,7 @@ import {createEmptyFtth} from '../../domain/ftth/records';
 import {getDemoOperatorId} from './admin';
 import {getItemAt, type DemoContext} from './DemoContext';
 import {NAMED_CUSTOMERS} from './names';
-import {CUSTOMERS_PER_BLOCK} from './townGrid';
+import {locateCustomer} from './townGrid';
 
 export const DEMO_OLTS = [
   {id: deriveId('demo-olt', 'north'), name: 'North MA5800', vendor: 'huawei'},
@@ -50,7 +50,7 @@ export function generateFtth(demo: DemoContext): void {
       demo.add('ftth', createEmptyFtth(service.id));
       return;
     }
-    const box = getItemAt(boxes, Math.floor(index / CUSTOMERS_PER_BLOCK));
+    const box = getItemAt(boxes, locateCustomer(index).blockIndex);
     const onuSerial = `HWTC${demo.pickDigits(3, 16)}${index
       .toString(16)
       .padStart(5, '0')}`.toUpperCase();
@@ -58,7 +58,7 @@ export function generateFtth(demo: DemoContext): void {
       ...createEmptyFtth(service.id),
       olt: box.oltId ?? '',
       ctoId: box.id,
-      port: (index % CUSTOMERS_PER_BLOCK) + 1,
+      port: locateCustomer(index).port,
       onuSerial,
       signalDbm: demo.pickInteger(-225, -185) / 10,
       vlan: DEMO_VLAN,

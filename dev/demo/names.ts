@@ -5,6 +5,10 @@ export const FIRST_NAMES =
     ' ',
   );
 
+/** Used once each. They sort early, so that a list does not open on dozens of Alices. */
+export const RARE_FIRST_NAMES =
+  'Afonso Agnes Ahmed Aiko Aisha Alan Alba Alberto Alex'.split(' ');
+
 export const LAST_NAMES =
   "Almeida Andersen Baker Barros Castillo Chen Costa Dias Dubois Evans Fernández Fischer García Gonçalves Hassan Ibáñez Ito Jensen Khan Kowalski López Martins Mendoza Miller Moreau Müller Nakamura Nguyen O'Brien Oliveira Patel Pereira Ramírez Ribeiro Santos Schmidt Silva Souza Torres Vargas Walker Wilson Yilmaz Young".split(
     ' ',

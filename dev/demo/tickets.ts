@@ -1,3 +1,4 @@
+import {addMinutes} from 'date-fns/addMinutes';
 import type {Ticket, TicketState} from '../../domain/tickets/records';
 import {getDemoOperatorId} from './admin';
 import {getItemAt, type DemoContext} from './DemoContext';
@@ -83,10 +84,20 @@ const TECHNICIAN_AGENDA = [
 type TicketFields = Pick<Ticket, 'state' | 'assigneeId'> &
   Partial<Pick<Ticket, 'priority' | 'appointmentAt'>> & {category?: Category};
 
+/** Maps each 24 hours of age onto the office hours of an earlier day, keeping the order. */
+function getOfficeInstant(demo: DemoContext, ageHours: number): string {
+  const daysAgo = Math.ceil(ageHours / 24);
+  const dayFraction = daysAgo - ageHours / 24;
+  return addMinutes(
+    demo.getLocalInstant(-daysAgo, '08:00'),
+    Math.round(dayFraction * 9 * 60),
+  ).toISOString();
+}
+
 function addTicket(
   demo: DemoContext,
   customerIndex: number,
-  ageHours: number,
+  createdAt: string,
   fields: TicketFields,
 ): void {
   const service = getItemAt(demo.list('services'), customerIndex);
@@ -102,8 +113,8 @@ function addTicket(
     priority: demo.pickItem(['low', 'normal', 'normal', 'normal', 'high']),
     appointmentAt: null,
     resolution: isClosed ? CATEGORIES[category].resolution : null,
-    createdAt: demo.getInstant(-ageHours),
-    finishedAt: isClosed ? demo.getInstant(1 - ageHours) : null,
+    createdAt,
+    finishedAt: isClosed ? addMinutes(createdAt, 60).toISOString() : null,
     ...fields,
   });
   generateHistory(demo, 'ticket', ticket, STATE_PATHS[ticket.state]);
@@ -121,7 +132,7 @@ export function generateTickets(demo: DemoContext, monthCount: number): void {
   for (let remaining = closedCount; remaining > 0; remaining--) {
     const ageHours =
       72 + Math.round((remaining / closedCount) * monthCount * 30 * 24);
-    addTicket(demo, pickCustomerIndex(), ageHours, {
+    addTicket(demo, pickCustomerIndex(), getOfficeInstant(demo, ageHours), {
       state: 'closed',
       assigneeId: demo.pickItem([TECHNICIAN_ID, SECOND_TECHNICIAN_ID]),
     });
@@ -144,7 +155,8 @@ export function generateTickets(demo: DemoContext, monthCount: number): void {
   );
   for (let index = 0; index < backlogCount; index++) {
     const state = getItemAt(backlogStates, index % backlogStates.length);
-    addTicket(demo, pickCustomerIndex(), 70 - (index / backlogCount) * 60, {
+    const ageHours = 70 - (index / backlogCount) * 60;
+    addTicket(demo, pickCustomerIndex(), getOfficeInstant(demo, ageHours), {
       state,
       assigneeId: state === 'open' ? null : SECOND_TECHNICIAN_ID,
     });
@@ -154,7 +166,7 @@ export function generateTickets(demo: DemoContext, monthCount: number): void {
     const customerIndex = NAMED_CUSTOMERS.findIndex(
       customer => customer.name === name,
     );
-    addTicket(demo, customerIndex, 8 - index * 2, {
+    addTicket(demo, customerIndex, demo.getInstant(index * 2 - 8), {
       ...fields,
       assigneeId: TECHNICIAN_ID,
       appointmentAt: demo.getLocalInstant(day, time),

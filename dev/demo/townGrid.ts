@@ -1,10 +1,30 @@
 /** The demo town is a square grid of blocks, each served by one splitter box. */
 import type {Coordinates} from '../../domain/core/geo';
-import type {DemoContext} from './DemoContext';
+import {getItemAt, type DemoContext} from './DemoContext';
 
 export const TOWN_CENTER: Coordinates = {lat: -23.55052, lng: -46.63331};
 export const BLOCK_DEGREES = 0.0016;
 export const CUSTOMERS_PER_BLOCK = 10;
+
+/** Repeats across the town. Every prefix averages at least `CUSTOMERS_PER_BLOCK`. */
+const BLOCK_CUSTOMER_COUNTS = [10, 10, 10, 16, 4, 14, 7, 9];
+
+const CONNECTIONS = BLOCK_CUSTOMER_COUNTS.flatMap((count, blockOffset) =>
+  Array.from({length: count}, (_, index) => ({blockOffset, port: index + 1})),
+);
+
+/** The block of customer `customerIndex`, and their port in its splitter box. */
+export function locateCustomer(customerIndex: number) {
+  const cycleIndex = Math.floor(customerIndex / CONNECTIONS.length);
+  const {blockOffset, port} = getItemAt(
+    CONNECTIONS,
+    customerIndex % CONNECTIONS.length,
+  );
+  return {
+    blockIndex: cycleIndex * BLOCK_CUSTOMER_COUNTS.length + blockOffset,
+    port,
+  };
+}
 
 export function offsetCoordinates(
   {lat, lng}: Coordinates,
