@@ -90,3 +90,19 @@ test('a service created and activated offline reaches the server', async ({
       }),
     );
 });
+
+test('the plan field suggests the plans in use', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const {customer} = await findDemoCustomer(server, 'Camila Núñez');
+  await signIn('office');
+  await page.goto(`customers/${customer.id}/service-form`);
+  const planField = page.getByRole('textbox', {name: 'Plan'});
+
+  await planField.fill('300');
+  await page.getByRole('radio', {name: 'Fibre 300'}).click();
+
+  await expect(planField).toHaveValue('Fibre 300');
+});

@@ -36,6 +36,7 @@ export const serviceCollection = defineCollection({
   listHiddenFields: actor =>
     hasPermission(actor, 'service.credentials') ? [] : ['pppoePass'],
   filterFields: ['customerId'],
+  summaryFields: ['plan'],
   secretFields: ['pppoePass'],
   buildSearchKey: service => foldIdentifier(service.pppoeUser),
 });

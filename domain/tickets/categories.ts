@@ -1,5 +1,6 @@
 /** Ticket categories are free text. These are the ones that every company starts with. */
 import type {Language} from '../admin/records';
+import {rankByUse} from '../core/suggestions';
 import {foldText} from '../core/text';
 
 export const STANDARD_CATEGORIES = {
@@ -29,8 +30,6 @@ export const STANDARD_CATEGORIES = {
 
 export type StandardCategory = keyof typeof STANDARD_CATEGORIES;
 
-const MAX_SUGGESTION_COUNT = 6;
-
 const standardCategoriesByText = new Map(
   Object.entries(STANDARD_CATEGORIES).flatMap(([key, names]) =>
     Object.values(names).map(
@@ -51,34 +50,8 @@ export function rankCategories(
   tickets: readonly {category: string}[],
   language: Language,
 ): string[] {
-  const counts = new Map(
-    Object.values(STANDARD_CATEGORIES).map(names => [names[language], 0]),
+  return rankByUse(
+    tickets.map(ticket => ticket.category),
+    Object.values(STANDARD_CATEGORIES).map(names => names[language]),
   );
-  for (const {category} of tickets) {
-    counts.set(category, (counts.get(category) ?? 0) + 1);
-  }
-  const categoriesByText = new Map<string, string>();
-  const rankedEntries = Array.from(counts).sort(
-    ([, leftCount], [, rightCount]) => rightCount - leftCount,
-  );
-  for (const [category] of rankedEntries) {
-    const foldedCategory = foldText(category);
-    if (!categoriesByText.has(foldedCategory)) {
-      categoriesByText.set(foldedCategory, category);
-    }
-  }
-  return Array.from(categoriesByText.values());
-}
-
-export function suggestCategories(
-  rankedCategories: readonly string[],
-  typedText: string,
-): string[] {
-  const foldedText = foldText(typedText);
-  return rankedCategories
-    .filter(
-      category =>
-        category !== typedText && foldText(category).includes(foldedText),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -48,6 +48,7 @@ export {
 } from './forms/formFrames';
 export {Input, INPUT_KINDS} from './forms/Input';
 export {SelectButton} from './forms/SelectButton';
+export {SuggestionField} from './forms/SuggestionField';
 export {NumberField, TextField} from './forms/textFields';
 export {useAppForm, type AppForm} from './forms/useAppForm';
 export {useFormField, type FieldProps} from './forms/useFormField';

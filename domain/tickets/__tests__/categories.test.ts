@@ -1,8 +1,5 @@
-import {
-  findStandardCategory,
-  rankCategories,
-  suggestCategories,
-} from '../categories';
+import {listSuggestions} from '../../core/suggestions';
+import {findStandardCategory, rankCategories} from '../categories';
 
 function toTickets(categories: string[]) {
   return categories.map(category => ({category}));
@@ -23,7 +20,7 @@ test('keeps the most used spelling of a category', () => {
 });
 
 test('suggests regardless of case and accents', () => {
-  expect(suggestCategories(rankCategories([], 'pt-BR'), 'INSTALAC')).toEqual([
+  expect(listSuggestions(rankCategories([], 'pt-BR'), 'INSTALAC')).toEqual([
     'Instalação',
   ]);
 });

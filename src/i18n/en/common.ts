@@ -48,6 +48,7 @@ export const common = {
     message: 'What you entered here has not been saved.',
     keepEditing: 'Keep editing',
   },
+  suggestions: 'Suggestions',
   nothingSelected: {
     title: 'Nothing selected',
     message: 'Choose an item from the list to see it here.',

@@ -35,7 +35,6 @@ export const tickets = {
     editTitle: 'Edit ticket',
     problem: 'Problem',
     visit: 'Visit',
-    suggestions: 'Suggestions',
     submit: 'Open ticket',
   },
   detail: {

@@ -50,6 +50,7 @@ export const common: typeof english = {
     message: 'Lo que escribiste aquí no se ha guardado.',
     keepEditing: 'Seguir editando',
   },
+  suggestions: 'Sugerencias',
   nothingSelected: {
     title: 'Nada seleccionado',
     message: 'Elige un elemento de la lista para verlo aquí.',

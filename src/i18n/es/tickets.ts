@@ -37,7 +37,6 @@ export const tickets: typeof english = {
     editTitle: 'Editar ticket',
     problem: 'Problema',
     visit: 'Visita',
-    suggestions: 'Sugerencias',
     submit: 'Abrir ticket',
   },
   detail: {

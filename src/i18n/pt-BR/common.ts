@@ -50,6 +50,7 @@ export const common: typeof english = {
     message: 'O que você preencheu aqui não foi salvo.',
     keepEditing: 'Continuar editando',
   },
+  suggestions: 'Sugestões',
   nothingSelected: {
     title: 'Nada selecionado',
     message: 'Escolha um item da lista para vê-lo aqui.',

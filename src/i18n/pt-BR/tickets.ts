@@ -37,7 +37,6 @@ export const tickets: typeof english = {
     editTitle: 'Editar chamado',
     problem: 'Problema',
     visit: 'Visita',
-    suggestions: 'Sugestões',
     submit: 'Abrir chamado',
   },
   detail: {

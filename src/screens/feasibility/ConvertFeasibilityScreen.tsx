@@ -7,6 +7,7 @@ import {
   MissingRecordScreen,
   Notice,
   SectionCard,
+  SuggestionField,
   TextField,
   useWriteForm,
 } from '../../components';
@@ -14,9 +15,11 @@ import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord} from '../../store/hooks';
 import {AssigneeField} from '../workOrders/components/AssigneeField';
+import {usePlanNames} from '../services/hooks/usePlanNames';
 
 function ConversionForm({feasibility}: {feasibility: Feasibility}) {
   const {t} = useTranslation();
+  const planNames = usePlanNames();
   const navigation = useAppNavigation();
   const form = useWriteForm(convertFeasibility, {
     record: feasibility,
@@ -39,9 +42,10 @@ function ConversionForm({feasibility}: {feasibility: Feasibility}) {
       submit={{label: t('feasibility.conversion.convert'), tone: 'green'}}>
       <Notice icon="info" message={t('feasibility.conversion.explanation')} />
       <SectionCard icon="person" title={t('feasibility.conversion.customer')}>
-        <TextField
+        <SuggestionField
           form={form}
           name="plan"
+          candidates={planNames}
           kind="name"
           label={t('fields.services.plan')}
         />

@@ -9,6 +9,7 @@ import {
   MissingRecordScreen,
   SectionCard,
   SelectField,
+  SuggestionField,
   TextField,
   useWriteForm,
 } from '../../components';
@@ -21,6 +22,7 @@ import {
   toCoordinatesText,
 } from '../location/components/CoordinatesField';
 import {RevealButton} from './components/RevealButton';
+import {usePlanNames} from './hooks/usePlanNames';
 
 interface ServiceFormProps {
   customer: Customer;
@@ -29,6 +31,7 @@ interface ServiceFormProps {
 
 function ServiceForm({customer, service}: ServiceFormProps) {
   const {t} = useTranslation();
+  const planNames = usePlanNames();
   const navigation = useAppNavigation();
   const canEditPassword = usePermission('service.credentials');
   const [isRevealed, setIsRevealed] = useState(false);
@@ -58,9 +61,10 @@ function ServiceForm({customer, service}: ServiceFormProps) {
       title={t(service ? 'services.editService' : 'services.newService')}
       subtitle={customer.name}>
       <SectionCard icon="wifi" title={t('services.service')}>
-        <TextField
+        <SuggestionField
           form={form}
           name="plan"
+          candidates={planNames}
           kind="name"
           label={t('fields.services.plan')}
         />
