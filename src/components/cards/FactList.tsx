@@ -9,6 +9,9 @@ import {DividedList} from './DividedList';
 
 export const EMPTY_VALUE = '—';
 
+/** A value this short, such as a count, leaves most of its row to the label. */
+const MAX_SHORT_VALUE_LENGTH = 4;
+
 export function FactList({children}: {children: ReactNode}) {
   const styles = useStyles();
   return (
@@ -40,9 +43,12 @@ export function FactRow({
 }: FactRowProps) {
   const styles = useStyles();
   const text = String(value ?? '') || (children ? '' : EMPTY_VALUE);
+  const isShort = !children && text.length <= MAX_SHORT_VALUE_LENGTH;
   const content = (
     <>
-      <Text variant="secondary" style={styles.label}>
+      <Text
+        variant="secondary"
+        style={[styles.label, isShort && styles.wideLabel]}>
         {label}
       </Text>
       <Text
@@ -74,5 +80,6 @@ const useStyles = createStyles(({sizes, spacing}) => ({
     paddingVertical: spacing.sm,
     marginRight: spacing.md,
   },
+  wideLabel: {maxWidth: '75%'},
   value: {flex: 1, paddingVertical: spacing.sm, textAlign: 'right'},
 }));

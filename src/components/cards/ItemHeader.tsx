@@ -34,7 +34,9 @@ export function ItemHeader({
         <IconTile icon={icon} initialsOf={initialsOf} tone={tone} />
       )}
       <Row fill wrap style={styles.summary}>
-        <Column gap="none" style={styles.titles}>
+        <Column
+          gap="none"
+          style={[styles.titles, onPress && styles.titlesBesideChevron]}>
           <Text variant="itemTitle" numberOfLines={4}>
             {title}
           </Text>
@@ -58,4 +60,5 @@ const useStyles = createStyles(({spacing}) => ({
   summary: {rowGap: spacing.xs},
   // The pill moves below the titles rather than squeeze them under this width.
   titles: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  titlesBesideChevron: {flexBasis: 100},
 }));

@@ -1,5 +1,6 @@
 import type {ComponentProps} from 'react';
 import {View} from 'react-native';
+import {useIsDesk} from '../../navigation/LayoutProvider';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
@@ -20,6 +21,7 @@ interface ChipProps
 export function Chip({label, icon, isSelected, ...touchableProps}: ChipProps) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isDesk = useIsDesk();
   const color = isSelected ? 'onPrimary' : 'label';
 
   return (
@@ -31,6 +33,7 @@ export function Chip({label, icon, isSelected, ...touchableProps}: ChipProps) {
         style={[
           styles.chip,
           icon && styles.withIcon,
+          isDesk && styles.narrow,
           isSelected && styles.selected,
         ]}>
         {icon && <Icon name={icon} size={20} color={colors[color]} />}
@@ -64,5 +67,6 @@ const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
     backgroundColor: colors.card,
   },
   withIcon: {paddingLeft: 10, paddingRight: spacing.md},
+  narrow: {paddingLeft: 9, paddingRight: 9},
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
 }));

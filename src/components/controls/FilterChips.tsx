@@ -6,7 +6,7 @@ import {Chip} from './Chip';
 import type {ChoiceProps} from './Option';
 
 /** Scrolling to the selected chip also reveals part of the next one. */
-const NEXT_CHIP_MARGIN = 72;
+const NEXT_CHIP_MARGIN = 56;
 
 interface FilterChipsProps<Value extends string> extends ChoiceProps<Value> {
   /** Wraps instead of scrolling sideways. Always so at the desk, where a mouse cannot swipe. */
@@ -84,7 +84,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
   scroll: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
   scrollContent: {paddingHorizontal: spacing.lg},
   group: {flexDirection: 'row', columnGap: spacing.sm},
-  wrapped: {flexWrap: 'wrap'},
+  wrapped: {flexWrap: 'wrap', columnGap: 6},
   divider: {
     width: 1,
     height: 24,

@@ -54,12 +54,14 @@ export function SearchField({
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton
-          icon="close"
-          tone="slate"
-          label={t('common.clearSearch')}
-          onPress={() => onChange('')}
-        />
+        <IsOnHeaderContext value={false}>
+          <IconButton
+            icon="close"
+            tone="slate"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        </IsOnHeaderContext>
       )}
     </View>
   );

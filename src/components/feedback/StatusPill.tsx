@@ -34,5 +34,10 @@ export function StatusPill({
 }
 
 const useStyles = createStyles(() => ({
-  pill: {paddingHorizontal: 10, paddingVertical: 5, borderRadius: 13},
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 13,
+  },
 }));

@@ -5,6 +5,7 @@ export const customers = {
   noMatches: 'No customers match',
   noMatchesHint:
     'Try another status, or search by address, PPPoE user or ONU serial.',
+  noCustomersHint: 'Customers appear here once they are added or imported.',
   customer: 'Customer',
   newCustomer: 'New customer',
   editCustomer: 'Edit customer',
@@ -25,7 +26,7 @@ export const customers = {
     setForService: 'Set install location',
     setFromDevice: 'Set location from device',
     coordinates: 'Coordinates',
-    coordinatesHint: 'Paste a map link, or type as -23.55052, -46.63331',
+    coordinatesHint: 'A map link, or as in -23.55052, -46.63331',
     lowAccuracy: 'Accuracy is worse than {{limit}}. Go outdoors and try again.',
     pinMoves: 'This moves the saved pin by {{distance}}.',
     tryAgain: 'Try again',

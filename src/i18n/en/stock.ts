@@ -2,6 +2,7 @@ export const stock = {
   title: 'Stock',
   searchPlaceholder: 'Product or SKU',
   stockGroup: 'Stock group',
+  changeGroup: 'Change group',
   noProducts: 'No products yet',
   noProductsHint:
     'Products appear here when an administrator adds them or a colleague transfers some.',

@@ -95,8 +95,8 @@ export const admin: typeof english = {
     warning:
       'La sesión de {{name}} se cierra al instante en todos sus dispositivos. El trabajo sin sincronizar no llegará. Su historial se conserva.',
     holdings: 'Trabajo e inventario',
-    tickets: 'Tickets sin finalizar',
-    feasibilities: 'Solicitudes sin finalizar',
+    tickets: 'Tickets sin terminar',
+    feasibilities: 'Solicitudes sin terminar',
     products: 'Productos a transferir',
     section: 'Traspaso',
     successor: 'Los tickets y las solicitudes pasan a',
@@ -148,7 +148,7 @@ export const admin: typeof english = {
     opening: 'Inventario inicial',
   },
   audit: {
-    title: 'Registro de auditoría',
+    title: 'Auditoría',
     description: 'Quién cambió qué y cuándo',
     refresh: 'Actualizar',
     chooseOperator: 'Filtrar por operador',

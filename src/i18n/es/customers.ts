@@ -7,6 +7,7 @@ export const customers: typeof english = {
   noMatches: 'Ningún cliente coincide',
   noMatchesHint:
     'Prueba otro estado o busca por dirección, usuario PPPoE o serie de la ONU.',
+  noCustomersHint: 'Los clientes aparecen aquí al añadirlos o importarlos.',
   customer: 'Cliente',
   newCustomer: 'Nuevo cliente',
   editCustomer: 'Editar cliente',

@@ -80,7 +80,7 @@ export const ftth: typeof english = {
     },
   },
   meter: {
-    add: 'Agregar lectura del medidor',
+    add: 'Añadir lectura del medidor',
     title: 'Lectura del medidor',
     signal: 'Señal',
     hint: 'Como la muestra el medidor en la ONU, con el signo menos',
@@ -101,7 +101,7 @@ export const ftth: typeof english = {
     boxSection: 'Caja y puerto',
     onuSection: 'OLT y ONU',
     boxDistance: 'A {{distance}} del cliente',
-    noOlts: 'Un administrador agrega las OLT en Administración.',
+    noOlts: 'Un administrador añade las OLT en Administración.',
     serialHint: '12 o 16 caracteres, como en la etiqueta',
   },
   newOnus: {

@@ -2,11 +2,11 @@ import type {ftthOlts as english} from '../en/ftthOlts';
 
 export const ftthOlts: typeof english = {
   title: 'OLT',
-  add: 'Agregar OLT',
+  add: 'Añadir OLT',
   edit: 'Editar OLT',
   emptyTitle: 'Aún no hay OLT',
   emptyMessage:
-    'Agrega una para que los técnicos puedan leer señales y aprovisionar ONU.',
+    'Añade una para que los técnicos puedan leer señales y aprovisionar ONU.',
   manual: 'Manual',
   readOnly: 'Solo lectura',
   writingOn: 'Con escritura',
@@ -25,7 +25,7 @@ export const ftthOlts: typeof english = {
     'La VLAN del lado de la ONU. Déjala vacía para usar la de cada servicio.',
   sameAsServiceVlan: 'La del servicio',
   writeHint:
-    'Permite que Aprovisionar agregue y quite ONU y guarde la configuración de la OLT',
+    'Permite que Aprovisionar añada y quite ONU y guarde la configuración de la OLT',
   profiles: {
     huawei: {
       line: 'Perfil de línea',

@@ -22,7 +22,7 @@ export const ftthProblems: typeof english = {
   olt_read_only:
     'Esta OLT es de solo lectura. Pide a un administrador que permita la escritura.',
   olt_manual:
-    'Esta OLT se configura a mano y no se puede leer. Agrega una lectura del medidor.',
+    'Esta OLT se configura a mano y no se puede leer. Añade una lectura del medidor.',
   pon_port_full:
     'El puerto PON {{detail}} no admite otra ONU. Pide a la oficina que quite las que no se usan.',
   onu_not_detected:
@@ -34,7 +34,7 @@ export const ftthProblems: typeof english = {
   onu_configured_externally:
     'Esta ONU se configuró directamente en la OLT ({{detail}}), así que no se tocó. Revisa la serie. Para aprovisionarla desde aquí, pide a la oficina que la quite de la OLT.',
   provision_interrupted:
-    'El servidor no pudo terminar. Aprovisiona de nuevo; nada se agrega dos veces.',
+    'El servidor no pudo terminar. Aprovisiona de nuevo; nada se añade dos veces.',
   swap_confirmation_required:
     'Primero hay que quitar la ONU anterior {{detail}}. Aprovisiona de nuevo y confirma su serie.',
   invalid_onu_serial:

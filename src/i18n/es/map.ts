@@ -2,7 +2,7 @@ import type {map as english} from '../en/map';
 
 export const map: typeof english = {
   title: 'Mapa',
-  inView: '{{counts}} a la vista',
+  inView: '{{counts}} aquí',
   nothingInView: 'Nada a la vista',
   showList: 'Ver lista',
   showMap: 'Ver mapa',

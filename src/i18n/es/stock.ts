@@ -4,6 +4,7 @@ export const stock: typeof english = {
   title: 'Inventario',
   searchPlaceholder: 'Producto o SKU',
   stockGroup: 'Grupo de inventario',
+  changeGroup: 'Otro grupo',
   noProducts: 'Aún no hay productos',
   noProductsHint:
     'Los productos aparecen aquí cuando un administrador los añade o un compañero los traspasa.',

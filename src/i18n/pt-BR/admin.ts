@@ -93,11 +93,11 @@ export const admin: typeof english = {
     warning:
       'A sessão de {{name}} é encerrada na hora em todos os dispositivos. O trabalho não sincronizado não chegará. O histórico é mantido.',
     holdings: 'Trabalho e estoque',
-    tickets: 'Chamados não finalizados',
-    feasibilities: 'Solicitações não finalizadas',
+    tickets: 'Chamados pendentes',
+    feasibilities: 'Pedidos pendentes',
     products: 'Produtos a transferir',
     section: 'Repasse',
-    successor: 'Chamados e solicitações vão para',
+    successor: 'Chamados e pedidos vão para',
     noSuccessors: 'Nenhum outro operador pode assumir este trabalho',
     stockDestination: 'O estoque vai para',
     keepStock: 'Deixar onde está',
@@ -123,7 +123,7 @@ export const admin: typeof english = {
     hint: 'Ativar uma ação também ativa a permissão de ver aquilo em que ela atua.',
     sections: {
       customers: 'Clientes e serviços',
-      tickets: 'Chamados e solicitações',
+      tickets: 'Chamados e pedidos',
       invoices: 'Faturas',
       field: 'Estoque, rotas e mapa',
       management: 'Gestão',
@@ -146,7 +146,7 @@ export const admin: typeof english = {
     opening: 'Estoque inicial',
   },
   audit: {
-    title: 'Registro de auditoria',
+    title: 'Auditoria',
     description: 'Quem alterou o quê e quando',
     refresh: 'Atualizar',
     chooseOperator: 'Filtrar por operador',
@@ -221,7 +221,7 @@ export const admin: typeof english = {
   permissions: {
     customer: {
       view: 'Ver clientes, seus serviços e seus equipamentos',
-      create: 'Adicionar clientes e converter solicitações em clientes',
+      create: 'Adicionar clientes e converter pedidos em clientes',
       edit: 'Editar os dados, a situação e a localização de um cliente',
     },
     service: {
@@ -247,12 +247,12 @@ export const admin: typeof english = {
       view: 'Ver chamados',
       create: 'Abrir chamados',
       state: 'Assumir, atender e finalizar chamados',
-      assign: 'Atribuir chamados e solicitações a outros operadores',
+      assign: 'Atribuir chamados e pedidos a outros operadores',
     },
     feasibility: {
-      view: 'Ver solicitações de viabilidade',
-      create: 'Abrir solicitações de viabilidade',
-      state: 'Assumir e decidir solicitações de viabilidade',
+      view: 'Ver pedidos de viabilidade',
+      create: 'Abrir pedidos de viabilidade',
+      state: 'Assumir e decidir pedidos de viabilidade',
     },
     stock: {
       view: 'Ver o próprio grupo de estoque',

@@ -29,7 +29,7 @@ export const attachments: typeof english = {
   location: {
     title: 'Local da assinatura',
     locating: 'Buscando sua localização…',
-    refresh: 'Localizar de novo',
+    refresh: 'Atualizar',
   },
   problems: {
     too_many_photos: 'É possível anexar no máximo {{max}} fotos',

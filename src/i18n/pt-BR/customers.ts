@@ -7,6 +7,8 @@ export const customers: typeof english = {
   noMatches: 'Nenhum cliente encontrado',
   noMatchesHint:
     'Tente outra situação ou busque por endereço, usuário PPPoE ou serial da ONU.',
+  noCustomersHint:
+    'Os clientes aparecem aqui depois de cadastrados ou importados.',
   customer: 'Cliente',
   newCustomer: 'Novo cliente',
   editCustomer: 'Editar cliente',

@@ -146,7 +146,7 @@ export const imports: typeof english = {
     customerId: 'ID de cliente do Lastspan',
     serviceId: 'ID de serviço do Lastspan',
     kind: 'Tipo',
-    note: 'Observação',
+    note: 'Nota',
     ports: 'Portas',
   },
   problems: {

@@ -2,7 +2,7 @@ import type {map as english} from '../en/map';
 
 export const map: typeof english = {
   title: 'Mapa',
-  inView: '{{counts}} à vista',
+  inView: '{{counts}} aqui',
   nothingInView: 'Nada à vista',
   showList: 'Ver lista',
   showMap: 'Ver mapa',
@@ -41,7 +41,7 @@ export const map: typeof english = {
       'Adicione o primeiro item ou peça a um administrador para importar a rede.',
   },
   noMatches: {
-    title: 'Nada encontrado',
+    title: 'Nenhum resultado',
     message: 'Tente outro nome ou filtro.',
   },
   editTitles: {
@@ -88,7 +88,7 @@ export const map: typeof english = {
     'map-features': {
       kind: 'Tipo',
       label: 'Nome',
-      note: 'Observação',
+      note: 'Nota',
       lat: 'Latitude',
       lng: 'Longitude',
       ports: 'Número de portas',

@@ -4,6 +4,7 @@ export const stock: typeof english = {
   title: 'Estoque',
   searchPlaceholder: 'Produto ou SKU',
   stockGroup: 'Grupo de estoque',
+  changeGroup: 'Trocar grupo',
   noProducts: 'Nenhum produto ainda',
   noProductsHint:
     'Os produtos aparecem aqui quando um administrador os adiciona ou um colega os transfere.',
@@ -98,7 +99,7 @@ export const stock: typeof english = {
       type: 'Tipo',
       qty: 'Quantidade',
       serial: 'Serial',
-      note: 'Observação',
+      note: 'Nota',
     },
   },
   values: {

@@ -1,3 +1,4 @@
+import {useAndroidBack} from '../../navigation/useAndroidBack';
 import {AuthBackdrop} from './components/AuthBackdrop';
 import {CodeStep} from './components/CodeStep';
 import {EmailStep} from './components/EmailStep';
@@ -19,6 +20,9 @@ const STEPS = {
 export function SignInScreen({link}: {link: SignInLink}) {
   const flow = useSignInFlow(link);
   const Step = STEPS[flow.step];
+  const isAfterEmailStep = flow.step !== 'server' && flow.step !== 'email';
+
+  useAndroidBack(isAfterEmailStep, () => flow.goToStep('email'));
 
   return (
     <AuthBackdrop>

@@ -13,6 +13,7 @@ export const mapScreens: AreaScreens<MapParams> = {
     MapFeatureForm: {
       component: MapFeatureFormScreen,
       path: 'map/form',
+      tab: 'Map',
       permission: 'map.view',
     },
   },

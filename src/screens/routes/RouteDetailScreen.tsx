@@ -43,6 +43,15 @@ function MissingPoints({
       />
     );
   }
+  if (problem?.code === 'needs_connection') {
+    return (
+      <EmptyState
+        icon="cloud-off"
+        title={t('common.needsConnection')}
+        message={t('routes.pointsUnavailable')}
+      />
+    );
+  }
   return problem ? (
     <ErrorState
       title={t('routes.pointsUnavailable')}

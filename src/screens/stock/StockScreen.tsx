@@ -29,9 +29,9 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
   const navigation = useAppNavigation();
   const actor = useActor();
   const canMove = usePermission('stock.move');
-  const canChooseGroup = usePermission('admin.manage');
+  const isAdministrator = usePermission('admin.manage');
   const stockGroupId =
-    (canChooseGroup && route.params?.stockGroupId) || actor.stockGroupId;
+    (isAdministrator && route.params?.stockGroupId) || actor.stockGroupId;
   const groupOptions = useStockGroupOptions();
   const {products, isLoading} = useGroupProducts(stockGroupId);
   const [text, setText] = useState('');
@@ -67,11 +67,11 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
               label={t('stock.trace.title')}
               onPress={() => navigation.navigate('SerialTrace')}
             />
-            {canChooseGroup && (
+            {isAdministrator && (
               <Button
                 variant="text"
                 icon="warehouse"
-                label={t('stock.stockGroup')}
+                label={t('stock.changeGroup')}
                 onPress={() => setIsChoosingGroup(true)}
               />
             )}
@@ -84,6 +84,11 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
                 icon: 'inventory-2',
                 title: t('stock.noProducts'),
                 message: t('stock.noProductsHint'),
+                action: isAdministrator && {
+                  label: t('admin.stock.addProduct'),
+                  onPress: () =>
+                    navigation.navigate('ProductForm', {stockGroupId}),
+                },
               }
         }
         renderItem={product => <ProductCard product={product} />}

@@ -14,6 +14,7 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const canViewRequests = usePermission('feasibility.view');
+  const canWorkTickets = usePermission('ticket.state');
   const isDispatcher = usePermission('ticket.assign');
   const showsRequests =
     canViewRequests && route.params?.segment === 'feasibility';
@@ -43,7 +44,7 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
       type="ticket"
       title={t('tickets.title')}
       states={TICKET_STATES}
-      isMineByDefault={!isDispatcher}
+      isMineByDefault={canWorkTickets && !isDispatcher}
       params={route.params}
       headerContent={segments}
       addAction={{

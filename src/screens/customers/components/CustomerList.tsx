@@ -16,6 +16,7 @@ interface CustomerListProps {
   customers: Customer[] | undefined;
   queryKey: string | undefined;
   status: CustomerStatus | undefined;
+  isFiltered: boolean;
   loadNextPage: () => void;
 }
 
@@ -45,7 +46,13 @@ const StatusFilter = memo(({status}: Pick<CustomerListProps, 'status'>) => {
 
 /** Memoized, so that a keystroke renders the list once, when its results arrive. */
 export const CustomerList = memo(
-  ({customers, queryKey, status, loadNextPage}: CustomerListProps) => {
+  ({
+    customers,
+    queryKey,
+    status,
+    isFiltered,
+    loadNextPage,
+  }: CustomerListProps) => {
     const {t} = useTranslation();
 
     return (
@@ -57,7 +64,11 @@ export const CustomerList = memo(
         empty={{
           icon: 'person-search',
           title: t('customers.noMatches'),
-          message: t('customers.noMatchesHint'),
+          message: t(
+            isFiltered
+              ? 'customers.noMatchesHint'
+              : 'customers.noCustomersHint',
+          ),
         }}
         onEndReached={loadNextPage}
         renderItem={customer => <CustomerCard customer={customer} />}

@@ -33,5 +33,11 @@ export function CustomerSearchField() {
 export function CustomerSearchResults({status}: {status?: CustomerStatus}) {
   const [text] = useContext(SearchTextContext);
   const search = useCustomerSearch(text, status);
-  return <CustomerList {...search} status={status} />;
+  return (
+    <CustomerList
+      {...search}
+      status={status}
+      isFiltered={Boolean(text || status)}
+    />
+  );
 }

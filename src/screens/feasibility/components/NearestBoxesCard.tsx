@@ -53,7 +53,6 @@ export function NearestBoxesCard({lat, lng}: Coordinates) {
       {boxes.map(({box, distanceMeters, usedCount}) => (
         <ItemHeader
           key={box.id}
-          icon="hub"
           title={box.label}
           subtitle={t('feasibility.boxes.distance', {
             distance: formatDistance(distanceMeters),

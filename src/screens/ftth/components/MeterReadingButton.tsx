@@ -27,6 +27,7 @@ function MeterReadingDialog({
   return (
     <FormDialog form={form} title={t('ftth.meter.title')} onDismiss={onDismiss}>
       <NumberField
+        autoFocus
         form={form}
         name="signalDbm"
         label={t('ftth.meter.signal')}

@@ -38,6 +38,7 @@ export function PortGrid({
       'aria-label': t(isUsed ? 'ftth.ports.used' : 'ftth.ports.free', {port}),
       style: [
         styles.cell,
+        !onSelect && styles.readOnlyCell,
         isUsed && styles.used,
         isSelected && styles.selected,
       ],
@@ -96,6 +97,7 @@ const useStyles = createStyles(({radius, sizes, tones}) => ({
     borderWidth: 2,
     borderColor: tones.green.accent,
   },
+  readOnlyCell: {minHeight: 38, borderRadius: radius.inset},
   used: {backgroundColor: tones.blue.solid, borderColor: tones.blue.solid},
   selected: {
     backgroundColor: tones.green.solid,

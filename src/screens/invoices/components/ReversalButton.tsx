@@ -44,6 +44,7 @@ function ReversalDialog({invoice, write, onDismiss}: ReversalDialogProps) {
         {t(`invoices.reversals.${write.name}.explanation`)}
       </Text>
       <TextField
+        autoFocus
         form={form}
         name="reason"
         label={t('fields.invoices.reversalReason')}

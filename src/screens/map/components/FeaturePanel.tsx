@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
@@ -5,6 +6,7 @@ import type {MapFeature} from '../../../../domain/map/records';
 import {IconButton, ItemHeader, SyncNotice, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useIsDesk} from '../../../navigation/LayoutProvider';
+import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import {useRecord} from '../../../store/hooks';
 import {joinFacts} from '../../workOrders/joinFacts';
 import {describeOccupancy, FEATURE_TILES} from '../describeFeature';
@@ -33,6 +35,8 @@ export function FeaturePanel({feature, position, onClose}: FeaturePanelProps) {
     t('map.distance', {
       distance: formatDistance(getDistanceMeters(position, feature)),
     });
+
+  useAndroidBack(useIsFocused(), onClose);
 
   return (
     <View

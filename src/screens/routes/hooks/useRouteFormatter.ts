@@ -24,7 +24,10 @@ export function useRouteFormatter() {
     if (hours > 0) {
       return `${hours} h ${minutes} min`;
     }
-    return minutes > 0 ? `${minutes} min ${seconds} s` : `${seconds} s`;
+    if (minutes > 0) {
+      return seconds > 0 ? `${minutes} min ${seconds} s` : `${minutes} min`;
+    }
+    return `${seconds} s`;
   }
 
   function formatSpeed(speedKmh: number | null): string {

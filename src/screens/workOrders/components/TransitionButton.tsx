@@ -44,6 +44,7 @@ function TransitionDialog({
       cancelLabel={t('common.back')}
       onDismiss={onDismiss}>
       <TextField
+        autoFocus={isNoteRequired}
         multiline
         form={form}
         name="note"

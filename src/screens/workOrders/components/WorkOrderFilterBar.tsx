@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {ParentType} from '../../../../domain/history/parents';
 import type {
@@ -13,6 +14,7 @@ import {
   Row,
   SearchField,
 } from '../../../components';
+import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import {describeState} from '../describeState';
 
 interface WorkOrderFilterBarProps {
@@ -36,6 +38,9 @@ export function WorkOrderFilterBar({
 }: WorkOrderFilterBarProps) {
   const {t} = useTranslation();
   const isMine = filter.assigneeId !== undefined;
+  const closeSearch = () => onSearchTextChange(null);
+
+  useAndroidBack(useIsFocused() && searchText !== null, closeSearch);
 
   /** An open ticket has no assignee, so "Open" and "Mine" replace each other. */
   function canBeAssigned(state: StateFilter): boolean {
@@ -63,7 +68,7 @@ export function WorkOrderFilterBar({
         <Button
           variant="text"
           label={t('common.cancel')}
-          onPress={() => onSearchTextChange(null)}
+          onPress={closeSearch}
         />
       </Row>
     );

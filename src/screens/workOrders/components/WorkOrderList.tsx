@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RETENTION_DAYS} from '../../../../domain/core/defineCollection';
 import {
@@ -55,7 +55,7 @@ export function WorkOrderList<Item extends {id: string}>({
   type,
   title,
   states,
-  params = {},
+  params,
   isMineByDefault = false,
   headerContent,
   addAction,
@@ -70,7 +70,7 @@ export function WorkOrderList<Item extends {id: string}>({
   const canCreate = usePermission(`${type}.create`);
 
   const collection = PARENT_COLLECTIONS[type];
-  const filter = useWorkOrderFilter(params, states, isMineByDefault);
+  const filter = useWorkOrderFilter(params ?? {}, states, isMineByDefault);
   const {state, assigneeId} = filter;
   const [searchText, setSearchText] = useState<string | null>(null);
   const query = searchText?.trim();
@@ -94,6 +94,9 @@ export function WorkOrderList<Item extends {id: string}>({
   );
   const hasMoreOnDevice = (data?.matchCount ?? 0) > itemLimit;
   const countKey = assigneeId && !query ? 'mine' : type;
+
+  // A link from Home selects a filter, which a search left open would hide.
+  useEffect(() => setSearchText(null), [params]);
 
   function changeFilter(nextState: StateFilter, isMine: boolean) {
     setItemLimit(PAGE_SIZE);
