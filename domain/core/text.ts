@@ -56,3 +56,11 @@ export function compareText(left: string, right: string): number {
   }
   return left < right ? -1 : 1;
 }
+
+/** Orders records by name, ignoring case and accents. */
+export function compareNames(
+  left: {name: string},
+  right: {name: string},
+): number {
+  return compareText(foldText(left.name), foldText(right.name));
+}

@@ -13,6 +13,7 @@ export {EMPTY_VALUE, FactList, FactRow} from './cards/FactList';
 export {GradientPanel} from './cards/GradientPanel';
 export {ItemHeader} from './cards/ItemHeader';
 export {ListCard} from './cards/ListCard';
+export {MenuCard} from './cards/MenuCard';
 export {SectionCard} from './cards/SectionCard';
 
 export {ActionTile} from './controls/ActionTile';
@@ -30,6 +31,7 @@ export {Dialog} from './dialogs/Dialog';
 export {PickerDialog} from './dialogs/PickerDialog';
 
 export {Notice} from './feedback/Notice';
+export {ProblemNotice} from './feedback/ProblemNotice';
 export {ProgressBar} from './feedback/ProgressBar';
 export {EmptyState, ErrorState, LoadingState} from './feedback/states';
 export {StatusPill, type Status} from './feedback/StatusPill';
@@ -47,6 +49,7 @@ export {
   SubmitButton,
 } from './forms/formFrames';
 export {Input, INPUT_KINDS} from './forms/Input';
+export {Select} from './forms/Select';
 export {SelectButton} from './forms/SelectButton';
 export {SuggestionField} from './forms/SuggestionField';
 export {NumberField, TextField} from './forms/textFields';

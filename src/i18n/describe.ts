@@ -40,3 +40,11 @@ export function describeEnumValue(
     }) || undefined
   );
 }
+
+/** "#1042", or "New" until the server assigns the number. */
+export function formatRecordNumber(
+  t: TFunction,
+  {number}: {number: number | null},
+): string {
+  return number === null ? t('common.new') : `#${number}`;
+}

@@ -13,6 +13,7 @@ import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {screensEnabled} from 'react-native-screens';
 import {displayName} from '../../app.json';
+import {joinFacts} from '../i18n/joinFacts';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {useTheme} from '../theme/useTheme';
 import {DeskLayout, type DeskLayoutProps} from './DeskLayout';
@@ -30,7 +31,7 @@ const LINKING = createLinking(ROUTES);
 const STACK_ROUTE_NAMES = Object.keys(ROUTES).filter(name => !isTabName(name));
 const DOCUMENT_TITLE: DocumentTitleOptions = {
   formatter: ({title = displayName} = {}) =>
-    title === displayName ? displayName : `${title} · ${displayName}`,
+    title === displayName ? displayName : joinFacts(title, displayName),
 };
 
 // Without `flex: 1` a card grows with its content in a browser, and the page scrolls instead of the list.

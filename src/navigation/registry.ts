@@ -1,5 +1,4 @@
 import {adminScreens} from '../screens/admin/screens';
-import {attachmentsScreens} from '../screens/attachments/screens';
 import {customersScreens} from '../screens/customers/screens';
 import {documentsScreens} from '../screens/documents/screens';
 import {feasibilityScreens} from '../screens/feasibility/screens';
@@ -20,7 +19,6 @@ import type {RouteTable} from './AreaScreens';
 
 const AREAS = [
   adminScreens,
-  attachmentsScreens,
   customersScreens,
   documentsScreens,
   feasibilityScreens,

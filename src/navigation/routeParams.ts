@@ -1,5 +1,4 @@
 import type {AdminParams} from '../screens/admin/screens';
-import type {AttachmentsParams} from '../screens/attachments/screens';
 import type {CustomersParams} from '../screens/customers/screens';
 import type {DocumentsParams} from '../screens/documents/screens';
 import type {FeasibilityParams} from '../screens/feasibility/screens';
@@ -18,7 +17,6 @@ import type {SyncParams} from '../screens/sync/screens';
 import type {TicketsParams} from '../screens/tickets/screens';
 
 export type RouteParams = AdminParams &
-  AttachmentsParams &
   CustomersParams &
   DocumentsParams &
   FeasibilityParams &

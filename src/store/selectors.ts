@@ -54,5 +54,3 @@ export const selectSyncStatus = createSelector(
     };
   },
 );
-
-export type SyncStatus = ReturnType<typeof selectSyncStatus>;

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import Toast, {type ToastShowParams} from 'react-native-toast-message';
-import type {Failure} from '../../api/failures';
+import type {Failure, Outcome} from '../../api/failures';
 import {describeProblem} from '../../i18n/describe';
 
 const VISIBILITY_MS = {success: 3000, info: 4000, error: 6000};
@@ -31,6 +31,14 @@ export function useToast() {
       showError: (message: string) => showToast('error', message),
       showProblem: (problem: Failure) =>
         showToast('error', describeProblem(t, problem)),
+      /** Shows a failure, or `successMessage` if there is one. */
+      showOutcome(outcome: Outcome<unknown>, successMessage?: string) {
+        if (!outcome.ok) {
+          showToast('error', describeProblem(t, outcome.problem));
+        } else if (successMessage) {
+          showToast('success', successMessage);
+        }
+      },
     }),
     [t],
   );

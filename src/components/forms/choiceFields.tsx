@@ -1,15 +1,10 @@
-import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {SwitchRow} from '../controls/MenuRow';
 import type {Option} from '../controls/Option';
 import {Segments} from '../controls/Segments';
-import {PickerDialog} from '../dialogs/PickerDialog';
 import {FieldFrame} from './FieldFrame';
-import {SelectButton} from './SelectButton';
+import {Select} from './Select';
 import {useFormField, type FieldProps} from './useFormField';
-
-const NO_VALUE = '';
 
 interface ChoiceFieldProps<Values extends FieldValues>
   extends FieldProps<Values> {
@@ -29,45 +24,24 @@ interface SelectFieldProps<Values extends FieldValues>
 export function SelectField<Values extends FieldValues>({
   form,
   name,
-  options,
   onChanged,
-  emptyTitle,
-  ...buttonProps
+  ...selectProps
 }: SelectFieldProps<Values>) {
-  const {t} = useTranslation();
   const {value, onChange, error} = useFormField(form, name);
-  const [isOpen, setIsOpen] = useState(false);
 
-  function pickValue(pickedValue: string) {
-    const nextValue = pickedValue === NO_VALUE ? null : pickedValue;
-    if (nextValue !== value) {
-      onChange(nextValue);
-      onChanged?.(nextValue);
-    }
+  function changeValue(nextValue: string | null) {
+    onChange(nextValue);
+    onChanged?.(nextValue);
   }
 
   return (
-    <>
-      <SelectButton
-        {...buttonProps}
-        selection={options.find(option => option.value === value)}
-        error={error}
-        onPress={() => setIsOpen(true)}
-      />
-      <PickerDialog
-        visible={isOpen}
-        title={buttonProps.label}
-        options={
-          buttonProps.isOptional
-            ? [{value: NO_VALUE, label: t('common.none')}, ...options]
-            : options
-        }
-        value={value ?? NO_VALUE}
-        emptyTitle={emptyTitle}
-        onPick={pickValue}
-        onDismiss={() => setIsOpen(false)}
-      />
-    </>
+    <Select<string>
+      {...selectProps}
+      value={value}
+      error={error}
+      onChange={changeValue}
+      onClear={selectProps.isOptional ? () => changeValue(null) : undefined}
+    />
   );
 }
 

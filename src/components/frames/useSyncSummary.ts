@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useIsOnline, useSyncStatus} from '../../store/hooks';
 
@@ -11,14 +12,12 @@ export function useSyncSummary(): string {
     useSyncStatus();
   const attentionCount = conflictCount + errorCount;
 
-  return [
+  return joinFacts(
     !isOnline && t('sync.offline'),
     pendingCount > 0 && t('sync.pendingCount', {count: pendingCount}),
     attentionCount > 0 && t('sync.attentionCount', {count: attentionCount}),
     lastSyncedAt
       ? t('sync.lastSyncedAt', {time: formatTimestamp(lastSyncedAt)})
       : t('sync.neverSynced'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

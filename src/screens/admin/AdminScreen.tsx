@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Column, ListScreen, MenuRow, Text} from '../../components';
+import {Column, ListScreen, MenuCard, MenuRow, Text} from '../../components';
 import {useSelectedRouteName} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCompany} from '../../store/hooks';
-import {MenuCard} from '../more/components/MenuCard';
 
 const SECTIONS = [
   {

@@ -10,18 +10,17 @@ import {
   FilterChips,
   IconButton,
   PickerDialog,
+  ProblemNotice,
   RecordList,
 } from '../../components';
 import {describeProblem} from '../../i18n/describe';
+import {joinFacts} from '../../i18n/joinFacts';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useActor, useRecordQuery} from '../../store/hooks';
+import {useActor, useRecordQuery, useRecordsByName} from '../../store/hooks';
 import {readRecordLabel} from '../sync/readRecordLabel';
-import {joinFacts} from '../workOrders/joinFacts';
 import {AuditEntryCard} from './components/AuditEntryCard';
-import {LoadFailureNotice} from './components/LoadFailureNotice';
 import {useAuditEntries} from './hooks/useAuditEntries';
-import {useRecordsByName} from './hooks/useRecordsByName';
 
 const NO_FILTER = 'all';
 
@@ -104,7 +103,7 @@ export function AuditLogScreen({route}: ScreenProps<'AuditLog'>) {
                   onChange={value => setFilter('collection', value)}
                 />
               )}
-              <LoadFailureNotice problem={problem} onRetry={reload} />
+              <ProblemNotice problem={problem} onRetry={reload} />
             </>
           }
           empty={{

@@ -3,6 +3,7 @@ import {updateCompany} from '../../../domain/admin/companyWrites';
 import {LANGUAGES} from '../../../domain/admin/records';
 import {
   FormScreen,
+  ProblemNotice,
   SectionCard,
   SelectField,
   TextField,
@@ -12,7 +13,6 @@ import {
 import {LANGUAGE_NAMES} from '../../i18n/languages';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCompany, useRecordQuery} from '../../store/hooks';
-import {LoadFailureNotice} from './components/LoadFailureNotice';
 import {LogoCard} from './components/LogoCard';
 import {useRegionalOptions} from './hooks/useRegionalOptions';
 
@@ -68,7 +68,7 @@ export function CompanyProfileScreen() {
       </SectionCard>
       <LogoCard />
       <SectionCard icon="public" title={t('admin.company.region')}>
-        <LoadFailureNotice problem={options.problem} onRetry={options.reload} />
+        <ProblemNotice problem={options.problem} onRetry={options.reload} />
         <SelectField
           form={form}
           name="currency"

@@ -15,9 +15,12 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {usePermission, useRecordQuery} from '../../store/hooks';
+import {
+  usePermission,
+  useRecordQuery,
+  useRecordsByName,
+} from '../../store/hooks';
 import {useStockGroupOptions} from '../stock/hooks/useStockGroupOptions';
-import {useRecordsByName} from './hooks/useRecordsByName';
 
 interface HandoverFormProps {
   operator: Operator;

@@ -1,21 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {reactivateOperator} from '../../../domain/admin/operatorWrites';
 import type {Operator} from '../../../domain/admin/records';
-import {
-  Button,
-  Card,
-  DetailScreen,
-  FactList,
-  FactRow,
-  ItemHeader,
-  MenuRow,
-  MissingRecordScreen,
-  useToast,
-} from '../../components';
+import {Button, Card, DetailScreen, FactList, FactRow, ItemHeader, MenuCard, MenuRow, MissingRecordScreen, useToast} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord, useSubmitWrite} from '../../store/hooks';
-import {MenuCard} from '../more/components/MenuCard';
 import {AuditLink} from './components/AuditLink';
 import {DevicesCard} from './components/DevicesCard';
 import {describeOperatorStatus} from './describeStaff';
@@ -32,11 +21,7 @@ function OperatorDetail({operator}: {operator: Operator}) {
 
   async function submitReactivation() {
     const outcome = await submitWrite(reactivateOperator, {id: operatorId});
-    if (outcome.ok) {
-      toast.showSuccess(t('admin.operators.added', {name}));
-    } else {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome, t('admin.operators.added', {name}));
   }
 
   return (

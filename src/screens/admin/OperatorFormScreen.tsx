@@ -15,11 +15,10 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useActor, useRecord} from '../../store/hooks';
+import {useActor, useRecord, useRecordsByName} from '../../store/hooks';
 import {useStockGroupOptions} from '../stock/hooks/useStockGroupOptions';
 import {describePermissionCount} from './describeStaff';
 import {useConfirmOwnDemotion} from './hooks/useConfirmOwnDemotion';
-import {useRecordsByName} from './hooks/useRecordsByName';
 
 const NEW_STOCK_GROUP = 'new';
 

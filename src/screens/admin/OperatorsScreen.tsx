@@ -4,8 +4,8 @@ import {foldText, splitWords} from '../../../domain/core/text';
 import {ListCard, ListScreen, RecordList, SearchField} from '../../components';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useRecordsByName} from '../../store/hooks';
 import {describeOperatorStatus} from './describeStaff';
-import {useRecordsByName} from './hooks/useRecordsByName';
 
 export function OperatorsScreen() {
   const {t} = useTranslation();

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {ListCard, ListScreen, RecordList} from '../../components';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useRecordsByName} from '../../store/hooks';
 import {describePermissionCount} from './describeStaff';
-import {useRecordsByName} from './hooks/useRecordsByName';
 
 export function PermissionGroupsScreen() {
   const {t} = useTranslation();

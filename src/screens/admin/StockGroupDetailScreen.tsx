@@ -1,21 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  DetailScreen,
-  ListCard,
-  MenuRow,
-  MissingRecordScreen,
-  RecordList,
-} from '../../components';
+import {Button, DetailScreen, ListCard, MenuCard, MenuRow, MissingRecordScreen, RecordList} from '../../components';
+import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCanOpen} from '../../navigation/useCanOpen';
 import {useRecord} from '../../store/hooks';
-import {MenuCard} from '../more/components/MenuCard';
 import {useGroupProducts} from '../stock/hooks/useGroupProducts';
-import {joinFacts} from '../workOrders/joinFacts';
 import {StockGroupDialog} from './components/StockGroupDialog';
 
 export function StockGroupDetailScreen({

@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ListCard, ListScreen, RecordList} from '../../components';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useRecordQuery} from '../../store/hooks';
+import {useRecordQuery, useRecordsByName} from '../../store/hooks';
 import {StockGroupDialog} from './components/StockGroupDialog';
-import {useRecordsByName} from './hooks/useRecordsByName';
 
 export function StockGroupsScreen() {
   const {t} = useTranslation();

@@ -10,7 +10,7 @@ import {CustomerServicesCard} from '../services/components/CustomerServicesCard'
 import {CustomerTicketsCard} from '../tickets/components/CustomerTicketsCard';
 import {CustomerContactCard} from './components/CustomerContactCard';
 import {CustomerProfileCard} from './components/CustomerProfileCard';
-import {STATUS_TONES} from './statusTones';
+import {describeCustomerStatus} from './describeStatus';
 
 // Memoized, so that saving the customer does not render the related records again.
 const ServicesAndTickets = memo(({customerId}: {customerId: string}) => (
@@ -40,10 +40,7 @@ export function CustomerDetailScreen({route}: ScreenProps<'CustomerDetail'>) {
     <DetailScreen
       title={customer.name}
       subtitle={t('customers.customer')}
-      status={{
-        label: t(`values.customers.status.${customer.status}`),
-        tone: STATUS_TONES[customer.status],
-      }}
+      status={describeCustomerStatus(t, customer.status)}
       aside={<LoansAndInvoices customerId={customerId} />}>
       <SyncNotice collection="customers" id={customerId} />
       <CustomerProfileCard customer={customer} />

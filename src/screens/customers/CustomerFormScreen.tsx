@@ -14,11 +14,11 @@ import {
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord, useWorkspace} from '../../store/hooks';
+import {CoordinatesField} from '../location/components/CoordinatesField';
 import {
-  CoordinatesField,
   toCoordinateFields,
   toCoordinatesText,
-} from '../location/components/CoordinatesField';
+} from '../location/coordinatesText';
 import {DuplicateDocumentNotice} from './components/DuplicateDocumentNotice';
 import {findDocumentHolder} from './findDocumentHolder';
 

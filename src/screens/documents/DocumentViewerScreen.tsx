@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DOCUMENT_SEND_PERMISSIONS} from '../../../domain/documents/records';
 import {Button, DetailScreen, MissingRecordScreen} from '../../components';
+import {formatRecordNumber} from '../../i18n/describe';
+import {joinFacts} from '../../i18n/joinFacts';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {usePermission} from '../../store/hooks';
 import {EmailDialog} from './components/EmailDialog';
@@ -11,16 +13,15 @@ import {usePdfFile} from './hooks/usePdfFile';
 
 function DocumentViewer({document}: {document: CustomerDocument}) {
   const {t} = useTranslation();
-  const {documentType, number, customer} = document;
+  const {documentType, customer} = document;
   const canEmail = usePermission(DOCUMENT_SEND_PERMISSIONS[documentType]);
   const {sharePdf} = usePdfFile(document);
   const [isEmailOpen, setIsEmailOpen] = useState(false);
-  const numberLabel = number === null ? t('common.new') : `#${number}`;
 
   return (
     <DetailScreen
       title={t(`documents.types.${documentType}`)}
-      subtitle={customer ? `${numberLabel} · ${customer.name}` : numberLabel}
+      subtitle={joinFacts(formatRecordNumber(t, document), customer?.name)}
       scroll={false}
       actions={
         <>

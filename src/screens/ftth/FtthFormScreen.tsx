@@ -12,6 +12,7 @@ import {
   SelectField,
   TextField,
 } from '../../components';
+import {joinFacts} from '../../i18n/joinFacts';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../store/hooks';
@@ -42,7 +43,7 @@ async function loadFormData(
   return {
     ftth,
     olts: await reader.list('olts'),
-    subtitle: `${customer.name} · ${service.plan}`,
+    subtitle: joinFacts(customer.name, service.plan),
     installLocation: getCoordinates(service) ?? getCoordinates(customer),
   };
 }

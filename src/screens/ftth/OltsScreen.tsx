@@ -1,22 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {compareText} from '../../../domain/core/text';
 import {ListCard, ListScreen, RecordList} from '../../components';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useRecordQuery} from '../../store/hooks';
+import {useRecordsByName} from '../../store/hooks';
 import {formatOltAddress, getOltStatus} from './oltLabels';
 
 export function OltsScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const selectedId = useSelectedId('oltId');
-  const {data: olts = [], isLoading} = useRecordQuery(
-    async reader =>
-      [...(await reader.list('olts'))].sort((left, right) =>
-        compareText(left.name, right.name),
-      ),
-    [],
-  );
+  const {records: olts, isLoading} = useRecordsByName('olts');
 
   return (
     <ListScreen

@@ -1,9 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {Deferred, ListScreen, Row} from '../../components';
+import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useIsDesk} from '../../navigation/LayoutProvider';
-import {useCompany, useOperator, usePermission} from '../../store/hooks';
-import {useCompanyTime, useToday} from '../invoices/hooks/useCompanyTime';
+import {
+  useCompany,
+  useCompanyTime,
+  useOperator,
+  usePermission,
+  useToday,
+} from '../../store/hooks';
 import {NotificationBell} from '../notifications/components/NotificationBell';
 import {useNotifications} from '../notifications/hooks/useNotifications';
 import {MyDaySection} from '../tickets/components/MyDaySection';
@@ -59,7 +65,7 @@ export function HomeScreen() {
       scroll
       headerAction={(isDesk || hasUnread) && <NotificationBell />}
       title={t(`home.greetings.${greeting}`, {name: firstName})}
-      subtitle={`${company.name} · ${formatDatePattern(today, 'EEE d MMM')}`}>
+      subtitle={joinFacts(company.name, formatDatePattern(today, 'EEE d MMM'))}>
       {isAdministrator && <SetupCard />}
       {hasIndicators ? (
         <>

@@ -12,13 +12,17 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {usePermission, useRecord, useRecordOrFetch} from '../../store/hooks';
+import {
+  usePermission,
+  useRecord,
+  useRecordOrFetch,
+  useToday,
+} from '../../store/hooks';
 import {AuditLink} from '../admin/components/AuditLink';
 import {DocumentCard} from '../documents/components/DocumentCard';
 import {InvoiceFactsCard} from './components/InvoiceFactsCard';
 import {PaymentDialog} from './components/PaymentDialog';
 import {ReversalButton} from './components/ReversalButton';
-import {useToday} from './hooks/useCompanyTime';
 import {useInvoiceLabels} from './hooks/useInvoiceLabels';
 
 function InvoiceDetail({invoice}: {invoice: Invoice}) {

@@ -18,10 +18,9 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useCompany, useRecord} from '../../store/hooks';
+import {useCompany, useRecord, useToday} from '../../store/hooks';
 import {CustomerPickerField} from '../customers/components/CustomerPickerField';
 import {AmountField} from './components/AmountField';
-import {useToday} from './hooks/useCompanyTime';
 
 const DEFAULT_TERM_DAYS = 14;
 

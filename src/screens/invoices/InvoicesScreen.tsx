@@ -25,10 +25,10 @@ import {
   usePermission,
   useRecord,
   useRecordQuery,
+  useToday,
 } from '../../store/hooks';
 import {InvoiceCard} from './components/InvoiceCard';
 import {InvoiceListSummary} from './components/InvoiceListSummary';
-import {useToday} from './hooks/useCompanyTime';
 import {queryInvoiceList} from './queries';
 
 const PAGE_SIZE = 30;

@@ -15,6 +15,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../components';
+import {joinFacts} from '../../i18n/joinFacts';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../store/hooks';
@@ -72,7 +73,7 @@ function SwapForm({service, ftth, customer, openLoans}: SwapRecords) {
     <FormScreen
       form={form}
       title={t('loans.swap.title')}
-      subtitle={`${customer.name} · ${service.plan}`}
+      subtitle={joinFacts(customer.name, service.plan)}
       submit={{label: t('loans.swap.submit'), icon: 'swap-horiz'}}>
       <SectionCard icon="move-to-inbox" title={t('loans.swap.oldUnit')}>
         <FactList>

@@ -15,12 +15,12 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {usePermission, useRecord, useRecordQuery} from '../../store/hooks';
+import {usePermission, useRecord, useRecordsByName} from '../../store/hooks';
+import {PositionCard} from '../location/components/PositionCard';
 import {
   toCoordinateFields,
   toCoordinatesText,
-} from '../location/components/CoordinatesField';
-import {PositionCard} from '../location/components/PositionCard';
+} from '../location/coordinatesText';
 import {FEATURE_TILES} from './describeFeature';
 
 const KINDS = ['marker', 'pole', 'cto'] as const;
@@ -35,7 +35,7 @@ function MapFeatureForm({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const canEditNetwork = usePermission('map.edit');
-  const {data: olts = []} = useRecordQuery(reader => reader.list('olts'), []);
+  const {records: olts} = useRecordsByName('olts');
   const write: AnyWrite = feature ? updateMapFeature : createMapFeature;
   const form = useWriteForm(write, {
     record: feature,

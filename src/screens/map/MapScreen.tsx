@@ -14,7 +14,7 @@ import {useIsDesk} from '../../navigation/LayoutProvider';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useIsOnline, usePermission, useRecordQuery} from '../../store/hooks';
-import {toCoordinatesText} from '../location/components/CoordinatesField';
+import {toCoordinatesText} from '../location/coordinatesText';
 import {FeatureList} from './components/FeatureList';
 import {FeaturePanel} from './components/FeaturePanel';
 import {MapUnavailableNotice} from './components/MapUnavailableNotice';

@@ -24,9 +24,7 @@ export function NotificationSettingsScreen() {
     const outcome = await updateSettings({
       notifications: {...enabledKinds, [kind]: isEnabled},
     });
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   return (

@@ -17,9 +17,7 @@ export function NotificationsScreen() {
       id,
       includeOlder: true,
     });
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   return (

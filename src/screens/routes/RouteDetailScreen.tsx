@@ -12,11 +12,10 @@ import {
   Text,
 } from '../../components';
 import {describeProblem} from '../../i18n/describe';
+import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {ScreenProps} from '../../navigation/routeParams';
-import {useRecord} from '../../store/hooks';
-import {useOperatorNames} from '../workOrders/hooks/useOperatorNames';
-import {joinFacts} from '../workOrders/joinFacts';
+import {useOperatorNames, useRecord} from '../../store/hooks';
 import {PointList} from './components/PointList';
 import {RouteFigures} from './components/RouteFigures';
 import {RouteMap} from './components/RouteMap';

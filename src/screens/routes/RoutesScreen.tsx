@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {compareText} from '../../../domain/core/text';
+import {compareText, foldText} from '../../../domain/core/text';
 import type {Route} from '../../../domain/routes/records';
 import {
   FilterChips,
@@ -9,13 +9,16 @@ import {
   RecordList,
   SyncMarker,
 } from '../../components';
+import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {usePermission, useRecordQuery} from '../../store/hooks';
+import {
+  useOperatorNames,
+  usePermission,
+  useRecordQuery,
+} from '../../store/hooks';
 import type {LocalReader} from '../../sync/cache/LocalReader';
-import {useOperatorNames} from '../workOrders/hooks/useOperatorNames';
-import {joinFacts} from '../workOrders/joinFacts';
 import {RecorderCard} from './components/RecorderCard';
 import {useRouteFormatter} from './hooks/useRouteFormatter';
 import {useRouteRecorder} from './hooks/useRouteRecorder';
@@ -65,7 +68,9 @@ export function RoutesScreen() {
   const {routes = [], operatorIds = [], routeCount = 0} = page ?? {};
   const operatorOptions = operatorIds
     .map(id => ({value: id, label: getOperatorName(id)}))
-    .sort((left, right) => left.label.localeCompare(right.label));
+    .sort((left, right) =>
+      compareText(foldText(left.label), foldText(right.label)),
+    );
 
   function renderRoute(route: Route) {
     return (

@@ -9,7 +9,7 @@ import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord} from '../../store/hooks';
 import {AuditLink} from '../admin/components/AuditLink';
-import {STATUS_TONES} from '../customers/statusTones';
+import {describeServiceStatus} from '../customers/describeStatus';
 import {FtthCard} from '../ftth/components/FtthCard';
 import {LoansCard} from '../loans/components/LoansCard';
 import {InstallLocationCard} from './components/InstallLocationCard';
@@ -31,10 +31,7 @@ export function ServiceDetailScreen({route}: ScreenProps<'ServiceDetail'>) {
     <DetailScreen
       title={service.plan}
       subtitle={customer?.name ?? t('services.service')}
-      status={{
-        label: t(`values.services.status.${service.status}`),
-        tone: STATUS_TONES[service.status],
-      }}
+      status={describeServiceStatus(t, service.status)}
       headerAction={
         canEdit && (
           <IconButton

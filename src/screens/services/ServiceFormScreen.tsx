@@ -16,11 +16,11 @@ import {
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord} from '../../store/hooks';
+import {CoordinatesField} from '../location/components/CoordinatesField';
 import {
-  CoordinatesField,
   toCoordinateFields,
   toCoordinatesText,
-} from '../location/components/CoordinatesField';
+} from '../location/coordinatesText';
 import {RevealButton} from './components/RevealButton';
 import {usePlanNames} from './hooks/usePlanNames';
 

@@ -3,6 +3,7 @@ import {
   PARENT_COLLECTIONS,
   type ParentType,
 } from '../../../domain/history/parents';
+import {joinFacts} from '../../i18n/joinFacts';
 import type {LocalReader} from '../../sync/cache/LocalReader';
 
 /** The collection that each reference field points to. A record is named after the first it has. */
@@ -54,7 +55,8 @@ export async function readRecordLabel(
   }
   const owner = findOwner(fields);
   const ownerLabel = owner && (await readRecordLabel(reader, ...owner));
-  return [ownerLabel, fields.number ? `#${fields.number}` : fields.plan]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = fields.number
+    ? `#${fields.number}`
+    : String(fields.plan ?? '');
+  return joinFacts(ownerLabel, detail);
 }

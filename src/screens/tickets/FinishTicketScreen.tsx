@@ -12,17 +12,16 @@ import {
   SectionCard,
   SwitchRow,
 } from '../../components';
-import {describeProblem} from '../../i18n/describe';
+import {describeProblem, formatRecordNumber} from '../../i18n/describe';
+import {joinFacts} from '../../i18n/joinFacts';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord} from '../../store/hooks';
 import {SigningLocationCard} from '../attachments/components/SigningLocationCard';
-import {joinFacts} from '../workOrders/joinFacts';
 import {
   ContractSignatureCard,
   CustomerSignatureCard,
 } from './components/DraftSignatureCards';
-import {formatTicketNumber} from './describeTicket';
 import {useFinishDraft, type FinishDraftState} from './hooks/useFinishDraft';
 import {useFinishTicket} from './hooks/useFinishTicket';
 import {useSigningLocation} from './hooks/useSigningLocation';
@@ -54,7 +53,7 @@ function FinishForm({ticket, draftState}: FinishFormProps) {
   return (
     <DetailScreen
       title={t('tickets.finish.title')}
-      subtitle={joinFacts(formatTicketNumber(t, ticket), customer?.name)}
+      subtitle={joinFacts(formatRecordNumber(t, ticket), customer?.name)}
       banner={
         bannerMessage && (
           <Notice tone="red" icon="error" message={bannerMessage} />

@@ -9,6 +9,7 @@ import {
   SyncNotice,
   Text,
 } from '../../components';
+import {joinFacts} from '../../i18n/joinFacts';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecordOrFetch} from '../../store/hooks';
 import {AuditLink} from '../admin/components/AuditLink';
@@ -19,7 +20,6 @@ import {CollectedInfoCard} from '../ftth/components/CollectedInfoCard';
 import {TicketMaterialsCard} from '../stock/components/TicketMaterialsCard';
 import {HistoryCard} from '../workOrders/components/HistoryCard';
 import {describeState} from '../workOrders/describeState';
-import {joinFacts} from '../workOrders/joinFacts';
 import {TicketCustomerCard} from './components/TicketCustomerCard';
 import {TicketFactsCard} from './components/TicketFactsCard';
 import {UnsentDraftNotice} from './components/UnsentDraftNotice';

@@ -9,12 +9,12 @@ import {
   SegmentsField,
   TextField,
 } from '../../components';
+import {formatRecordNumber} from '../../i18n/describe';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
 import {AssigneeField} from '../workOrders/components/AssigneeField';
 import {CategoryField} from './components/CategoryField';
 import {CustomerServiceFields} from './components/CustomerServiceFields';
-import {formatTicketNumber} from './describeTicket';
 import {useTicketForm, type TicketFormOptions} from './hooks/useTicketForm';
 
 function TicketEditor(options: TicketFormOptions) {
@@ -26,7 +26,7 @@ function TicketEditor(options: TicketFormOptions) {
     <FormScreen
       form={form}
       title={t(ticket ? 'tickets.form.editTitle' : 'tickets.newTicket')}
-      subtitle={ticket && formatTicketNumber(t, ticket)}
+      subtitle={ticket && formatRecordNumber(t, ticket)}
       submit={{label: t(ticket ? 'common.save' : 'tickets.form.submit')}}>
       <Card>
         <CustomerServiceFields form={form} isNew={!ticket} />

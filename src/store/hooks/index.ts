@@ -1,10 +1,4 @@
-export {
-  prepareWrite,
-  type Submission,
-  type SubmitInput,
-  type SubmitOptions,
-} from '../../sync/createWriteActions';
-export type {ChangeStatus, SyncStatus} from '../selectors';
+export {prepareWrite} from '../../sync/createWriteActions';
 export {useWorkspace} from './engineHooks';
 export * from './onlineHooks';
 export * from './recordHooks';
@@ -13,3 +7,6 @@ export * from './syncHooks';
 export * from './useDraft';
 export * from './writeHooks';
 export {useRecordOrFetch} from './useRecordOrFetch';
+export * from './useRecordsByName';
+export * from './useOperatorNames';
+export * from './useCompanyTime';

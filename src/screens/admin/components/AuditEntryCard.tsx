@@ -11,10 +11,10 @@ import {
   type IconName,
 } from '../../../components';
 import {describeField, describeWrite} from '../../../i18n/describe';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useRecord, useRecordQuery} from '../../../store/hooks';
 import {readRecordLabel} from '../../sync/readRecordLabel';
-import {joinFacts} from '../../workOrders/joinFacts';
 import {AuditFieldChange, AuditPermissionChanges} from './AuditFieldChange';
 
 const COLLECTION_ICONS: Partial<Record<CollectionName, IconName>> = {

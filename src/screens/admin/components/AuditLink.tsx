@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {CollectionName} from '../../../../domain/core/collections';
-import {MenuRow} from '../../../components';
+import {MenuCard, MenuRow} from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission} from '../../../store/hooks';
-import {MenuCard} from '../../more/components/MenuCard';
 
 interface AuditLinkProps {
   collection: CollectionName;

@@ -9,6 +9,7 @@ import {
   Column,
   DividedList,
   LoadingState,
+  ProblemNotice,
   Row,
   SectionCard,
   StatusPill,
@@ -19,7 +20,6 @@ import {
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useCallEndpoint, useEndpointQuery} from '../../../store/hooks';
 import {useStyles} from './DevicesCard.styles';
-import {LoadFailureNotice} from './LoadFailureNotice';
 
 interface DeviceRowProps {
   device: SignedInDevice;
@@ -93,7 +93,7 @@ export function DevicesCard({operatorId}: {operatorId: string}) {
 
   return (
     <SectionCard icon="devices" title={t('admin.devices.title')}>
-      <LoadFailureNotice problem={problem} onRetry={reload} />
+      <ProblemNotice problem={problem} onRetry={reload} />
       {isLoading && !data && <LoadingState />}
       {data && (
         <DividedList>

@@ -35,11 +35,7 @@ export function LogoCard() {
       file.sizeBytes > MAX_LOGO_BYTES
         ? refuse('logo_too_large')
         : await submitWrite(setCompanyLogo, {id}, {file});
-    if (outcome.ok) {
-      toast.showSuccess(t('admin.logo.saved'));
-    } else {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome, t('admin.logo.saved'));
   }
 
   async function chooseLogo() {

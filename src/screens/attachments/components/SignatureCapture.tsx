@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {createId} from '../../../../domain/core/ids';
 import {refuse} from '../../../../domain/core/result';
-import type {Outcome} from '../../../api/failures';
+import {fail, type Outcome} from '../../../api/failures';
 import {
   Button,
   Column,
@@ -65,7 +65,7 @@ export function SignatureCapture({
     const location = await currentLocation.waitForResult();
     const fileName = await files.saveDataUrl(dataUrl).catch(() => null);
     if (!fileName) {
-      return {ok: false, problem: {code: 'storage_error'}};
+      return fail('storage_error');
     }
     const fix = location.kind === 'fix' ? location.fix : null;
     return onCapture({attachmentId: createId(), fileName, capturedAt, fix});

@@ -29,9 +29,7 @@ export function useAddPhotos(workOrder: WorkOrder) {
       },
       {file: {storedName}},
     );
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   async function explainDenial() {

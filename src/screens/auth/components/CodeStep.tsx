@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SIGN_IN_CODE_LENGTH} from '../../../../domain/auth/endpoints';
-import {Row, useToast} from '../../../components';
+import {ProblemNotice, Row, useToast} from '../../../components';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {useStyles} from '../SignInScreen.styles';
 import {
   AuthButton,
-  AuthFailure,
   AuthField,
   AuthLink,
   AuthMessage,
@@ -47,7 +46,7 @@ export function CodeStep({flow}: {flow: SignInFlow}) {
         onSubmitEditing={submitCode}
         style={code !== '' && styles.codeInput}
       />
-      <AuthFailure failure={flow.failure} />
+      <ProblemNotice problem={flow.failure} />
       <AuthButton
         label={t(
           isRetryable(flow.failure) ? 'common.retry' : 'auth.code.submit',

@@ -1,15 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {INPUT_KINDS, Notice} from '../../../components';
+import {INPUT_KINDS, Notice, ProblemNotice} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import {useSession} from '../../../store/hooks';
 import type {SignInFlow} from '../hooks/useSignInFlow';
-import {
-  AuthButton,
-  AuthFailure,
-  AuthField,
-  AuthLink,
-  isRetryable,
-} from './authControls';
+import {AuthButton, AuthField, AuthLink, isRetryable} from './authControls';
 
 export function EmailStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();
@@ -34,7 +28,7 @@ export function EmailStep({flow}: {flow: SignInFlow}) {
         onChangeText={flow.setEmail}
         onSubmitEditing={flow.requestCode}
       />
-      <AuthFailure failure={flow.failure} />
+      <ProblemNotice problem={flow.failure} />
       <AuthButton
         label={t(
           isRetryable(flow.failure) ? 'common.retry' : 'auth.email.submit',

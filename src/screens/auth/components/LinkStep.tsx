@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native-paper';
-import {Text} from '../../../components';
+import {ProblemNotice, Text} from '../../../components';
 import {useTheme} from '../../../theme/useTheme';
 import type {SignInFlow} from '../hooks/useSignInFlow';
-import {AuthButton, AuthFailure, AuthLink, isRetryable} from './authControls';
+import {AuthButton, AuthLink, isRetryable} from './authControls';
 
 export function LinkStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();
@@ -25,7 +25,7 @@ export function LinkStep({flow}: {flow: SignInFlow}) {
   }
   return (
     <>
-      <AuthFailure failure={flow.failure} />
+      <ProblemNotice problem={flow.failure} />
       {isRetryable(flow.failure) ? (
         <>
           <AuthButton label={t('common.retry')} onPress={flow.retryLink} />

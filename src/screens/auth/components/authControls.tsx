@@ -1,17 +1,14 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import type {Failure, FailureCode} from '../../../api/failures';
 import {
   Column,
   Icon,
-  Notice,
   Text,
   Touchable,
   type IconName,
 } from '../../../components';
-import {describeProblem} from '../../../i18n/describe';
 import {useTheme} from '../../../theme/useTheme';
 import {
   BUTTON_TEXT_COLOR,
@@ -126,14 +123,5 @@ export function AuthMessage({
         {message}
       </Text>
     </Column>
-  );
-}
-
-export function AuthFailure({failure}: {failure: Failure | null}) {
-  const {t} = useTranslation();
-  return (
-    failure && (
-      <Notice tone="red" icon="error" message={describeProblem(t, failure)} />
-    )
   );
 }

@@ -5,7 +5,7 @@ import {EMPTY_VALUE, ListCard, SyncMarker, Text} from '../../../components';
 import {useSelectedId} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {CustomerBalance} from '../../invoices/components/CustomerBalance';
-import {STATUS_TONES} from '../statusTones';
+import {describeCustomerStatus} from '../describeStatus';
 
 export const CustomerCard = memo(({customer}: {customer: Customer}) => {
   const {t} = useTranslation();
@@ -19,10 +19,7 @@ export const CustomerCard = memo(({customer}: {customer: Customer}) => {
       initialsOf={name}
       title={name}
       subtitle={address}
-      status={{
-        label: t(`values.customers.status.${status}`),
-        tone: STATUS_TONES[status],
-      }}
+      status={describeCustomerStatus(t, status)}
       fact={
         <Text variant="value" tone="blue" numberOfLines={1}>
           {phone || EMPTY_VALUE}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../../domain/customers/records';
 import {PickerDialog, SelectButton, type Option} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useRecord, useRecordQuery} from '../../../store/hooks';
 import {searchCustomers} from '../../../sync/cache/searchCustomers';
 
@@ -18,7 +19,7 @@ function toOption({id, name, address, phone}: Customer): Option {
   return {
     value: id,
     label: name,
-    description: [address, phone].filter(Boolean).join(' · '),
+    description: joinFacts(address, phone),
   };
 }
 

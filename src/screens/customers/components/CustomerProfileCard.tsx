@@ -8,11 +8,14 @@ import {
   Row,
   Text,
 } from '../../../components';
-import {useCustomerActions} from '../hooks/useCustomerActions';
+import {getDestination} from '../../location/hooks/useOpenDirections';
+import {useSetCustomerLocation} from '../hooks/useSetCustomerLocation';
+import {ContactTiles} from './ContactTiles';
 
 export function CustomerProfileCard({customer}: {customer: Customer}) {
   const {t} = useTranslation();
-  const actions = useCustomerActions(customer);
+  const {canSetLocation, setLocation, dialog} =
+    useSetCustomerLocation(customer);
 
   return (
     <Card>
@@ -30,27 +33,20 @@ export function CustomerProfileCard({customer}: {customer: Customer}) {
         </Column>
       </Row>
       <Row gap="sm">
-        <ActionTile
-          icon="call"
-          label={t('customers.call')}
-          disabled={!actions.canCall}
-          onPress={actions.dialPhone}
+        <ContactTiles
+          phone={customer.phone}
+          destination={getDestination(customer)}
+          routeLabel={t('customers.routeToAddress')}
         />
-        <ActionTile
-          icon="directions"
-          label={t('customers.routeToAddress')}
-          disabled={!actions.canRoute}
-          onPress={actions.openDirections}
-        />
-        {actions.canSetLocation && (
+        {canSetLocation && (
           <ActionTile
             icon="my-location"
             label={t('customers.location.setFromDevice')}
-            onPress={actions.setLocation}
+            onPress={setLocation}
           />
         )}
       </Row>
-      {actions.dialog}
+      {dialog}
     </Card>
   );
 }

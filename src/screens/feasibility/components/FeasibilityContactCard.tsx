@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../../domain/feasibility/records';
-import {ActionTile, Card, ItemHeader, Row} from '../../../components';
-import {useContactActions} from '../../customers/hooks/useCustomerActions';
+import {Card, ItemHeader, Row} from '../../../components';
+import {ContactTiles} from '../../customers/components/ContactTiles';
+import {getDestination} from '../../location/hooks/useOpenDirections';
 
 export function FeasibilityContactCard({
   feasibility,
@@ -9,7 +10,7 @@ export function FeasibilityContactCard({
   feasibility: Feasibility;
 }) {
   const {t} = useTranslation();
-  const {canCall, dialPhone, openDirections} = useContactActions(feasibility);
+
   return (
     <Card>
       <ItemHeader
@@ -19,16 +20,10 @@ export function FeasibilityContactCard({
         subtitle={feasibility.address}
       />
       <Row gap="sm" align="stretch">
-        <ActionTile
-          icon="call"
-          label={t('tickets.detail.call')}
-          disabled={!canCall}
-          onPress={dialPhone}
-        />
-        <ActionTile
-          icon="directions"
-          label={t('tickets.detail.route')}
-          onPress={openDirections}
+        <ContactTiles
+          phone={feasibility.phone}
+          destination={getDestination(feasibility)}
+          routeLabel={t('tickets.detail.route')}
         />
       </Row>
     </Card>

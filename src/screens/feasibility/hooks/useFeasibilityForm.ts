@@ -7,7 +7,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {
   toCoordinateFields,
   toCoordinatesText,
-} from '../../location/components/CoordinatesField';
+} from '../../location/coordinatesText';
 
 /** Edits `feasibility`, or creates a request without it. */
 export function useFeasibilityForm(feasibility: Feasibility | undefined) {
@@ -33,5 +33,3 @@ export function useFeasibilityForm(feasibility: Feasibility | undefined) {
         : navigation.replace('FeasibilityDetail', {feasibilityId: id}),
   });
 }
-
-export type FeasibilityForm = ReturnType<typeof useFeasibilityForm>;

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {findOpenTicketsOnBox} from '../../../../domain/ftth/splitterBox';
 import {Column, DividedList, MenuRow, Text} from '../../../components';
+import {formatRecordNumber} from '../../../i18n/describe';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
 
@@ -44,10 +46,10 @@ export function BoxTickets({ctoId, ticketId}: BoxTicketsProps) {
           <MenuRow
             key={ticket.id}
             label={ticket.category}
-            description={[
-              ticket.number ? `#${ticket.number}` : t('common.new'),
+            description={joinFacts(
+              formatRecordNumber(t, ticket),
               customer?.name,
-            ].join(' · ')}
+            )}
             onPress={() =>
               navigation.navigate('TicketDetail', {ticketId: ticket.id})
             }

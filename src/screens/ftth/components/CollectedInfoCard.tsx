@@ -5,12 +5,17 @@ import {
   sortNewestFirst,
 } from '../../../../domain/ftth/readings';
 import type {Ticket} from '../../../../domain/tickets/records';
-import {FilterChips, SectionCard, Text} from '../../../components';
+import {
+  FilterChips,
+  ProblemNotice,
+  SectionCard,
+  Text,
+} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useRecord, useRecordsBy} from '../../../store/hooks';
 import {useCollectInfo} from '../hooks/useCollectInfo';
 import {BoxTickets} from './BoxTickets';
 import {MeterReadingButton} from './MeterReadingButton';
-import {ProblemNotice} from './ProblemNotice';
 import {ReadingSummary} from './ReadingSummary';
 
 interface LineInfoCardProps {
@@ -84,7 +89,7 @@ export function CollectedInfoCard({ticket}: {ticket: Ticket}) {
             label={t('ftth.service')}
             options={services.map(({id, plan, pppoeUser}) => ({
               value: id,
-              label: [plan, pppoeUser].filter(Boolean).join(' · '),
+              label: joinFacts(plan, pppoeUser),
             }))}
             value={service.id}
             onChange={setPickedServiceId}

@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {sortNewestFirst} from '../../../../domain/ftth/readings';
 import type {FtthData} from '../../../../domain/ftth/records';
-import {Button, ButtonRow, SectionCard, SyncNotice} from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  ProblemNotice,
+  SectionCard,
+  SyncNotice,
+} from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useRecord, useRecordsBy} from '../../../store/hooks';
 import {useCollectInfo} from '../hooks/useCollectInfo';
@@ -9,7 +15,6 @@ import {useProvisioning} from '../hooks/useProvisioning';
 import {BoxTickets} from './BoxTickets';
 import {FtthFacts} from './FtthFacts';
 import {MeterReadingButton} from './MeterReadingButton';
-import {ProblemNotice} from './ProblemNotice';
 import {ProvisionNotice} from './ProvisionNotice';
 import {ProvisionProgressDialog} from './ProvisionProgressDialog';
 import {ReadingSummary} from './ReadingSummary';

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {isOltId, type FtthData} from '../../../../domain/ftth/records';
 import {FactList, FactRow, StatusPill} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
 import {PROVISION_STATE_TONES} from '../tones';
@@ -11,7 +12,8 @@ export function FtthFacts({ftth}: {ftth: FtthData}) {
   const {data: olt} = useRecord('olts', ftth.olt || null);
   // Undefined for groups without `map.view`.
   const {data: box} = useRecord('map-features', ftth.ctoId);
-  const portLabel = ftth.port && t('ftth.ports.number', {port: ftth.port});
+  const portLabel =
+    ftth.port !== null && t('ftth.ports.number', {port: ftth.port});
 
   return (
     <FactList>
@@ -21,7 +23,7 @@ export function FtthFacts({ftth}: {ftth: FtthData}) {
       />
       <FactRow
         label={t('fields.ftth.ctoId')}
-        value={[box?.label, portLabel].filter(Boolean).join(' · ')}
+        value={joinFacts(box?.label, portLabel)}
         onPress={box && (() => navigation.navigate('Map', {featureId: box.id}))}
       />
       <FactRow

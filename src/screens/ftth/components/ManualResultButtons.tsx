@@ -59,9 +59,7 @@ export function ManualResultButtons({serviceId}: {serviceId: string}) {
       id: serviceId,
       state: 'ok',
     });
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   return (

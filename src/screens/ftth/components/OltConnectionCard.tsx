@@ -9,11 +9,11 @@ import {
   FactList,
   FactRow,
   Notice,
+  ProblemNotice,
   SectionCard,
 } from '../../../components';
 import {useCallEndpoint} from '../../../store/hooks';
 import {formatOltAddress} from '../oltLabels';
-import {ProblemNotice} from './ProblemNotice';
 
 type TestOutcome = Outcome<EndpointOutput<typeof testOltConnection>>;
 

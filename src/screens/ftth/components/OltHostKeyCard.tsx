@@ -28,9 +28,7 @@ export function OltHostKeyCard({olt}: {olt: Olt}) {
       return;
     }
     const outcome = await submitWrite(resetOltHostKey, {id: olt.id});
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   return (

@@ -52,9 +52,7 @@ export function PortField({form, serviceId, ctoId}: PortFieldProps) {
       return false;
     }
     const outcome = await submitWrite(updateFtth, {id: holderId, ctoId: null});
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
     return outcome.ok;
   }
 

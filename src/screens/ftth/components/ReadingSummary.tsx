@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Reading} from '../../../../domain/ftth/records';
 import {Button, Column, Row, SyncMarker, Text} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {DiagnosisNotice} from './DiagnosisNotice';
 import {ReadingDetailsDialog} from './ReadingDetailsDialog';
@@ -20,7 +21,7 @@ export function ReadingSummary({reading}: {reading: Reading}) {
       <Row gap="sm">
         <Column fill>
           <Text variant="secondary">
-            {`${source} · ${formatDateTime(reading.at)}`}
+            {joinFacts(source, formatDateTime(reading.at))}
           </Text>
         </Column>
         <SyncMarker collection="readings" id={reading.id} />

@@ -9,6 +9,7 @@ import {
   MenuRow,
 } from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useEndpointQuery} from '../../../store/hooks';
 
 interface UnauthorizedOnuDialogProps {
@@ -46,9 +47,7 @@ export function UnauthorizedOnuDialog({
               key={`${ponPort}/${serial}`}
               icon="router"
               label={serial}
-              description={[`PON ${ponPort}`, model]
-                .filter(Boolean)
-                .join(' · ')}
+              description={joinFacts(`PON ${ponPort}`, model)}
               hasChevron={false}
               onPress={() => onPick(serial)}
             />

@@ -13,7 +13,7 @@ import {
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
-import {STATUS_TONES} from '../../customers/statusTones';
+import {STATUS_TONES} from '../../customers/describeStatus';
 import {useStyles} from '../HomeScreen.styles';
 import {DonutChart} from './charts';
 import {LegendPill} from './LegendPill';

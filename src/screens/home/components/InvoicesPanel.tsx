@@ -9,6 +9,7 @@ import {
   Row,
   Text,
 } from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCompany, useRecordQuery} from '../../../store/hooks';
@@ -58,7 +59,7 @@ export function InvoicesPanel({today}: {today: string}) {
 
   function getLegendLabel(filter: 'due' | 'overdue' | 'arrears'): string {
     const label = t(`home.invoiceLegend.${filter}`);
-    return totals ? `${label} · ${formatNumber(totals[filter].count)}` : label;
+    return joinFacts(label, totals && formatNumber(totals[filter].count));
   }
 
   /** Names the green part of the bar. It says 100% only when nothing is left to collect. */

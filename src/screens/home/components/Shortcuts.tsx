@@ -1,7 +1,6 @@
-import {MenuRow} from '../../../components';
+import {MenuCard, MenuRow} from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useVisibleTabs} from '../../../navigation/useVisibleTabs';
-import {MenuCard} from '../../more/components/MenuCard';
 import {RouteMenu} from '../../more/components/RouteMenu';
 
 /** Links to what the operator may open, for a group that has neither indicators nor work. */

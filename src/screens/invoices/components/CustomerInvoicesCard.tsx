@@ -12,8 +12,7 @@ import {
   Text,
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {usePermission, useRecordsBy} from '../../../store/hooks';
-import {useToday} from '../hooks/useCompanyTime';
+import {usePermission, useRecordsBy, useToday} from '../../../store/hooks';
 import {useInvoiceLabels} from '../hooks/useInvoiceLabels';
 
 const MAX_ROW_COUNT = 3;

@@ -15,8 +15,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../../components';
-import {useCompany} from '../../../store/hooks';
-import {useToday} from '../hooks/useCompanyTime';
+import {useCompany, useToday} from '../../../store/hooks';
 
 interface PaymentDialogProps {
   invoice: Invoice;

@@ -11,12 +11,9 @@ import {
 import {useDevice} from '../../../device/DeviceProvider';
 import type {LocationFix} from '../../../device/LocationService';
 import {PositionPickerDialog} from '../../map/components/PositionPickerDialog';
+import {toCoordinateFields, toCoordinatesText} from '../coordinatesText';
 import {useDevicePosition} from '../hooks/useDevicePosition';
-import {
-  CoordinatesField,
-  toCoordinateFields,
-  toCoordinatesText,
-} from './CoordinatesField';
+import {CoordinatesField} from './CoordinatesField';
 import {LocationFixSummary} from './LocationFixSummary';
 
 /** Sets a form's coordinates text from the device, from the map or by typing. */

@@ -31,11 +31,7 @@ export function useSetLocation(
   async function saveFix({lat, lng}: LocationFix) {
     const outcome = await saveCoordinates({lat, lng});
     setFix(null);
-    if (outcome.ok) {
-      toast.showSuccess(t('customers.location.saved'));
-    } else {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome, t('customers.location.saved'));
   }
 
   const dialog = fix && (

@@ -7,7 +7,6 @@ import {
   removeMapFeature,
   updateMapFeature,
 } from '../../../../domain/map/writes';
-import type {Outcome} from '../../../api/failures';
 import {ActionTile, Row, useConfirm, useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
@@ -27,17 +26,9 @@ export function FeatureActions({feature}: {feature: MapFeature}) {
   const hasMapView = useDevice().views.MapView !== undefined;
   const [isMoving, setIsMoving] = useState(false);
 
-  function showOutcome(outcome: Outcome<unknown>, successMessage: string) {
-    if (outcome.ok) {
-      toast.showSuccess(successMessage);
-    } else {
-      toast.showProblem(outcome.problem);
-    }
-  }
-
   async function moveFeature(position: Coordinates) {
     setIsMoving(false);
-    showOutcome(
+    toast.showOutcome(
       await submitWrite(updateMapFeature, {id, ...position}),
       t('map.actions.moved'),
     );
@@ -51,7 +42,7 @@ export function FeatureActions({feature}: {feature: MapFeature}) {
       tone: 'red',
     });
     if (isConfirmed) {
-      showOutcome(
+      toast.showOutcome(
         await submitWrite(removeMapFeature, {id}),
         t('map.actions.removed'),
       );

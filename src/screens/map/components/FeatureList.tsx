@@ -10,8 +10,8 @@ import {
   RecordList,
   SyncMarker,
 } from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {joinFacts} from '../../workOrders/joinFacts';
 import {describeOccupancy, FEATURE_TILES} from '../describeFeature';
 import type {FeatureSummary} from '../FeatureIndex';
 import type {LivePosition} from '../hooks/useLivePosition';

@@ -2,20 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../../../domain/admin/records';
 import type {Outcome} from '../../../api/failures';
-import {
-  MenuRow,
-  PickerDialog,
-  useToast,
-  type IconName,
-  type Option,
-} from '../../../components';
+import {MenuCard, MenuRow, PickerDialog, useToast, type IconName, type Option} from '../../../components';
 import {LANGUAGE_NAMES} from '../../../i18n/languages';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';
 import {useSettings, useUpdateSettings} from '../../../store/hooks';
 import {THEME_PREFERENCES} from '../../../theme/ThemeProvider';
-import {MenuCard} from './MenuCard';
 
 interface ChoiceRowProps<Value extends string> {
   icon: IconName;
@@ -37,9 +30,7 @@ function ChoiceRow<Value extends string>({
 
   async function saveChoice(choice: Value) {
     const outcome = await onSave(choice);
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   return (

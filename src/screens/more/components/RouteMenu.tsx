@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {MenuRow, StatusPill} from '../../../components';
+import {MenuCard, MenuRow, StatusPill} from '../../../components';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';
 import {useNotifications} from '../../notifications/hooks/useNotifications';
 import {RecordingPill} from '../../routes/components/RecordingPill';
-import {MenuCard} from './MenuCard';
 
 const ROUTE_TILES = {
   Stock: {icon: 'inventory-2', tone: 'blue'},

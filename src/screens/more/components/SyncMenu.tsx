@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {MenuRow, StatusPill, useSyncSummary} from '../../../components';
+import {MenuCard, MenuRow, StatusPill, useSyncSummary} from '../../../components';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSyncStatus} from '../../../store/hooks';
 import {useManualSync} from '../../sync/hooks/useManualSync';
-import {MenuCard} from './MenuCard';
 
 export function SyncMenu() {
   const {t} = useTranslation();

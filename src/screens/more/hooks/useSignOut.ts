@@ -32,8 +32,6 @@ export function useSignOut(): () => Promise<void> {
     // A browser keeps its URL through sign-in, and the next operator should start at Home.
     navigation.navigate('Home');
     const outcome = await signOut();
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   };
 }

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton, Text} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {joinFacts} from '../../workOrders/joinFacts';
 import {useNotifications} from '../hooks/useNotifications';
 import {useStyles} from './NotificationBell.styles';
 

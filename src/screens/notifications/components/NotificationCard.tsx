@@ -4,10 +4,10 @@ import type {
   NotificationKind,
 } from '../../../../domain/notifications/records';
 import {ListCard, type IconName} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useRecordQuery} from '../../../store/hooks';
 import {FEASIBILITY_ICON} from '../../feasibility/components/FeasibilityCard';
-import {joinFacts} from '../../workOrders/joinFacts';
 import {
   describeNotification,
   loadNotificationNames,

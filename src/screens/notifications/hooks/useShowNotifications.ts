@@ -2,8 +2,8 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Notification} from '../../../../domain/notifications/records';
 import {useDevice} from '../../../device/DeviceProvider';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useWorkspace} from '../../../store/hooks';
-import {joinFacts} from '../../workOrders/joinFacts';
 import {
   describeNotification,
   loadNotificationNames,

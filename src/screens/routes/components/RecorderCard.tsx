@@ -48,11 +48,7 @@ export function RecorderCard() {
 
   async function stopRecording() {
     const outcome = await recorder.stopRoute();
-    if (outcome.ok) {
-      toast.showSuccess(t('routes.recorder.saved'));
-    } else {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome, t('routes.recorder.saved'));
   }
 
   if (!active) {

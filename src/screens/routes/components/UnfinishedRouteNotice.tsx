@@ -18,9 +18,7 @@ export function UnfinishedRouteNotice({route}: {route: Route}) {
       id: route.id,
       endedAt: getLatestInstant(route),
     });
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   if (route.endedAt !== null || route.operatorId !== operatorId || !canRecord) {

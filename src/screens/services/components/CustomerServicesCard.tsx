@@ -7,7 +7,7 @@ import {
 import {ItemHeader, SectionCard, SyncMarker, Text} from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useRecordsBy} from '../../../store/hooks';
-import {STATUS_TONES} from '../../customers/statusTones';
+import {describeServiceStatus} from '../../customers/describeStatus';
 
 function compareServices(left: Service, right: Service): number {
   return (
@@ -46,10 +46,7 @@ export function CustomerServicesCard({customerId}: {customerId: string}) {
             icon="wifi"
             title={plan}
             subtitle={pppoeUser}
-            status={{
-              label: t(`values.services.status.${status}`),
-              tone: STATUS_TONES[status],
-            }}
+            status={describeServiceStatus(t, status)}
             trailing={<SyncMarker collection="services" id={id} />}
             onPress={() =>
               navigation.navigate('ServiceDetail', {serviceId: id})

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Product} from '../../../../domain/stock/records';
 import {Column, ListCard, StatusPill, Text} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useSelectedId} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
@@ -31,7 +32,7 @@ export function ProductCard({product}: {product: Product}) {
     <ListCard
       icon={serialized ? 'router' : 'inventory-2'}
       title={name}
-      subtitle={serialized ? `${sku} · ${t('stock.trackedBySerial')}` : sku}
+      subtitle={joinFacts(sku, serialized && t('stock.trackedBySerial'))}
       trailing={
         <Column gap="none" align="flex-end">
           <Text variant="title">{formatNumber(quantity)}</Text>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {StockMove} from '../../../../domain/stock/records';
 import {ListCard, SyncMarker, Text} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useRecord} from '../../../store/hooks';
 
@@ -52,9 +53,7 @@ export function StockMoveCard({move}: {move: StockMove}) {
       {...MOVE_TILES[kind]}
       testID="stock-move-card"
       title={t(`stock.moveTitles.${kind}`, {name})}
-      subtitle={[operator?.name, formatDateTime(move.at)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinFacts(operator?.name, formatDateTime(move.at))}
       trailing={
         <>
           <SyncMarker collection="stock-moves" id={move.id} />
@@ -63,7 +62,7 @@ export function StockMoveCard({move}: {move: StockMove}) {
           </Text>
         </>
       }
-      fact={[move.serial, move.note].filter(Boolean).join(' · ')}
+      fact={joinFacts(move.serial, move.note)}
       value={move.faulty ? t('stock.faulty') : undefined}
       valueTone="red"
     />

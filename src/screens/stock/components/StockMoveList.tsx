@@ -29,9 +29,7 @@ export function StockMoveList({field, value, children}: StockMoveListProps) {
 
   async function loadOlderMoves() {
     const outcome = await loadOlder();
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   return (

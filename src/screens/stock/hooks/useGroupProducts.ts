@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {compareText, foldText} from '../../../../domain/core/text';
+import {compareNames} from '../../../../domain/core/text';
 import type {Product} from '../../../../domain/stock/records';
 import type {Option} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useRecordQuery} from '../../../store/hooks';
 
@@ -14,9 +15,7 @@ export function useGroupProducts(stockGroupId: string) {
         'stockGroupId',
         stockGroupId,
       );
-      return [...matches].sort((left, right) =>
-        compareText(foldText(left.name), foldText(right.name)),
-      );
+      return [...matches].sort(compareNames);
     },
     [stockGroupId],
   );
@@ -29,6 +28,6 @@ export function useProductOptions(products: readonly Product[]): Option[] {
 
   return products.map(({id, name, sku, quantity}) => {
     const onHand = t('stock.onHandCount', {quantity: formatNumber(quantity)});
-    return {value: id, label: name, description: `${sku} · ${onHand}`};
+    return {value: id, label: name, description: joinFacts(sku, onHand)};
   });
 }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import type {Outcome} from '../../../api/failures';
 import {Button, ButtonRow, useConfirm, useToast} from '../../../components';
 import {useChangeActions} from '../../../store/hooks';
 import type {PendingChange} from '../../../sync/outbox/PendingChange';
@@ -11,14 +10,6 @@ export function ChangeActions({change}: {change: PendingChange}) {
   const toast = useToast();
   const {discard, reapply, retry} = useChangeActions();
 
-  function reportOutcome(outcome: Outcome<void>, successMessage?: string) {
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    } else if (successMessage) {
-      toast.showSuccess(successMessage);
-    }
-  }
-
   async function confirmDiscard() {
     const isConfirmed = await confirm({
       title: t('sync.discardTitle'),
@@ -27,7 +18,7 @@ export function ChangeActions({change}: {change: PendingChange}) {
       tone: 'red',
     });
     if (isConfirmed) {
-      reportOutcome(await discard(change.id));
+      toast.showOutcome(await discard(change.id));
     }
   }
 
@@ -42,13 +33,13 @@ export function ChangeActions({change}: {change: PendingChange}) {
         <Button
           label={t('sync.reapply')}
           onPress={async () =>
-            reportOutcome(await reapply(change.id), t('sync.reapplied'))
+            toast.showOutcome(await reapply(change.id), t('sync.reapplied'))
           }
         />
       ) : (
         <Button
           label={t('common.retry')}
-          onPress={async () => reportOutcome(await retry(change.id))}
+          onPress={async () => toast.showOutcome(await retry(change.id))}
         />
       )}
     </ButtonRow>

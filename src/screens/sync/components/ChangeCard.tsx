@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card, ItemHeader, Notice, Text} from '../../../components';
 import {describeProblem, describeWrite} from '../../../i18n/describe';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useRecordQuery} from '../../../store/hooks';
 import type {PendingChange} from '../../../sync/outbox/PendingChange';
@@ -26,7 +27,7 @@ export function ChangeCard({change}: {change: PendingChange}) {
         icon={recordLabel ? undefined : 'edit'}
         initialsOf={recordLabel?.split(' · ')[0]}
         title={recordLabel || writeLabel}
-        subtitle={recordLabel ? `${writeLabel} · ${time}` : time}
+        subtitle={joinFacts(recordLabel && writeLabel, time)}
         status={{label: t(`sync.statuses.${status}`), tone}}
       />
       {status === 'conflict' && (

@@ -10,10 +10,6 @@ export function useManualSync(): () => Promise<void> {
 
   return async () => {
     const outcome = await syncNow();
-    if (outcome.ok) {
-      toast.showSuccess(t('sync.finished'));
-    } else {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome, t('sync.finished'));
   };
 }

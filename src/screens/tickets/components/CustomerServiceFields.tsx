@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectField, useFormField} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useRecordQuery} from '../../../store/hooks';
 import {CustomerPickerField} from '../../customers/components/CustomerPickerField';
-import {joinFacts} from '../../workOrders/joinFacts';
 import type {TicketForm} from '../hooks/useTicketForm';
 
 /** A new ticket preselects the customer's only service. A saved ticket keeps its customer. */

@@ -7,16 +7,13 @@ import {
   Text,
   useToast,
 } from '../../../components';
+import {formatRecordNumber} from '../../../i18n/describe';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useLoadOlder, usePermission, useRecordsBy} from '../../../store/hooks';
 import {describeState} from '../../workOrders/describeState';
-import {joinFacts} from '../../workOrders/joinFacts';
-import {
-  formatTicketNumber,
-  getCategoryIcon,
-  TICKET_ICON,
-} from '../describeTicket';
+import {getCategoryIcon, TICKET_ICON} from '../describeTicket';
 
 export function CustomerTicketsCard({customerId}: {customerId: string}) {
   const {t} = useTranslation();
@@ -30,9 +27,7 @@ export function CustomerTicketsCard({customerId}: {customerId: string}) {
 
   async function loadOlder() {
     const outcome = await archive.loadOlder();
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   if (!canView || !tickets) {
@@ -54,7 +49,7 @@ export function CustomerTicketsCard({customerId}: {customerId: string}) {
           icon={getCategoryIcon(ticket.category)}
           title={ticket.category}
           subtitle={joinFacts(
-            formatTicketNumber(t, ticket),
+            formatRecordNumber(t, ticket),
             formatDate(ticket.createdAt),
           )}
           status={describeState(t, 'ticket', ticket.state)}

@@ -2,14 +2,15 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {ListCard, SyncMarker} from '../../../components';
+import {formatRecordNumber} from '../../../i18n/describe';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useSelectedId} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useActor} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
 import {describeState} from '../../workOrders/describeState';
-import {joinFacts} from '../../workOrders/joinFacts';
-import {formatTicketNumber, getCategoryIcon} from '../describeTicket';
+import {getCategoryIcon} from '../describeTicket';
 
 export interface TicketListItem extends Ticket {
   customerName?: string;
@@ -56,7 +57,7 @@ export const TicketCard = memo(({ticket}: {ticket: TicketListItem}) => {
     <ListCard
       icon={getCategoryIcon(ticket.category)}
       title={ticket.category}
-      subtitle={joinFacts(ticket.customerName, formatTicketNumber(t, ticket))}
+      subtitle={joinFacts(ticket.customerName, formatRecordNumber(t, ticket))}
       status={describeState(t, 'ticket', ticket.state)}
       fact={
         joinFacts(

@@ -4,14 +4,12 @@ import type {Customer} from '../../../../domain/customers/records';
 import type {Service} from '../../../../domain/services/records';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {ActionTile, Card, ItemHeader, Row, Text} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
-import {useCustomerActions} from '../../customers/hooks/useCustomerActions';
-import {
-  getDestination,
-  useOpenDirections,
-} from '../../location/hooks/useOpenDirections';
-import {joinFacts} from '../../workOrders/joinFacts';
+import {ContactTiles} from '../../customers/components/ContactTiles';
+import {useSetCustomerLocation} from '../../customers/hooks/useSetCustomerLocation';
+import {getDestination} from '../../location/hooks/useOpenDirections';
 
 function CustomerActionTiles({
   customer,
@@ -21,26 +19,18 @@ function CustomerActionTiles({
   service: Service | undefined;
 }) {
   const {t} = useTranslation();
-  const {canCall, dialPhone, canSetLocation, setLocation, dialog} =
-    useCustomerActions(customer);
+  const {canSetLocation, setLocation, dialog} =
+    useSetCustomerLocation(customer);
   // The work is at the service's site, which may differ from the customer's address.
   const destination =
     (service && getCoordinates(service)) ?? getDestination(customer);
-  const openDirections = useOpenDirections(destination);
 
   return (
     <Row gap="sm" align="stretch">
-      <ActionTile
-        icon="call"
-        label={t('tickets.detail.call')}
-        disabled={!canCall}
-        onPress={dialPhone}
-      />
-      <ActionTile
-        icon="directions"
-        label={t('tickets.detail.route')}
-        disabled={!destination}
-        onPress={openDirections}
+      <ContactTiles
+        phone={customer.phone}
+        destination={destination}
+        routeLabel={t('tickets.detail.route')}
       />
       {canSetLocation && (
         <ActionTile

@@ -38,11 +38,7 @@ export function UnsentDraftNotice({ticket}: {ticket: Ticket}) {
       );
     }
     const outcome = await submitWrites(submissions);
-    if (outcome.ok) {
-      await clearDraft();
-    } else {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome.ok ? await clearDraft() : outcome);
   }
 
   async function discardDraft() {
@@ -53,7 +49,7 @@ export function UnsentDraftNotice({ticket}: {ticket: Ticket}) {
       tone: 'red',
     });
     if (isConfirmed) {
-      await clearDraft();
+      toast.showOutcome(await clearDraft());
     }
   }
 

@@ -41,9 +41,7 @@ export function useSigningLocation({draft, updateDraft}: FinishDraftState) {
       signature: signature && {...signature, fix},
       contractSignature: contractSignature && {...contractSignature, fix},
     }));
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   return {

@@ -7,8 +7,8 @@ import {
   PickerDialog,
   type ButtonProps,
 } from '../../../components';
+import {useOperatorNames} from '../../../store/hooks';
 import {useAssigneeOptions} from '../hooks/useAssigneeOptions';
-import {useOperatorNames} from '../hooks/useOperatorNames';
 import {useWorkOrderActions} from '../hooks/useWorkOrderActions';
 
 interface WorkOrderProps {

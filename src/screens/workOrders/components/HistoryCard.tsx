@@ -15,8 +15,7 @@ import {
   TextField,
   useWriteForm,
 } from '../../../components';
-import {useActor, useRecordsBy} from '../../../store/hooks';
-import {useOperatorNames} from '../hooks/useOperatorNames';
+import {useActor, useOperatorNames, useRecordsBy} from '../../../store/hooks';
 import {HistoryRow} from './HistoryRow';
 
 interface HistoryCardProps {

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {HistoryEntry} from '../../../../domain/history/records';
 import {Text, type Status} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useTheme} from '../../../theme/useTheme';
 import {describeState, STATE_TONES} from '../describeState';
-import {joinFacts} from '../joinFacts';
 import {useStyles} from './HistoryRow.styles';
 
 /** An entry that reached the server later than this also shows the time received. */

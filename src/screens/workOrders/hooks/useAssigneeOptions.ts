@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {compareText, foldText} from '../../../../domain/core/text';
+import {compareNames} from '../../../../domain/core/text';
 import type {ParentType} from '../../../../domain/history/parents';
 import {listAssignableOperators} from '../../../../domain/workOrders/assignment';
 import {matchesFilter} from '../../../../domain/workOrders/filterWorkOrders';
 import type {Option} from '../../../components';
+import {joinFacts} from '../../../i18n/joinFacts';
 import {useRecordQuery} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
-import {joinFacts} from '../joinFacts';
 
 async function loadCandidates(reader: LocalReader, type: ParentType) {
   const [operators, groups, tickets] = await Promise.all([
@@ -14,17 +14,13 @@ async function loadCandidates(reader: LocalReader, type: ParentType) {
     reader.list('permission-groups'),
     reader.listSummaries('tickets'),
   ]);
-  return operators
-    .sort((left, right) =>
-      compareText(foldText(left.name), foldText(right.name)),
-    )
-    .map(operator => ({
-      operator,
-      groupName: groups.find(group => group.id === operator.groupId)?.name,
-      ticketCount: tickets.filter(ticket =>
-        matchesFilter(ticket, {state: 'unfinished', assigneeId: operator.id}),
-      ).length,
-    }));
+  return operators.sort(compareNames).map(operator => ({
+    operator,
+    groupName: groups.find(group => group.id === operator.groupId)?.name,
+    ticketCount: tickets.filter(ticket =>
+      matchesFilter(ticket, {state: 'unfinished', assigneeId: operator.id}),
+    ).length,
+  }));
 }
 
 /** The operators who may be assigned work of `type`, each with their workload. */

@@ -36,9 +36,7 @@ export function useWorkOrderActions(workOrder: WorkOrder) {
 
   async function submitChange(write: AnyWrite, fields: object) {
     const outcome = await submitWrite(write, {id, ...fields});
-    if (!outcome.ok) {
-      toast.showProblem(outcome.problem);
-    }
+    toast.showOutcome(outcome);
   }
 
   function assignTo(assigneeId: string) {

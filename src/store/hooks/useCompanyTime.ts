@@ -1,7 +1,7 @@
 import {formatInTimeZone} from 'date-fns-tz';
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-import {useCompany} from '../../../store/hooks';
+import {useCompany} from './sessionHooks';
 
 const CLOCK_INTERVAL_MS = 60_000;
 

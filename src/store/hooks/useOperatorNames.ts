@@ -1,4 +1,4 @@
-import {useRecordQuery} from '../../../store/hooks';
+import {useRecordQuery} from './recordHooks';
 
 /** Returns a lookup that gives the empty string until the operators have loaded. */
 export function useOperatorNames(): (operatorId: string | null) => string {

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
-import {Card, DividedList} from '../../../components';
-import {useStyles} from '../MoreScreen.styles';
+import {Card} from './Card';
+import {DividedList} from './DividedList';
+import {useStyles} from './MenuCard.styles';
 
+/** A card of `MenuRow`s. */
 export function MenuCard({children}: {children: ReactNode}) {
   const styles = useStyles();
   return (
