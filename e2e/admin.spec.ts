@@ -1,15 +1,17 @@
 import {getDemoOperatorId} from '../dev/demo/admin';
 import {AUDIT_PAGE_SIZE} from '../domain/admin/endpoints';
 import {PNG_BYTES} from '../server/__tests__/support/buildRecords';
-import {chooseFile, openAdministration, selectOption} from './support/admin';
-import {expect, test} from './support/test';
+import {openAdministration} from './support/admin';
 import {
+  chooseFile,
   clickButton,
-  createAssignedTicket,
   fillField,
   getCard,
   getVisibleText,
-} from './support/tickets';
+  pickOption,
+} from './support/controls';
+import {expect, test} from './support/test';
+import {createAssignedTicket} from './support/tickets';
 
 test.describe('the owner', () => {
   test.beforeEach(async ({page, signIn}) => {
@@ -89,7 +91,7 @@ test.describe('the owner', () => {
     await clickButton(page, /^Operators/);
     await clickButton(page, /^Olivia Park/);
     await clickButton(page, 'Edit');
-    await selectOption(page, 'Permission group', 'Office');
+    await pickOption(page, 'Permission group', 'Office');
     await clickButton(page, 'Save');
     await clickButton(page.getByRole('dialog'), 'Save');
 
@@ -145,8 +147,8 @@ test.describe('the owner', () => {
     await clickButton(page, /^Operators/);
     await clickButton(page, /^Luis Ortega/);
     await clickButton(page, 'Deactivate');
-    await selectOption(page, 'Tickets and requests go to', 'Priya Nair');
-    await selectOption(page, 'Stock goes to', 'Warehouse');
+    await pickOption(page, 'Tickets and requests go to', 'Priya Nair');
+    await pickOption(page, 'Stock goes to', 'Warehouse');
     await clickButton(page, 'Deactivate');
     await expect(page.getByRole('button', {name: 'Reactivate'})).toBeVisible();
 

@@ -1,6 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import {PNG_BYTES} from '../server/__tests__/support/buildRecords';
 import {readPdfText} from '../server/documents/__tests__/readPdf';
+import {downloadFile, getButton, getCard} from './support/controls';
 import {expect, test} from './support/test';
 
 test('a closed ticket shares its visit report and its signed contract', async ({
@@ -31,12 +31,8 @@ test('a closed ticket shares its visit report and its signed contract', async ({
   await page.goto(`tickets/${ticket.id}`);
 
   async function sharePdf(cardName: string) {
-    const downloadEvent = page.waitForEvent('download');
-    await page
-      .getByRole('group', {name: cardName})
-      .getByRole('button', {name: 'Share PDF'})
-      .click();
-    return readPdfText(await readFile(await (await downloadEvent).path()));
+    const button = getButton(getCard(page, cardName), 'Share PDF');
+    return readPdfText(await downloadFile(button));
   }
 
   expect(await sharePdf('Visit report')).toContain(ticket.resolution);

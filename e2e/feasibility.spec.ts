@@ -1,4 +1,10 @@
-import {pickOption} from './support/customers';
+import {
+  clickButton,
+  fillField,
+  getCard,
+  getVisibleText,
+  pickOption,
+} from './support/controls';
 import {
   DESK_VIEWPORT,
   goOffline,
@@ -6,15 +12,7 @@ import {
   setLocation,
 } from './support/device';
 import {expect, test} from './support/test';
-import {
-  clickButton,
-  confirmTransition,
-  drawSignature,
-  fillField,
-  getCard,
-  getVisibleText,
-  SITE,
-} from './support/tickets';
+import {confirmTransition, drawSignature, SITE} from './support/tickets';
 
 test('a feasibility request becomes an installed customer', async ({
   page,

@@ -1,15 +1,15 @@
-import {chooseFile, openAdministration, selectOption} from './support/admin';
+import {openAdministration} from './support/admin';
+import {
+  chooseFile,
+  clickButton,
+  fillField,
+  getVisibleText,
+  pickOption,
+} from './support/controls';
 import {DESK_VIEWPORT, setLocation} from './support/device';
 import {expect, test} from './support/releaseTest';
 import {signInWithCode} from './support/session';
-import {
-  clickButton,
-  drawSignature,
-  fillField,
-  getHistoryEntries,
-  getVisibleText,
-  SITE,
-} from './support/tickets';
+import {drawSignature, getHistoryEntries, SITE} from './support/tickets';
 
 const OWNER_EMAIL = 'ana@provider.example';
 const TECHNICIAN_EMAIL = 'teo@provider.example';
@@ -59,7 +59,7 @@ test('the release build goes from create-owner to a closed ticket', async ({
     await clickButton(desk, 'Add operator');
     await fillField(desk, 'Name', 'Teo Ruiz');
     await fillField(desk, 'E-mail', TECHNICIAN_EMAIL);
-    await selectOption(desk, 'Permission group', 'Technician');
+    await pickOption(desk, 'Permission group', 'Technician');
     await clickButton(desk, 'Save');
     await expect(
       getVisibleText(desk, 'Teo Ruiz can now sign in'),
@@ -69,7 +69,7 @@ test('the release build goes from create-owner to a closed ticket', async ({
   await test.step('the owner opens and assigns a ticket', async () => {
     await desk.getByRole('tab', {name: 'Tickets'}).click();
     await desk.getByRole('button', {name: 'New ticket'}).first().click();
-    await selectOption(desk, 'Customer', 'Irene Vidal');
+    await pickOption(desk, 'Customer', 'Irene Vidal');
     await fillField(desk, 'Category', 'Cable cut');
     await clickButton(desk, 'Open ticket');
     await clickButton(desk, 'Assign');

@@ -1,6 +1,7 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {startSimulatedOlt} from '../dev/olt/startSimulatedOlt';
 import type {LocalServer} from '../dev/server/startLocalServer';
+import {clickButton, getButton} from './support/controls';
 import {goOffline, goOnline} from './support/device';
 import {expect, test} from './support/test';
 
@@ -12,10 +13,6 @@ async function findLine({context: {records}}: LocalServer, name: string) {
   const [service] = await records.find('services', 'customerId', customerId);
   const [ticket] = await records.find('tickets', 'customerId', customerId);
   return {...(await records.get('ftth', service.id))!, ticketId: ticket?.id};
-}
-
-function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', {name});
 }
 
 async function openFtthCard(page: Page, serviceId: string) {
@@ -36,14 +33,14 @@ test('a technician picks a port and a detected ONU, then provisions the line', a
   await signIn('technician');
   const card = await openFtthCard(page, line.id);
 
-  await getButton(card, 'Edit FTTH').click();
-  await getButton(page, /^Splitter box:/).click();
+  await clickButton(card, 'Edit FTTH');
+  await clickButton(page, /^Splitter box:/);
   await page.getByRole('radio', {name: 'CTO-001'}).click();
   await page.getByRole('radio', {name: 'Port 12, free'}).click();
-  await getButton(page, 'Pick from the OLT').click();
-  await getButton(page, NEW_SERIAL).click();
-  await getButton(page, 'Save').click();
-  await getButton(card, 'Provision').click();
+  await clickButton(page, 'Pick from the OLT');
+  await clickButton(page, new RegExp(NEW_SERIAL));
+  await clickButton(page, 'Save');
+  await clickButton(card, 'Provision');
 
   await expect(
     page.getByText(`ONU ${NEW_SERIAL} is authorised on VLAN 210`),
@@ -64,17 +61,17 @@ test('a swap confirms the old serial and explains an undetected ONU', async ({
   const line = await findLine(server, 'Gloria Tan');
   await signIn('technician');
   const card = await openFtthCard(page, line.id);
-  await getButton(card, 'Edit FTTH').click();
+  await clickButton(card, 'Edit FTTH');
   await page
     .getByRole('textbox', {name: 'ONU serial'})
     .fill('485754430a1b2c3d');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
 
-  await getButton(card, 'Provision').click();
+  await clickButton(card, 'Provision');
   await expect(
     page.getByText(`Remove the old ONU ${line.onuSerial}?`),
   ).toBeVisible();
-  await getButton(page, 'Replace ONU').click();
+  await clickButton(page, 'Replace ONU');
   await expect(
     page
       .getByRole('dialog')
@@ -83,9 +80,9 @@ test('a swap confirms the old serial and explains an undetected ONU', async ({
   await page.keyboard.press('Escape');
 
   plant.connectOnu({serial: NEW_SERIAL, ponPort: '0/1/0'});
-  await getButton(card, 'Provision').click();
-  await getButton(page, 'Replace ONU').click();
-  await getButton(page, 'Done').click();
+  await clickButton(card, 'Provision');
+  await clickButton(page, 'Replace ONU');
+  await clickButton(page, 'Done');
   await expect(card).toContainText('Provisioned');
   expect(plant.findBySerial(line.onuSerial)).toBeUndefined();
 });
@@ -101,11 +98,11 @@ test('info collected from a ticket locates the fault and shows on the service', 
   await signIn('technician');
   await page.goto(`tickets/${line.ticketId}`);
   const card = page.getByRole('group', {name: 'Collected info'});
-  await getButton(card, 'Collect info').click();
+  await clickButton(card, 'Collect info');
 
   await expect(card).toContainText(/−28\.4.*Bad/);
   await expect(card).toContainText("Likely this customer's drop.");
-  await expect(getButton(card, 'Daniel Weber')).toBeVisible();
+  await expect(getButton(card, /Daniel Weber/)).toBeVisible();
   await expect(await openFtthCard(page, line.id)).toContainText('−28.4');
 });
 
@@ -121,17 +118,17 @@ test('offline, a meter reading and a freed port are queued while the OLT actions
   await expect(getButton(card, 'Collect info Needs connection')).toBeDisabled();
   await expect(getButton(card, 'Provision Needs connection')).toBeDisabled();
 
-  await getButton(card, 'Add meter reading').click();
+  await clickButton(card, 'Add meter reading');
   await page.getByRole('textbox', {name: 'Signal'}).fill('-26,3');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await expect(card).toContainText(/−26\.3.*Marginal/);
 
-  await getButton(card, 'Edit FTTH').click();
+  await clickButton(card, 'Edit FTTH');
   await page.getByRole('radio', {name: 'Port 2, used'}).click();
   await expect(page.getByText('Bruno Okafor has port 2')).toBeVisible();
-  await getButton(page, 'Free up port 2').click();
+  await clickButton(page, 'Free up port 2');
   await expect(page.getByRole('radio', {name: 'Port 2, free'})).toBeChecked();
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await expect(card).toContainText('CTO-001 · Port 2');
 
   await goOnline(page);
@@ -148,9 +145,9 @@ test('a request on a manual OLT waits for an operator', async ({
   const line = await findLine(server, 'Gloria Tan');
   await signIn('technician');
   const card = await openFtthCard(page, line.id);
-  await getButton(card, 'Provision').click();
+  await clickButton(card, 'Provision');
   await expect(card).toContainText('Requested');
-  await getButton(card, 'Mark as done').click();
+  await clickButton(card, 'Mark as done');
   await expect(card).toContainText('Provisioned');
 });
 
@@ -173,23 +170,23 @@ test('an owner adds an old OLT, tests it and resets its host key', async ({
   try {
     await signIn('owner');
     await page.goto('admin/olts');
-    await getButton(page, 'Add OLT').click();
+    await clickButton(page, 'Add OLT');
     for (const [label, value] of Object.entries(fields)) {
       await page.getByLabel(label, {exact: true}).fill(value);
     }
-    await getButton(page, 'Save').click();
-    await getButton(page, 'Test connection').click();
+    await clickButton(page, 'Save');
+    await clickButton(page, 'Test connection');
     await expect(page.getByText('could not agree on encryption')).toBeVisible();
 
-    await getButton(page, 'Edit OLT').click();
+    await clickButton(page, 'Edit OLT');
     await page.getByRole('switch', {name: 'Legacy SSH algorithms'}).click();
-    await getButton(page, 'Save').click();
-    await getButton(page, 'Test connection').click();
+    await clickButton(page, 'Save');
+    await clickButton(page, 'Test connection');
     await expect(page.getByText('Connected.', {exact: true})).toBeVisible();
     await expect(page.getByText(/^SHA256:/)).toBeVisible();
 
-    await getButton(page, 'Reset host key').click();
-    await getButton(page.getByRole('dialog'), 'Reset host key').click();
+    await clickButton(page, 'Reset host key');
+    await clickButton(page.getByRole('dialog'), 'Reset host key');
     await expect(page.getByText('No key is saved.')).toBeVisible();
   } finally {
     await olt.stop();

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import type {LocalServer} from '../dev/server/startLocalServer';
 import {
@@ -7,17 +6,14 @@ import {
   PAST_INSTANT,
 } from '../server/__tests__/support/buildRecords';
 import {readPdfText} from '../server/documents/__tests__/readPdf';
+import {clickButton, downloadFile, getButton} from './support/controls';
 import {goOffline, goOnline} from './support/device';
 import {revokePermission} from './support/permissions';
 import {expect, test} from './support/test';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
 async function openInvoices(page: Page) {
   await page.getByRole('tab', {name: 'More'}).click();
-  await getButton(page, /^Invoices/).click();
+  await clickButton(page, /^Invoices/);
 }
 
 /** Opens the oldest unpaid invoice of `customerName`. */
@@ -61,7 +57,7 @@ test('Acceptance check 7: Unpaid invoice PDF', async ({page, signIn}) => {
   await signIn('office');
   await openUnpaidInvoice(page);
 
-  await getButton(page, 'Share PDF').click();
+  await clickButton(page, 'Share PDF');
 
   const file = await (
     await page.waitForFunction(() => window.sharedFile)
@@ -80,12 +76,9 @@ test('the PDF is viewed in the app, and downloaded where there is no share sheet
   await signIn('office');
   await openUnpaidInvoice(page);
 
-  await getButton(page, 'View PDF').click();
+  await clickButton(page, 'View PDF');
   await expect(page.locator('iframe[title="Invoice"]')).toBeVisible();
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Share PDF').click();
-
-  const pdf = await readFile(await (await downloadEvent).path());
+  const pdf = await downloadFile(getButton(page, 'Share PDF'));
   expect(await readPdfText(pdf)).toContain('Camila Núñez');
 });
 
@@ -99,16 +92,16 @@ test('an e-mail shows as failed when SMTP refuses it, and as sent when it accept
   const latestEmail = page.getByTestId('email-row').first();
 
   server.inbox.setRejection(550);
-  await getButton(page, 'E-mail').click();
-  await getButton(page, 'Send').click();
+  await clickButton(page, 'E-mail');
+  await clickButton(page, 'Send');
   await expect(latestEmail).toContainText(/c\.nunez@.*Failed/);
 
   server.inbox.setRejection(null);
-  await getButton(page, 'E-mail').click();
+  await clickButton(page, 'E-mail');
   await page
     .getByRole('textbox', {name: 'E-mail address'})
     .fill('accounts@customer.example');
-  await getButton(page, 'Send').click();
+  await clickButton(page, 'Send');
   await server.inbox.waitForMessage('accounts@customer.example');
   await expect(latestEmail).toContainText(/accounts@.*Sent/);
 });
@@ -124,13 +117,13 @@ test.describe('in a browser far from the company', () => {
     await signIn('office');
     await goOffline(page);
     await openInvoices(page);
-    await getButton(page, 'Add invoice').click();
-    await getButton(page, /^Customer/).click();
+    await clickButton(page, 'Add invoice');
+    await clickButton(page, /^Customer/);
     await page.getByRole('dialog').getByRole('searchbox').fill('camila nunez');
     await page.getByRole('radio', {name: 'Camila Núñez'}).first().click();
     await page.getByRole('textbox', {name: 'Amount'}).fill('1.234,5');
     await page.getByRole('textbox', {name: 'Due date'}).fill('2099-03-01');
-    await getButton(page, 'Save').click();
+    await clickButton(page, 'Save');
 
     await expect(
       page.getByRole('heading', {name: 'New invoice'}),
@@ -159,17 +152,17 @@ test('the form explains an ambiguous amount and a due date too far back', async 
 }) => {
   await signIn('office');
   await openUnpaidInvoice(page);
-  await getButton(page, 'Edit').click();
+  await clickButton(page, 'Edit');
 
   await page.getByRole('textbox', {name: 'Amount'}).fill('1.234');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toContainText(
     'could mark thousands or decimals',
   );
 
   await page.getByRole('textbox', {name: 'Amount'}).fill('1234');
   await page.getByRole('textbox', {name: 'Due date'}).fill('2020-01-01');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toContainText(
     'more than 30 days in the past',
   );
@@ -183,12 +176,12 @@ test('an old debt is corrected and paid, and is then locked', async ({
   await signIn('office');
   await openUnpaidInvoice(page, 'Bruno Okafor');
 
-  await getButton(page, 'Edit').click();
+  await clickButton(page, 'Edit');
   await page.getByRole('textbox', {name: 'Amount'}).fill('35');
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Record payment').click();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Record payment');
   await page.getByRole('textbox', {name: 'Reference'}).fill('Receipt 81');
-  await getButton(page, 'Record').click();
+  await clickButton(page, 'Record');
 
   await expect
     .poll(() => readOpenInvoice(page, server))
@@ -219,7 +212,7 @@ test('a supervisor undoes a payment and voids the invoice, each with a reason', 
     ['Undo payment', 'Charged back'],
     ['Void invoice', 'Billed twice'],
   ]) {
-    await getButton(page, action).click();
+    await clickButton(page, action);
     await page.getByRole('textbox', {name: 'Reason'}).fill(reason);
     await page.getByRole('dialog').getByRole('button', {name: action}).click();
     await expect(page.getByRole('group', {name: 'Details'})).toContainText(
@@ -247,10 +240,10 @@ test("Load older fetches a customer's invoices that have left the device", async
   await server.insert({customers: [customer], invoices: [invoice]});
   await signIn('office');
   await page.goto(`customers/${customer.id}`);
-  await getButton(page, 'See all invoices').click();
+  await clickButton(page, 'See all invoices');
   await expect(page.getByText('No invoices match')).toBeVisible();
 
-  await getButton(page, 'Load older').click();
+  await clickButton(page, 'Load older');
 
   await expect(page.getByTestId('invoice-card')).toContainText(
     'Due 10 Jan 2020',

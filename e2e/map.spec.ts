@@ -1,12 +1,9 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {offsetCoordinates, TOWN_CENTER} from '../dev/demo/townGrid';
 import type {LocalServer} from '../dev/server/startLocalServer';
+import {clickButton, getButton} from './support/controls';
 import {goOffline, setLocation} from './support/device';
 import {expect, test} from './support/test';
-
-function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', {name, exact: true});
-}
 
 async function openMap(page: Page) {
   await page.getByRole('tab', {name: 'Map'}).click();
@@ -100,21 +97,21 @@ test('a technician adds a marker with a note but cannot edit a box', async ({
   await signIn('technician');
   const boxMarker = await openMap(page);
 
-  await getButton(page, 'Add marker').click();
+  await clickButton(page, 'Add marker');
   await page
     .getByRole('dialog')
     .getByTestId('map')
     .click({position: {x: 90, y: 160}});
-  await getButton(page, 'Use position').click();
+  await clickButton(page, 'Use position');
   await page.getByRole('textbox', {name: 'Note'}).fill('Wasp nest');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
 
   await expect(getButton(page, 'Marker Wasp nest')).toBeVisible();
   await expect
     .poll(async () => (await findFeature(server, 'Wasp nest'))?.lat)
     .toBeGreaterThan(TOWN_CENTER.lat);
 
-  await getButton(page, 'Close').click();
+  await clickButton(page, 'Close');
   await boxMarker.click();
   const panel = page.getByRole('group', {name: 'CTO-001'});
   await expect(getButton(panel, 'Route')).toBeVisible();
@@ -126,9 +123,9 @@ test('a supervisor moves a pole', async ({page, server, signIn}) => {
   await signIn('supervisor');
   await page.goto(`map?featureId=${pole.id}`);
 
-  await getButton(page, 'Move').click();
-  await getButton(page.getByRole('dialog'), /^Splitter box CTO-001/).click();
-  await getButton(page, 'Use position').click();
+  await clickButton(page, 'Move');
+  await clickButton(page.getByRole('dialog'), /^Splitter box CTO-001/);
+  await clickButton(page, 'Use position');
 
   await expect
     .poll(() => findFeature(server, 'P-001-1'))
@@ -142,9 +139,9 @@ test('a feasibility request takes its coordinates from the map', async ({
   await signIn('office');
   await page.goto('feasibility/form');
 
-  await getButton(page, 'Pick on map').click();
-  await getButton(page, /^Splitter box CTO-001/).click();
-  await getButton(page, 'Use position').click();
+  await clickButton(page, 'Pick on map');
+  await clickButton(page, /^Splitter box CTO-001/);
+  await clickButton(page, 'Use position');
 
   await expect(page.getByRole('textbox', {name: 'Coordinates'})).toHaveValue(
     '-23.550520, -46.633310',

@@ -1,11 +1,6 @@
+import {clickButton, getCard, getVisibleText} from './support/controls';
 import {expect, test} from './support/test';
-import {
-  clickButton,
-  createAssignedTicket,
-  getCard,
-  getVisibleText,
-  SITE,
-} from './support/tickets';
+import {createAssignedTicket, SITE} from './support/tickets';
 
 /** Headless Chromium has no notification area, so the page records what it would show. */
 function recordSystemNotifications() {

@@ -2,14 +2,11 @@ import type {Page} from '@playwright/test';
 import {TOWN_CENTER} from '../dev/demo/townGrid';
 import {getDriveFix} from '../dev/map/driveLoop';
 import type {LocalServer} from '../dev/server/startLocalServer';
+import {clickButton, getButton} from './support/controls';
 import {goOffline, goOnline, setLocation} from './support/device';
 import {expect, test} from './support/test';
 
 const POINT_ROW = /^\d\d:\d\d:\d\d \d+ km\/h$/;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 /** Playwright's `setGeolocation` cannot report a speed. */
 async function setDriveFix(page: Page, seconds: number) {
@@ -34,14 +31,14 @@ async function driveToPoint(page: Page, pointNumber: number) {
 
 async function openRoutes(page: Page) {
   await page.getByRole('tab', {name: 'More'}).click();
-  await getButton(page, 'Routes').click();
+  await clickButton(page, 'Routes');
 }
 
 async function startRecording(page: Page) {
   await page.context().grantPermissions(['geolocation']);
   await setDriveFix(page, 0);
   await openRoutes(page);
-  await getButton(page, 'Start recording').click();
+  await clickButton(page, 'Start recording');
   await expect(page.getByText('1 point', {exact: true})).toBeVisible();
 }
 
@@ -64,9 +61,9 @@ test('Acceptance check 9: Route recording', async ({
   for (let pointNumber = 2; pointNumber <= 9; pointNumber++) {
     await driveToPoint(page, pointNumber);
   }
-  await getButton(page, 'Stop recording').click();
+  await clickButton(page, 'Stop recording');
   await expect(getButton(page, 'Start recording')).toBeVisible();
-  await getButton(page, /^Today/).click();
+  await clickButton(page, /^Today/);
 
   await expect(page.getByRole('group', {name: 'Duration'})).toContainText(
     '2 min',
@@ -109,10 +106,10 @@ test('a route recorded offline can be viewed at once and uploads later', async (
   await goOffline(page);
   await startRecording(page);
   await driveToPoint(page, 2);
-  await getButton(page, 'Stop recording').click();
+  await clickButton(page, 'Stop recording');
   await expect(getButton(page, 'Start recording')).toBeVisible();
 
-  await getButton(page, /^Today/).click();
+  await clickButton(page, /^Today/);
   await expect(getButton(page, POINT_ROW)).toHaveCount(2);
 
   await goOnline(page);
@@ -129,13 +126,13 @@ test('recording is explained first and does not start without the permission', a
   await page.context().grantPermissions([]);
   await openRoutes(page);
 
-  await getButton(page, 'Start recording').click();
+  await clickButton(page, 'Start recording');
   await expect(page.getByText('Supervisors can see your routes')).toBeVisible();
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await expect(page.getByText('Recording needs location access')).toBeVisible();
 
   await setLocation(page, TOWN_CENTER);
-  await getButton(page, 'Try again').click();
+  await clickButton(page, 'Try again');
   await expect(getButton(page, 'Stop recording')).toBeVisible();
 });
 
@@ -148,7 +145,7 @@ test('the simulated drive records without a real position', async ({
   await page.getByRole('switch', {name: 'Simulated drive'}).click();
   await openRoutes(page);
 
-  await getButton(page, 'Start recording').click();
+  await clickButton(page, 'Start recording');
 
   await expect(page.getByRole('group', {name: 'Max speed'})).toContainText(
     /\d+ km\/h/,
@@ -159,7 +156,7 @@ test("a supervisor opens a technician's route", async ({page, signIn}) => {
   await signIn('supervisor');
   await openRoutes(page);
 
-  await getButton(page, /^Yesterday.*Luis Ortega/).click();
+  await clickButton(page, /^Yesterday.*Luis Ortega/);
 
   await expect(page.getByRole('group', {name: 'Duration'})).toContainText(
     '7 min',

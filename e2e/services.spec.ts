@@ -1,6 +1,7 @@
-import {changeRecords} from '../server/database/changeRecords';
-import {findDemoCustomer, pickOption} from './support/customers';
+import {pickOption} from './support/controls';
+import {findDemoCustomer} from './support/customers';
 import {goOffline, goOnline} from './support/device';
+import {revokePermission} from './support/permissions';
 import {expect, test} from './support/test';
 
 test('Acceptance check 12: Copy password', async ({
@@ -39,18 +40,7 @@ test('a group without service.credentials sees no password', async ({
   signIn,
 }) => {
   const {service} = await findDemoCustomer(server, 'Camila Núñez');
-  const groups = await server.context.records.list('permission-groups');
-  const group = groups.find(({name}) => name === 'Technician')!;
-  const perms = group.perms.filter(name => name !== 'service.credentials');
-  await changeRecords(
-    server.context,
-    {action: 'test', operatorId: null},
-    async reader => ({
-      'permission-groups': [
-        {...(await reader.getRequired('permission-groups', group.id)), perms},
-      ],
-    }),
-  );
+  await revokePermission(server, 'technician', 'service.credentials');
   await signIn('technician');
 
   await page.goto(`services/${service.id}`);

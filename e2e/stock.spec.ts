@@ -1,9 +1,6 @@
 import type {Page} from '@playwright/test';
-import {
-  findDemoCustomer,
-  findDemoProduct,
-  pickOption,
-} from './support/customers';
+import {pickOption} from './support/controls';
+import {findDemoCustomer, findDemoProduct} from './support/customers';
 import {goOffline, goOnline} from './support/device';
 import {expect, test} from './support/test';
 

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
+import {clickButton} from './support/controls';
 import {expect, test} from './support/test';
-import {clickButton} from './support/tickets';
 
 function getRows(page: Page) {
   return page.getByRole('button', {name: /#\d+/});

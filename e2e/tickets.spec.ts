@@ -1,16 +1,18 @@
+import {
+  clickButton,
+  fillField,
+  getCard,
+  getVisibleText,
+} from './support/controls';
 import {findDemoCustomer} from './support/customers';
 import {goOffline, goOnline, setLocation} from './support/device';
 import {expect, test} from './support/test';
 import {
-  clickButton,
   confirmTransition,
   createAssignedTicket,
   createStartedTicket,
   drawSignature,
-  fillField,
-  getCard,
   getHistoryEntries,
-  getVisibleText,
   SITE,
 } from './support/tickets';
 

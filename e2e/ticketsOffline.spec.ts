@@ -1,4 +1,10 @@
 import {
+  clickButton,
+  fillField,
+  getCard,
+  getVisibleText,
+} from './support/controls';
+import {
   DESK_VIEWPORT,
   goOffline,
   goOnline,
@@ -8,13 +14,9 @@ import {
 import {expect, test} from './support/test';
 import {
   addPhoto,
-  clickButton,
   confirmTransition,
   drawSignature,
-  fillField,
-  getCard,
   getHistoryEntries,
-  getVisibleText,
   SITE,
 } from './support/tickets';
 

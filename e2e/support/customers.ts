@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {getDemoOperatorId} from '../../dev/demo/admin';
 import type {DemoRole} from '../../dev/demo/logins';
 import type {RecordStore} from '../../server/database/recordStore';
@@ -33,16 +32,4 @@ export async function findDemoProduct(
   const units = await records.find('stock-units', 'productId', product.id);
   const unitsOnHand = units.filter(unit => unit.removedAt === null);
   return {...product, serials: unitsOnHand.map(unit => unit.serial).sort()};
-}
-
-export async function pickOption(
-  page: Page,
-  fieldLabel: string,
-  optionLabel: string,
-) {
-  await page.getByRole('button', {name: `${fieldLabel}:`}).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', {name: optionLabel})
-    .click();
 }

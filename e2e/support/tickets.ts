@@ -3,35 +3,12 @@ import {expect, type Locator, type Page} from '@playwright/test';
 import {getDemoOperatorId} from '../../dev/demo/admin';
 import type {SignedInClient} from '../../dev/server/createApiClient';
 import type {Ticket} from '../../domain/tickets/records';
+import {chooseFile, clickButton, fillField, getCard} from './controls';
 
 export const SITE = {lat: -23.55052, lng: -46.63331};
 
-/** Screens below the top of the stack stay in the page, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, {exact: true}).filter({visible: true});
-}
-
-export function getCard(page: Page, name: string): Locator {
-  return page.getByRole('group', {name, exact: true});
-}
-
 export function getHistoryEntries(page: Page): Locator {
   return getCard(page, 'History').getByRole('listitem');
-}
-
-export function clickButton(
-  scope: Page | Locator,
-  name: string | RegExp,
-): Promise<void> {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
-
-export function fillField(
-  page: Page,
-  name: string,
-  text: string,
-): Promise<void> {
-  return page.getByRole('textbox', {name, exact: true}).fill(text);
 }
 
 /** Opens a "Cable cut" ticket of a new customer, assigned to the demo technician. */
@@ -93,9 +70,9 @@ export async function addPhoto(
   source: 'Camera' | 'Gallery',
 ): Promise<void> {
   const buffer = await page.screenshot();
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, source);
-  await (
-    await fileChooser
-  ).setFiles({name: 'site.png', mimeType: 'image/png', buffer});
+  await chooseFile(page, source, {
+    name: 'site.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 }
