@@ -103,6 +103,9 @@ export function useAppForm<Values extends FieldValues, Saved>({
     }
     try {
       await form.handleSubmit(saveValues)();
+    } catch (error) {
+      form.setError('root', {message: t('common.unexpectedError')});
+      throw error;
     } finally {
       if (phase.current === 'submitting') {
         phase.current = 'editing';

@@ -22,7 +22,9 @@ export function MessageScreen(messageProps: EmptyStateProps) {
 export function MissingRecordScreen({isLoading}: {isLoading?: boolean}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const {progress, isSyncing} = useSyncStatus();
+  const {progress, isSyncing, failure} = useSyncStatus();
+  // A phone with weak coverage has a network, but its syncs fail.
+  const isUpToDate = isOnline && failure === null;
 
   if (isLoading || (isOnline && (progress !== null || isSyncing))) {
     // A record that is in memory arrives before this frame would be painted.
@@ -36,10 +38,10 @@ export function MissingRecordScreen({isLoading}: {isLoading?: boolean}) {
   }
   return (
     <MessageScreen
-      icon={isOnline ? 'search-off' : 'cloud-off'}
+      icon={isUpToDate ? 'search-off' : 'cloud-off'}
       title={t('common.missingRecord.title')}
       message={t(
-        isOnline
+        isUpToDate
           ? 'common.missingRecord.message'
           : 'common.missingRecord.offlineMessage',
       )}

@@ -18,6 +18,7 @@ import {
   LoadingState,
   type EmptyStateProps,
 } from '../feedback/states';
+import {useToast} from '../feedback/useToast';
 import {BottomPaddingContext} from './ScreenBody';
 
 type ListItem = string | {id: string | number};
@@ -72,6 +73,7 @@ export function RecordList<Item extends ListItem>({
   const {t} = useTranslation();
   const styles = useStyles();
   const paddingBottom = useContext(BottomPaddingContext);
+  const toast = useToast();
   const syncNow = useSyncNow();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -83,7 +85,7 @@ export function RecordList<Item extends ListItem>({
   async function refreshList() {
     setIsRefreshing(true);
     try {
-      await syncNow();
+      toast.showOutcome(await syncNow());
     } finally {
       setIsRefreshing(false);
     }

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles} from '../../theme/createStyles';
 import {SyncBanner} from './SyncBanner';
 import {useScreenInsets} from './useScreenInsets';
@@ -17,10 +18,15 @@ interface ScreenFrameProps {
 export function ScreenFrame({header, isFullWidth, children}: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  // On a tablet the desk layout starts below the status bar.
+  const topOffset = useSafeAreaInsets().top - insets.top;
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={topOffset}
+      style={styles.page}>
       <View
         {...SCREEN_MARKER}
         style={[

@@ -49,6 +49,9 @@ export function RecorderCard() {
   async function stopRecording() {
     const outcome = await recorder.stopRoute();
     toast.showOutcome(outcome, t('routes.recorder.saved'));
+    if (!outcome.ok && outcome.problem.code === 'storage_error') {
+      startWatch(); // The route is still active, but its watch has ended.
+    }
   }
 
   if (!active) {
