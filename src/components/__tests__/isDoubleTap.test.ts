@@ -8,11 +8,11 @@ test('a quick tap on the same spot is a double tap', () => {
   );
 });
 
-test('a later tap on the same spot is not', () => {
+test('a later tap on the same spot is not a double tap', () => {
   expect(isDoubleTap({...firstTap, timestamp: 1600}, firstTap)).toBe(false);
 });
 
-test('a quick tap elsewhere is not', () => {
+test('a quick tap elsewhere is not a double tap', () => {
   expect(isDoubleTap({pageX: 60, pageY: 800, timestamp: 1180}, firstTap)).toBe(
     false,
   );

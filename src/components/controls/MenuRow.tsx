@@ -39,7 +39,7 @@ interface MenuRowProps extends RowLabelProps, PressProps {
   isSelected?: boolean;
 }
 
-/** A row of a menu. Stack rows in a `DividedList` inside a `Card`. */
+/** A row of a menu. Stack rows in a `MenuCard`. */
 export function MenuRow({
   label,
   description,

@@ -7,8 +7,6 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
-import {parseInput} from '../../../domain/core/parseInput';
 import type {Failure, Outcome} from '../../api/failures';
 import {describeProblem} from '../../i18n/describe';
 import {useLeaveGuard} from './useLeaveGuard';
@@ -16,13 +14,9 @@ import {useLeaveGuard} from './useLeaveGuard';
 export interface AppFormOptions<Values extends FieldValues, Saved> {
   /** Read once, so mount the form only after its record has loaded. */
   defaultValues: Values;
-  /** Checked before `onSubmit` runs. */
-  schema?: z.ZodType;
   /** Resolves to undefined to stop without an error, as after a declined confirmation. */
   onSubmit: (values: Values) => Promise<Outcome<Saved> | undefined>;
   onSaved?: (saved: Saved) => void;
-  /** Returns to `defaultValues` after a save, for a form that stays on screen. */
-  resetsAfterSave?: boolean;
 }
 
 export interface AppForm<Values extends FieldValues>
@@ -39,10 +33,8 @@ export interface AppForm<Values extends FieldValues>
 /** A react-hook-form form that shows problems by field, submits once and guards unsaved input. */
 export function useAppForm<Values extends FieldValues, Saved>({
   defaultValues,
-  schema,
   onSubmit,
   onSaved,
-  resetsAfterSave,
 }: AppFormOptions<Values, Saved>): AppForm<Values> {
   const {t} = useTranslation();
   const form = useForm<Values>({
@@ -81,11 +73,10 @@ export function useAppForm<Values extends FieldValues, Saved>({
   }
 
   async function saveValues(values: Values) {
-    const parsed = schema && parseInput(schema, values);
-    const outcome = parsed && !parsed.ok ? parsed : await onSubmit(values);
+    const outcome = await onSubmit(values);
     if (outcome?.ok) {
       phase.current = 'saved';
-      form.reset(resetsAfterSave ? undefined : values);
+      form.reset(values);
       onSaved?.(outcome.value);
     } else if (outcome) {
       showProblem(outcome.problem);

@@ -24,7 +24,7 @@ type DraftInput<Write extends AnyWrite> = {
 interface WriteFormOptions<Write extends AnyWrite, Values extends FieldValues>
   extends Pick<
     AppFormOptions<Values, {id: string}>,
-    'defaultValues' | 'onSaved' | 'resetsAfterSave'
+    'defaultValues' | 'onSaved'
   > {
   /** The record being edited. It supplies the input's `id` and, as of opening, the base. */
   record?: {id: string; updatedAt: string} | null;

@@ -21,17 +21,17 @@ import {
 import {useToast} from '../feedback/useToast';
 import {BottomPaddingContext} from './ScreenBody';
 
-type ListItem = string | {id: string | number};
+interface ListItem {
+  id: string | number;
+}
 
 interface RecordListProps<Item extends ListItem> {
-  /** Records, or their ids. */
   items: readonly Item[];
   /** Rows are recycled, so they must keep no state of their own. */
   renderItem: (item: Item) => ReactElement | null;
   empty: EmptyStateProps;
   /** Scrolls with the rows: filter chips, a summary card. */
   header?: ReactNode;
-  footer?: ReactNode;
   /** An empty list also shows the spinner during the first sync. */
   isLoading?: boolean;
   /** Adds a "Load older" button, which needs a connection. */
@@ -42,7 +42,7 @@ interface RecordListProps<Item extends ListItem> {
 }
 
 function getItemKey(item: ListItem): string {
-  return typeof item === 'string' ? item : String(item.id);
+  return String(item.id);
 }
 
 function EmptyList({
@@ -64,7 +64,6 @@ export function RecordList<Item extends ListItem>({
   renderItem,
   empty,
   header,
-  footer,
   isLoading,
   onLoadOlder,
   onEndReached,
@@ -116,7 +115,6 @@ export function RecordList<Item extends ListItem>({
               onPress={onLoadOlder}
             />
           )}
-          {footer}
         </Column>
       }
       onEndReached={onEndReached}

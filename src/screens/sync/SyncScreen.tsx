@@ -10,11 +10,9 @@ import {
 import {describeProblem} from '../../i18n/describe';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useIsOnline, usePendingChanges, useSyncStatus} from '../../store/hooks';
-import type {PendingChange} from '../../sync/outbox/PendingChange';
+import type {ChangeStatus} from '../../store/selectors';
 import {ChangeCard} from './components/ChangeCard';
 import {useManualSync} from './hooks/useManualSync';
-
-type ChangeStatus = PendingChange['status'];
 
 const FILTER_ORDER: ChangeStatus[] = ['conflict', 'pending', 'error'];
 const URGENCY_ORDER: ChangeStatus[] = ['conflict', 'error'];

@@ -6,8 +6,9 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission} from '../../store/hooks';
 import {FeasibilityList} from '../feasibility/components/FeasibilityList';
 import {WorkOrderList} from '../workOrders/components/WorkOrderList';
-import {loadTicketItems, TicketCard} from './components/TicketCard';
+import {TicketCard} from './components/TicketCard';
 import {TICKET_ICON} from './describeTicket';
+import {loadTicketItems} from './loadTicketItems';
 import {searchTickets} from './searchTickets';
 
 export function TicketsScreen({route}: ScreenProps<'Tickets'>) {

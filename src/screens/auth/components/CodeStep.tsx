@@ -3,14 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {SIGN_IN_CODE_LENGTH} from '../../../../domain/auth/endpoints';
 import {ProblemNotice, Row, useToast} from '../../../components';
 import type {SignInFlow} from '../hooks/useSignInFlow';
+import {isRetryable} from '../isRetryable';
 import {useStyles} from '../SignInScreen.styles';
-import {
-  AuthButton,
-  AuthField,
-  AuthLink,
-  AuthMessage,
-  isRetryable,
-} from './authControls';
+import {AuthButton, AuthField, AuthLink, AuthMessage} from './authControls';
 
 export function CodeStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();

@@ -3,7 +3,8 @@ import {INPUT_KINDS, Notice, ProblemNotice} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import {useSession} from '../../../store/hooks';
 import type {SignInFlow} from '../hooks/useSignInFlow';
-import {AuthButton, AuthField, AuthLink, isRetryable} from './authControls';
+import {isRetryable} from '../isRetryable';
+import {AuthButton, AuthField, AuthLink} from './authControls';
 
 export function EmailStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();

@@ -3,7 +3,8 @@ import {ActivityIndicator} from 'react-native-paper';
 import {ProblemNotice, Text} from '../../../components';
 import {useTheme} from '../../../theme/useTheme';
 import type {SignInFlow} from '../hooks/useSignInFlow';
-import {AuthButton, AuthLink, isRetryable} from './authControls';
+import {isRetryable} from '../isRetryable';
+import {AuthButton, AuthLink} from './authControls';
 
 export function LinkStep({flow}: {flow: SignInFlow}) {
   const {t} = useTranslation();

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
-import type {Failure, FailureCode} from '../../../api/failures';
 import {
   Column,
   Icon,
@@ -15,20 +14,6 @@ import {
   PLACEHOLDER_COLOR,
   useStyles,
 } from '../SignInScreen.styles';
-
-const TRANSIENT_FAILURE_CODES: readonly FailureCode[] = [
-  'timeout',
-  'network_error',
-  'needs_connection',
-  'internal_error',
-  'unavailable',
-  'mail_unavailable',
-];
-
-/** True when sending the same request again may succeed. */
-export function isRetryable(failure: Failure | null): boolean {
-  return failure !== null && TRANSIENT_FAILURE_CODES.includes(failure.code);
-}
 
 export function AuthField({
   icon,

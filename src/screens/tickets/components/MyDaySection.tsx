@@ -5,7 +5,8 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useActor, usePermission, useRecordQuery} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
 import {FeasibilityCard} from '../../feasibility/components/FeasibilityCard';
-import {loadTicketItems, TicketCard} from './TicketCard';
+import {loadTicketItems} from '../loadTicketItems';
+import {TicketCard} from './TicketCard';
 
 /** The section is not virtualized, so longer lists continue on their own screens. */
 const MAX_CARD_COUNT = 12;
