@@ -1,5 +1,6 @@
 /** Field schemas shared by records, writes and forms. */
 import {z} from 'zod';
+import {normalizeLine} from './text';
 
 export const MAX_LINE_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 5000;
@@ -45,11 +46,9 @@ export function createTextSchema(maxLength = MAX_TEXT_LENGTH) {
   return createVerbatimSchema(maxLength).normalize('NFC').trim();
 }
 
-/** Single-line text with white space collapsed. Add `.min(1)` to require it. */
+/** Single-line text, stored as `normalizeLine` gives it. Add `.min(1)` to require it. */
 export function createLineSchema(maxLength = MAX_LINE_LENGTH) {
-  return createTextSchema(maxLength).overwrite(text =>
-    text.replace(/\s+/g, ' '),
-  );
+  return createTextSchema(maxLength).overwrite(normalizeLine);
 }
 
 /** A lower-cased e-mail address, or the empty string. */

@@ -1,6 +1,7 @@
 /** Parses coordinates as they are copied from maps, messages and GPS units. */
 import type {Coordinates} from './geo';
 import {accept, refuse, type Result} from './result';
+import {normalizeLine} from './text';
 
 const MAX_INPUT_LENGTH = 2000;
 
@@ -53,7 +54,7 @@ function normalizeText(upperCaseText: string): string {
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´]/g, "'")
     .replace(/[″”“]|''/g, '"')
-    .replace(/[\s:=()[\]\u200b-\u200f\u202a-\u202e]+/g, ' ')
+    .replace(/[\s:=()[\]]+/g, ' ')
     .replace(/^[ ,;/]+|[ ,;.]+$/g, '');
   // Without a decimal point, a comma between digits is a decimal comma.
   return text.includes('.') ? text : text.replace(/(\d+),(\d+)/g, '$1.$2');
@@ -102,7 +103,7 @@ export function parseCoordinates(text: string): Result<Coordinates> {
       : refuse('link_without_coordinates');
   }
 
-  const upperCaseText = text.toUpperCase();
+  const upperCaseText = normalizeLine(text).toUpperCase();
   const pair = matchPair(PAIR_PATTERNS, normalizeText(upperCaseText));
   if (!pair) {
     return refuse('invalid_coordinates');

@@ -23,6 +23,20 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** ASCII and Latin-1 punctuation, and typographic quotes, dashes and format marks. */
 const PUNCTUATION = /[^a-z0-9 \u00c0-\u02af\u0370-\u1fff\u2c00-\uffff]/g;
 
+/** Zero-width spaces, soft hyphens and direction marks. Joiners are part of some scripts. */
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** Text that is copied from a contact, a chat or a web page often carries these. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
+/** Removes the invisible characters of `text` and collapses its white space. */
+export function normalizeLine(text: string): string {
+  return removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim();
+}
+
 /** Lower-cases `text`, removes its accents and collapses its white space. */
 export function foldText(text: string): string {
   return text

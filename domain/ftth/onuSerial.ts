@@ -5,7 +5,7 @@
  */
 const VENDOR_FORM = /^[A-Z0-9]{4}[0-9A-F]{8}$/;
 const HEXADECIMAL_FORM = /^[0-9A-F]{16}$/;
-const SEPARATORS = /[\s:.-]/g;
+const SEPARATORS = /[\s:.\u2010-\u2015-]/g;
 
 function decodeVendorPrefix(hexadecimalPrefix: string): string {
   return hexadecimalPrefix.replace(/../g, byte =>

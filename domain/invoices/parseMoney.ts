@@ -4,6 +4,7 @@
  * Text with two plausible values is refused.
  */
 import {accept, refuse, type Result} from '../core/result';
+import {normalizeLine} from '../core/text';
 import {
   formatMoneyInput,
   getCurrencySymbol,
@@ -16,7 +17,6 @@ import {
 const MAX_INPUT_LENGTH = 40;
 const EXAMPLE_AMOUNT = 4990;
 
-const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 /** Such as "1,234": one separator that can be a decimal mark or a group separator. */
 const THREE_DIGITS_AFTER_SEPARATOR = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 /** Groups of three digits, or the Indian groups of two before the last. */
@@ -31,11 +31,7 @@ interface Digits {
 }
 
 function normalizeText(text: string): string {
-  return text
-    .replace(DIRECTION_MARKS, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toUpperCase();
+  return normalizeLine(text).toUpperCase();
 }
 
 function removeCurrency(text: string, format: MoneyFormat): string {

@@ -4,6 +4,7 @@ test.each([
   'HWTCCB8FBDB4',
   'hwtccb8fbdb4',
   ' HWTC-CB8FBDB4 ',
+  'HWTC–CB8FBDB4',
   '48575443CB8FBDB4',
   '4857 5443 cb8f bdb4',
   '48:57:54:43:CB:8F:BD:B4',
