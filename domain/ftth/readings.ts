@@ -1,7 +1,9 @@
 import {z} from 'zod';
 import {defineWrite, type Draft, type WriteContext} from '../core/defineWrite';
 import {idSchema} from '../core/fields';
+import type {RecordReader} from '../core/RecordReader';
 import {accept, refuse, type Refusal} from '../core/result';
+import {compareText} from '../core/text';
 import type {Service} from '../services/records';
 import type {Ticket} from '../tickets/records';
 import {signalDbmSchema} from './fields';
@@ -11,7 +13,7 @@ import type {Reading} from './records';
 export function sortNewestFirst<Item extends Pick<Reading, 'at'>>(
   readings: readonly Item[],
 ): Item[] {
-  return [...readings].sort((left, right) => right.at.localeCompare(left.at));
+  return [...readings].sort((left, right) => compareText(right.at, left.at));
 }
 
 /** A reading belongs to a ticket if it was taken from it, or on its service while it was open. */
@@ -22,6 +24,16 @@ export function isReadingOfTicket(reading: Reading, ticket: Ticket): boolean {
       reading.at >= ticket.createdAt &&
       (ticket.finishedAt === null || reading.at <= ticket.finishedAt))
   );
+}
+
+/** A reading typed offline can arrive after a more recent one. */
+export async function hasLaterReading(
+  reader: RecordReader,
+  serviceId: string,
+  instant: string,
+): Promise<boolean> {
+  const readings = await reader.find('readings', 'serviceId', serviceId);
+  return readings.some(reading => reading.at > instant);
 }
 
 export const METER_READING_FIELDS = {
@@ -77,22 +89,20 @@ export const recordMeterReading = defineWrite({
     ticketId: idSchema.nullable().default(null),
     signalDbm: signalDbmSchema,
   }),
-  async load(reader, {serviceId, ticketId}) {
+  async load(reader, {serviceId, ticketId}, {at}) {
     return {
       service: await reader.getRequired('services', serviceId),
       ticket: ticketId ? await reader.getRequired('tickets', ticketId) : null,
       ftth: await reader.getRequired('ftth', serviceId),
-      readings: await reader.find('readings', 'serviceId', serviceId),
+      isOutdated: await hasLaterReading(reader, serviceId, at),
     };
   },
-  decide({service, ticket, ftth, readings}, input, context) {
-    // A reading typed offline can arrive after a more recent one.
-    const isLatest = readings.every(reading => reading.at <= context.at);
+  decide({service, ticket, ftth, isOutdated}, input, context) {
     return (
       checkReadingTicket(service, ticket) ??
       accept({
         readings: [createMeterReading(context, {...input, ctoId: ftth.ctoId})],
-        ftth: isLatest ? [{...ftth, signalDbm: input.signalDbm}] : [],
+        ftth: isOutdated ? [] : [{...ftth, signalDbm: input.signalDbm}],
       })
     );
   },

@@ -1,4 +1,5 @@
 import type {RecordReader} from '../core/RecordReader';
+import {compareText} from '../core/text';
 import type {Ticket} from '../tickets/records';
 import type {FtthData} from './records';
 
@@ -52,5 +53,5 @@ export async function findOpenTicketsOnBox(
     .filter(
       ({id, finishedAt}) => finishedAt === null && id !== excludedTicketId,
     )
-    .sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+    .sort((left, right) => compareText(left.createdAt, right.createdAt));
 }

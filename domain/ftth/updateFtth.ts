@@ -8,7 +8,7 @@ import {foldText} from '../core/text';
 import type {MapFeature} from '../map/records';
 import {checkSerialIsFree, resetOutdatedProvisioning} from './equipmentChange';
 import {onuSerialSchema, signalDbmSchema, vlanSchema} from './fields';
-import {createMeterReading} from './readings';
+import {createMeterReading, hasLaterReading} from './readings';
 import {isOltId, type FtthData, type Olt} from './records';
 import {findOtherHolderName} from './splitterBox';
 
@@ -97,7 +97,7 @@ export const updateFtth = defineWrite({
   collection: 'ftth',
   operation: 'update',
   input: inputSchema,
-  async load(reader, input) {
+  async load(reader, input, {at}) {
     const ftth = await reader.getRequired('ftth', input.id);
     const position = getNewPosition(ftth, input);
     const occupancy = await loadBoxOccupancy(reader, ftth, position);
@@ -110,9 +110,13 @@ export const updateFtth = defineWrite({
         input.onuSerial ?? '',
       ),
       olts: await reader.list('olts'),
+      isSignalOutdated:
+        input.signalDbm !== undefined &&
+        (await hasLaterReading(reader, ftth.id, at)),
     };
   },
-  decide({ftth, occupancy, serialRefusal, olts}, input, context) {
+  decide(loaded, input, context) {
+    const {ftth, occupancy, serialRefusal, olts, isSignalOutdated} = loaded;
     const olt =
       input.olt === undefined ? ftth.olt : resolveOlt(olts, input.olt);
     if (olt === undefined) {
@@ -124,7 +128,14 @@ export const updateFtth = defineWrite({
       vlan = ftth.vlan,
       signalDbm = ftth.signalDbm,
     } = input;
-    const edited = {...ftth, ...position, olt, onuSerial, vlan, signalDbm};
+    const edited = {
+      ...ftth,
+      ...position,
+      olt,
+      onuSerial,
+      vlan,
+      signalDbm: isSignalOutdated ? ftth.signalDbm : signalDbm,
+    };
     const meterReading = createMeterReading(context, {
       id: context.deriveId('reading'),
       serviceId: ftth.id,

@@ -103,6 +103,16 @@ test('a typed signal becomes a meter reading', async () => {
   ]);
 });
 
+test('a signal typed offline does not replace that of a later reading', async () => {
+  const id = fixture.addLine('Camila');
+  await editLine(id, {signalDbm: -22});
+  const ftth = await editLine(id, {
+    signalDbm: -30,
+    at: '2026-03-09T12:00:00.000Z',
+  });
+  expect(ftth.signalDbm).toBe(-22);
+});
+
 describe('on a provisioned line', () => {
   let id: string;
 
