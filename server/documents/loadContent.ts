@@ -40,6 +40,17 @@ async function loadReadings(reader: RecordReader, ticket: Ticket) {
     .reverse();
 }
 
+/** Attachments are accepted in any state, so another device's signature can arrive after the close. */
+function findClosingSignature(ticket: Ticket, attachments: Attachment[]) {
+  const receivedBeforeClose = attachments.filter(
+    ({updatedAt}) => updatedAt <= ticket.updatedAt,
+  );
+  return (
+    findLatestAttachment(receivedBeforeClose, 'signature') ??
+    findLatestAttachment(attachments, 'signature')
+  );
+}
+
 export async function loadInvoiceContent(
   context: ServerContext,
   id: string,
@@ -99,7 +110,7 @@ export async function loadVisitReportContent(
   const technician = technicianId
     ? await reader.get('operators', technicianId)
     : undefined;
-  const signature = findLatestAttachment(attachments, 'signature');
+  const signature = findClosingSignature(ticket, attachments);
   return accept({
     company,
     logo: await loadImage(context, company.logoKey),

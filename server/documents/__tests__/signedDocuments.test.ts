@@ -147,6 +147,27 @@ describe('the visit report', () => {
     expect(countPdfImages(body)).toBe(1);
   });
 
+  test('keeps the signature of the close when another arrives later', async () => {
+    const ticket = await insertClosedTicket(server, {
+      state: 'in_progress',
+      finishedAt: null,
+    });
+    await uploadAttachment(server, ticket, {kind: 'signature', lat: 1, lng: 1});
+    await server.technician.post(`/tickets/${ticket.id}/transitions`, {
+      to: 'closed',
+      resolution: 'Fixed',
+      baseUpdatedAt: ticket.updatedAt,
+    });
+    await uploadAttachment(server, ticket, {
+      kind: 'signature',
+      capturedAt: '2020-01-02T15:04:00.000Z',
+    });
+
+    const {body} = await downloadReport(ticket);
+
+    expect(await readPdfText(body)).toContain('1.00000, 1.00000');
+  });
+
   test('is refused for a ticket that is not closed', async () => {
     const ticket = await insertClosedTicket(server, {state: 'cancelled'});
     const {status, body} = await downloadReport(ticket);
