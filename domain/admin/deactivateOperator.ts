@@ -31,12 +31,7 @@ function reassignWorkOrders(
       }),
     ),
     notifications: workOrders.flatMap(workOrder =>
-      createNotifications(context, 'assigned', workOrder, [assigneeId]).map(
-        notification => ({
-          ...notification,
-          id: context.deriveId(`notification/${workOrder.id}`),
-        }),
-      ),
+      createNotifications(context, 'assigned', workOrder, [assigneeId]),
     ),
   };
 }

@@ -1,9 +1,11 @@
 import type {RecordReader} from '../core/RecordReader';
-import type {Permission} from '../core/permissions';
 import type {Feasibility} from '../feasibility/records';
 import type {Product} from '../stock/records';
 import type {Ticket} from '../tickets/records';
-import {listOperatorsWith} from '../workOrders/assignment';
+import {
+  listAssigneePermissions,
+  listOperatorsWith,
+} from '../workOrders/assignment';
 import {
   isFinished,
   toWorkOrder,
@@ -23,11 +25,6 @@ export interface Holdings {
 
 function isUnfinished(record: WorkOrderRecord): boolean {
   return !isFinished(toWorkOrder(record));
-}
-
-function listRequiredPermissions(record: WorkOrderRecord): Permission[] {
-  const {type} = toWorkOrder(record);
-  return [`${type}.view`, `${type}.state`];
 }
 
 async function loadUnsharedProducts(
@@ -57,7 +54,9 @@ export async function loadHoldings(
   ).filter(isUnfinished);
   const candidates = await listOperatorsWith(
     reader,
-    [...tickets, ...feasibilities].flatMap(listRequiredPermissions),
+    [...tickets, ...feasibilities].flatMap(record =>
+      listAssigneePermissions(toWorkOrder(record).type),
+    ),
   );
   return {
     tickets,

@@ -13,7 +13,9 @@ export function createNotifications(
   return Array.from(new Set(recipientIds))
     .filter((id): id is string => id !== null && id !== actorId)
     .map(operatorId => ({
-      id: context.deriveId(`notification/${kind}/${operatorId}`),
+      id: context.deriveId(
+        `notification/${workOrder.id}/${kind}/${operatorId}`,
+      ),
       operatorId,
       actorId,
       kind,

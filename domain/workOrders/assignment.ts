@@ -32,7 +32,7 @@ export async function listOperatorsWith(
   );
 }
 
-function listAssigneePermissions(type: ParentType): Permission[] {
+export function listAssigneePermissions(type: ParentType): Permission[] {
   return [`${type}.view`, `${type}.state`];
 }
 
@@ -49,6 +49,7 @@ export async function canBeAssigned(
   type: ParentType,
   operatorId: string | null,
 ): Promise<boolean> {
+  // The operator's row lock orders an assignment and a deactivation.
   const operator = operatorId && (await reader.get('operators', operatorId));
   if (!operator || !operator.active) {
     return false;
@@ -76,9 +77,6 @@ function checkAssignment(
       return refuse('already_assigned', {field: 'assigneeId'});
     }
   }
-  if (isFinished(previous)) {
-    return refuse('already_finished');
-  }
   if (!isAssigneeEligible) {
     return refuse('assignee_not_eligible', {field: 'assigneeId'});
   }
@@ -103,6 +101,9 @@ export function planAssignment(
 ): Result<WorkOrderEvents> {
   const previous = toWorkOrder(previousRecord);
   const next = toWorkOrder(nextRecord);
+  if (isFinished(previous)) {
+    return refuse('already_finished');
+  }
   if (previous.assigneeId === next.assigneeId) {
     return accept({history: [], notifications: []});
   }

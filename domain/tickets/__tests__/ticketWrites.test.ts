@@ -137,6 +137,18 @@ describe('assignTicket', () => {
     expect(problem.code).toBe('assignee_not_eligible');
   });
 
+  test('refuses a closed ticket even for its own assignee', async () => {
+    const assigneeId = runner.technician.operatorId;
+    const id = await runner.addTicket({state: 'closed', assigneeId});
+
+    const problem = await runner.runRefused(runner.office, assignTicket, {
+      id,
+      assigneeId,
+    });
+
+    expect(problem.code).toBe('already_finished');
+  });
+
   test('refuses a cancelled ticket', async () => {
     const id = await runner.addTicket({state: 'cancelled'});
     const problem = await runner.runRefused(runner.office, assignTicket, {
