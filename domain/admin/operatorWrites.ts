@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {defineWrite, type Draft} from '../core/defineWrite';
 import {createLineSchema, emailSchema, idSchema} from '../core/fields';
+import {isNameTaken} from '../core/isNameTaken';
 import type {RuleReader} from '../core/RecordReader';
 import {accept, refuse, type Refusal} from '../core/result';
-import {foldText} from '../core/text';
 import type {StockGroup} from '../stock/records';
 import {keepsAdministrator, loadStaff, type Staff} from './staff';
 
@@ -34,9 +34,7 @@ function getPersonalStockGroupName(
   stockGroups: readonly StockGroup[],
   {name, email}: {name: string; email: string},
 ): string {
-  return stockGroups.some(group => foldText(group.name) === foldText(name))
-    ? `${name} (${email})`
-    : name;
+  return isNameTaken(stockGroups, {name}) ? `${name} (${email})` : name;
 }
 
 export const createOperator = defineWrite({

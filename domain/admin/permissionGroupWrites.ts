@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {defineWrite, type Draft} from '../core/defineWrite';
 import {createLineSchema, idSchema} from '../core/fields';
+import {isNameTaken} from '../core/isNameTaken';
 import {PERMISSIONS} from '../core/permissions';
 import {accept, refuse} from '../core/result';
-import {foldText} from '../core/text';
 import {keepsAdministrator, loadStaff, type Staff} from './staff';
 
 const nameSchema = createLineSchema(60).min(1);
@@ -14,10 +14,7 @@ const permissionsSchema = z
   .overwrite(perms => PERMISSIONS.filter(name => perms.includes(name)));
 
 function decideGroup(staff: Staff, group: Draft<'permission-groups'>) {
-  const isNameTaken = staff.groups.some(
-    ({id, name}) => id !== group.id && foldText(name) === foldText(group.name),
-  );
-  if (isNameTaken) {
+  if (isNameTaken(staff.groups, group)) {
     return refuse('group_name_taken', {field: 'name'});
   }
   return keepsAdministrator(staff, {group})

@@ -1,6 +1,6 @@
 import type {Draft} from '../core/defineWrite';
 import type {RecordReader} from '../core/RecordReader';
-import {COMPANY_ID} from './records';
+import {lockCompany} from './lockCompany';
 
 /** Every operator and permission group. */
 export interface Staff {
@@ -8,12 +8,9 @@ export interface Staff {
   groups: readonly Draft<'permission-groups'>[];
 }
 
-/**
- * On the server, the company's row lock runs staff changes one at a time, so
- * two simultaneous requests cannot each remove "the other" administrator.
- */
+/** Locks first, so that two simultaneous requests cannot each remove the other administrator. */
 export async function loadStaff(reader: RecordReader): Promise<Staff> {
-  await reader.get('company', COMPANY_ID);
+  await lockCompany(reader);
   return {
     operators: await reader.list('operators'),
     groups: await reader.list('permission-groups'),

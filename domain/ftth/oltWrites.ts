@@ -1,8 +1,10 @@
 import {z} from 'zod';
+import {lockCompany} from '../admin/lockCompany';
 import {defineWrite, type Draft} from '../core/defineWrite';
 import {createLineSchema, createVerbatimSchema, idSchema} from '../core/fields';
+import {isNameTaken} from '../core/isNameTaken';
+import type {RecordReader} from '../core/RecordReader';
 import {accept, refuse, type Refusal} from '../core/result';
-import {foldText} from '../core/text';
 import {vlanSchema} from './fields';
 import {OLT_VENDORS, type Olt} from './records';
 
@@ -68,9 +70,13 @@ function listRequiredFields({vendor, writeEnabled}: Draft<'olts'>) {
     : loginFields;
 }
 
+async function loadOlts(reader: RecordReader) {
+  await lockCompany(reader);
+  return reader.list('olts');
+}
+
 function checkOlt(olt: Draft<'olts'>, olts: Olt[]): Refusal | undefined {
-  const otherOlts = olts.filter(other => other.id !== olt.id);
-  if (otherOlts.some(other => foldText(other.name) === foldText(olt.name))) {
+  if (isNameTaken(olts, olt)) {
     return refuse('olt_name_taken', {field: 'name'});
   }
   const emptyField = listRequiredFields(olt).find(field => olt[field] === '');
@@ -78,8 +84,9 @@ function checkOlt(olt: Draft<'olts'>, olts: Olt[]): Refusal | undefined {
     return refuse('required', {field: emptyField});
   }
   // SSH sessions are serialized by OLT id, so one device needs one record.
-  const isAddressTaken = otherOlts.some(
+  const isAddressTaken = olts.some(
     other =>
+      other.id !== olt.id &&
       ![olt.vendor, other.vendor].includes('manual') &&
       other.host === olt.host &&
       other.port === olt.port,
@@ -102,7 +109,7 @@ export const createOlt = defineWrite({
   summary: 'Add an OLT',
   operation: 'create',
   input: settingsSchema.required({name: true, vendor: true}),
-  load: reader => reader.list('olts'),
+  load: loadOlts,
   decide(olts, input) {
     const olt = {...OLT_DEFAULTS, ...input};
     return checkOlt(olt, olts) ?? accept({olts: [olt]});
@@ -119,7 +126,7 @@ export const updateOlt = defineWrite({
   async load(reader, {id}) {
     return {
       storedOlt: await reader.getRequired('olts', id),
-      olts: await reader.list('olts'),
+      olts: await loadOlts(reader),
     };
   },
   decide({storedOlt, olts}, input) {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {COMPANY_ID} from '../admin/records';
+import {lockCompany} from '../admin/lockCompany';
 import {defineWrite} from '../core/defineWrite';
 import {createLineSchema, idSchema} from '../core/fields';
 import type {RuleReader} from '../core/RecordReader';
@@ -33,8 +33,7 @@ export const createProduct = defineWrite({
     serials: serialListSchema,
   }),
   async load(reader, {sku, stockGroupId, serials}) {
-    // The company's row lock stops two groups from defining one SKU differently at once.
-    await reader.get('company', COMPANY_ID);
+    await lockCompany(reader);
     await lockStockGroups(reader, [stockGroupId]);
     const products = await reader.list('products');
     return {

@@ -1,8 +1,10 @@
 import {z} from 'zod';
+import {lockCompany} from '../admin/lockCompany';
 import {defineWrite} from '../core/defineWrite';
 import {createLineSchema, idSchema} from '../core/fields';
+import {isNameTaken} from '../core/isNameTaken';
+import type {RecordReader} from '../core/RecordReader';
 import {accept, refuse} from '../core/result';
-import {foldText} from '../core/text';
 import type {StockGroup} from './records';
 
 const inputSchema = z.strictObject({
@@ -10,15 +12,16 @@ const inputSchema = z.strictObject({
   name: createLineSchema().min(1),
 });
 
+async function loadStockGroups(reader: RecordReader) {
+  await lockCompany(reader);
+  return reader.list('stock-groups');
+}
+
 function decideStockGroup(
   stockGroups: StockGroup[],
   stockGroup: z.output<typeof inputSchema>,
 ) {
-  const isNameTaken = stockGroups.some(
-    ({id, name}) =>
-      id !== stockGroup.id && foldText(name) === foldText(stockGroup.name),
-  );
-  return isNameTaken
+  return isNameTaken(stockGroups, stockGroup)
     ? refuse('stock_group_name_taken', {field: 'name'})
     : accept({'stock-groups': [stockGroup]});
 }
@@ -32,7 +35,7 @@ export const createStockGroup = defineWrite({
   operation: 'create',
   requiresConnection: true,
   input: inputSchema,
-  load: reader => reader.list('stock-groups'),
+  load: loadStockGroups,
   decide: decideStockGroup,
 });
 
@@ -45,6 +48,6 @@ export const updateStockGroup = defineWrite({
   operation: 'update',
   requiresConnection: true,
   input: inputSchema,
-  load: reader => reader.list('stock-groups'),
+  load: loadStockGroups,
   decide: decideStockGroup,
 });

@@ -5,12 +5,12 @@ import {
   buildProduct,
   buildService,
 } from './support/buildRecords';
+import {listOutcomes} from './support/locks';
 import {setUpTestServer} from './support/setUpTestServer';
 
 const server = setUpTestServer();
 
 type Client = typeof server.technician;
-type Request = ReturnType<Client['post']>;
 
 async function addProduct(
   client: Client,
@@ -47,14 +47,6 @@ async function addUnit() {
   return {productId: id, serial};
 }
 
-/** The sorted problem codes of concurrent requests, with `accepted` for a success. */
-async function listOutcomes(requests: Request[]): Promise<string[]> {
-  const responses = await Promise.all(requests);
-  return responses
-    .map(({status, body}) => (status < 300 ? 'accepted' : body.code))
-    .sort();
-}
-
 async function listQuantities(client: Client, sku: string): Promise<number[]> {
   const {body} = await client.get('/products', {sku});
   return body.items.map((product: {quantity: number}) => product.quantity);
@@ -63,13 +55,13 @@ async function listQuantities(client: Client, sku: string): Promise<number[]> {
 test('concurrent out moves stop at zero', async () => {
   const {id, sku} = await addProduct(server.technician, {quantity: 3});
 
-  const outcomes = await listOutcomes(
+  const responses = await Promise.all(
     Array.from({length: 8}, () =>
       postMove(server.technician, id, {type: 'out'}),
     ),
   );
 
-  expect(outcomes).toEqual([
+  expect(listOutcomes(responses)).toEqual([
     ...Array(3).fill('accepted'),
     ...Array(5).fill('exceeds_stock'),
   ]);
@@ -96,7 +88,7 @@ test('transfers in opposite directions all succeed', async () => {
   const first = await addProduct(server.technician, {});
   const second = await addProduct(server.otherTechnician, {sku: first.sku});
 
-  const outcomes = await listOutcomes(
+  const responses = await Promise.all(
     [1, 2, 3].flatMap(qty => [
       postMove(server.technician, first.id, {
         type: 'transfer',
@@ -111,7 +103,7 @@ test('transfers in opposite directions all succeed', async () => {
     ]),
   );
 
-  expect(outcomes).toEqual(Array(6).fill('accepted'));
+  expect(listOutcomes(responses)).toEqual(Array(6).fill('accepted'));
 });
 
 test('two groups cannot both receive one serial', async () => {
@@ -120,7 +112,7 @@ test('two groups cannot both receive one serial', async () => {
   const second = await addProduct(server.otherTechnician, fields);
   const serial = createSerial();
 
-  const outcomes = await listOutcomes([
+  const responses = await Promise.all([
     postMove(server.technician, first.id, {type: 'in', serial}),
     postMove(server.otherTechnician, second.id, {
       type: 'in',
@@ -128,20 +120,20 @@ test('two groups cannot both receive one serial', async () => {
     }),
   ]);
 
-  expect(outcomes).toEqual(['accepted', 'serial_in_stock']);
+  expect(listOutcomes(responses)).toEqual(['accepted', 'serial_in_stock']);
 });
 
 test('one unit cannot be lent to two customers', async () => {
   const unit = await addUnit();
   const customerIds = [await addCustomer(), await addCustomer()];
 
-  const outcomes = await listOutcomes(
+  const responses = await Promise.all(
     customerIds.map(customerId =>
       server.technician.post('/loans', {...unit, customerId}),
     ),
   );
 
-  expect(outcomes).toEqual(['accepted', 'exceeds_stock']);
+  expect(listOutcomes(responses)).toEqual(['accepted', 'exceeds_stock']);
 });
 
 test('two technicians cannot both collect one loan', async () => {
@@ -151,12 +143,15 @@ test('two technicians cannot both collect one loan', async () => {
   });
   const path = `/loans/${body.item.id}/return`;
 
-  const outcomes = await listOutcomes([
+  const responses = await Promise.all([
     server.technician.post(path, {}),
     server.otherTechnician.post(path, {}),
   ]);
 
-  expect(outcomes).toEqual(['accepted', 'loan_already_returned']);
+  expect(listOutcomes(responses)).toEqual([
+    'accepted',
+    'loan_already_returned',
+  ]);
 });
 
 test('a swap whose new unit has gone changes nothing', async () => {

@@ -10,7 +10,7 @@ import {
   PAST_INSTANT,
 } from './support/buildRecords';
 import {dumpTables} from './support/dumpTables';
-import {openTransaction, waitForBlockedQueries} from './support/locks';
+import {listOutcomes, raceRequests} from './support/locks';
 import {setUpTestServer} from './support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -49,21 +49,6 @@ async function insertService() {
   return service.id;
 }
 
-/** Starts `requests` and lets none save before all are in their transactions. */
-async function raceRequests<Response>(requests: (() => Promise<Response>)[]) {
-  const blocker = await openTransaction(
-    server.databaseUrl,
-    'lock audit_entries',
-  );
-  const responses = Promise.all(requests.map(sendRequest => sendRequest()));
-  await waitForBlockedQueries(server.databaseUrl, requests.length);
-  await blocker.commit();
-  return responses;
-}
-
-const listOutcomes = responses =>
-  responses.map(({body}) => body.code ?? 'accepted').sort();
-
 describe('idempotency', () => {
   test('a repeat returns the first response and has no effect', async () => {
     const first = await createTicket('key 1');
@@ -75,6 +60,7 @@ describe('idempotency', () => {
   test('simultaneous repeats have one effect', async () => {
     const key = createId();
     const responses = await raceRequests(
+      server.databaseUrl,
       Array(4).fill(() => createTicket(key)),
     );
     expect(listOutcomes(responses)).toEqual(Array(4).fill('accepted'));
@@ -140,11 +126,13 @@ describe('races', () => {
     });
 
   test('of two edits with one base, the loser gets the winner as current', async () => {
-    const responses = await raceRequests([
+    const responses = await raceRequests(server.databaseUrl, [
       () => editCustomer({name: 'One'}),
       () => editCustomer({name: 'Two'}),
     ]);
-    const [winner, loser] = responses.sort((a, b) => a.status - b.status);
+    const [winner, loser] = responses.sort(
+      (left, right) => left.status - right.status,
+    );
     expect(loser.status).toBe(409);
     expect(loser.body.current).toEqual(winner.body.item);
   });
@@ -153,7 +141,7 @@ describe('races', () => {
     const box = buildMapFeature();
     await server.insert({'map-features': [box]});
     const fields = {ctoId: box.id, port: 3};
-    const responses = await raceRequests([
+    const responses = await raceRequests(server.databaseUrl, [
       editFtth(await insertService(), fields),
       editFtth(await insertService(), fields),
     ]);
@@ -162,7 +150,7 @@ describe('races', () => {
 
   test("a unique violation is reported as the rule's own problem", async () => {
     const fields = {onuSerial: 'HWTC0A1B2C3D'};
-    const responses = await raceRequests([
+    const responses = await raceRequests(server.databaseUrl, [
       editFtth(await insertService(), fields),
       editFtth(await insertService(), fields),
     ]);
@@ -172,6 +160,7 @@ describe('races', () => {
   test('one of two creates gets an id', async () => {
     const id = createId();
     const responses = await raceRequests(
+      server.databaseUrl,
       ['One', 'Two'].map(
         name => () => server.office.post('/customers', {id, name}),
       ),
@@ -179,12 +168,27 @@ describe('races', () => {
     expect(listOutcomes(responses)).toEqual(['accepted', 'id_taken']);
   });
 
+  test.each([
+    ['/stock-groups', {name: 'Van 9'}, 'stock_group_name_taken'],
+    ['/olts', {name: 'North', vendor: 'manual'}, 'olt_name_taken'],
+  ])(
+    'one of two creates at %s gets a name',
+    async (path, input, expectedCode) => {
+      const responses = await raceRequests(
+        server.databaseUrl,
+        Array(2).fill(() => server.owner.post(path, input)),
+      );
+      expect(listOutcomes(responses)).toEqual(['accepted', expectedCode]);
+    },
+  );
+
   test('simultaneous moves take no more than the stock', async () => {
     const {stockGroupId} = server.technician.operator;
     const product = buildProduct({stockGroupId, quantity: 3});
     await server.insert({products: [product]});
     const move = {productId: product.id, type: 'out', qty: 2};
     const responses = await raceRequests(
+      server.databaseUrl,
       Array(2).fill(() => server.technician.post('/stock-moves', move)),
     );
     expect(listOutcomes(responses)).toEqual(['accepted', 'exceeds_stock']);

@@ -42,3 +42,23 @@ export function waitForBlockedQueries(databaseUrl: string, count: number) {
     return rows.length >= count;
   });
 }
+
+/** Starts `requests` in order, and lets none save before all are in their transactions. */
+export async function raceRequests<Response>(
+  databaseUrl: string,
+  requests: (() => Promise<Response>)[],
+): Promise<Response[]> {
+  const blocker = await openTransaction(databaseUrl, 'lock audit_entries');
+  const responses = [];
+  for (const sendRequest of requests) {
+    responses.push(sendRequest());
+    await waitForBlockedQueries(databaseUrl, responses.length);
+  }
+  await blocker.commit();
+  return Promise.all(responses);
+}
+
+/** The sorted problem codes of `responses`, with `accepted` for a success. */
+export function listOutcomes(responses: {body: {code?: string}}[]): string[] {
+  return responses.map(({body}) => body.code ?? 'accepted').sort();
+}

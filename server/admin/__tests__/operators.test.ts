@@ -2,7 +2,9 @@ import {COMPANY_ID} from '../../../domain/admin/records';
 import {createId} from '../../../domain/core/ids';
 import {buildCustomer, buildTicket} from '../../__tests__/support/buildRecords';
 import {
+  listOutcomes,
   openTransaction,
+  raceRequests,
   waitForBlockedQueries,
 } from '../../__tests__/support/locks';
 import {setUpTestServer} from '../../__tests__/support/setUpTestServer';
@@ -104,6 +106,57 @@ describe('with several operators', () => {
     expect(assigned.body.items).toHaveLength(2);
     expect(products.body.items).toMatchObject([{sku: 'ONU-1', quantity: 2}]);
   });
+
+  describe('a simultaneous assignment and deactivation', () => {
+    async function prepareRequests() {
+      const assigneeId = (await signInNewTechnician()).operator.id;
+      const successorId = server.technician.operator.id;
+      const customer = buildCustomer();
+      const ticket = buildTicket({customerId: customer.id});
+      await server.insert({customers: [customer], tickets: [ticket]});
+      const path = `/tickets/${ticket.id}`;
+      return {
+        assignTicket: () =>
+          server.office.post(`${path}/assignment`, {
+            assigneeId,
+            baseUpdatedAt: ticket.updatedAt,
+          }),
+        deactivateAssignee: () =>
+          server.owner.post(`/operators/${assigneeId}/deactivation`, {
+            successorId,
+          }),
+        fetchTicket: async () => (await server.office.get(path)).body,
+      };
+    }
+
+    test('hand the ticket to the successor if the assignment is first', async () => {
+      const {assignTicket, deactivateAssignee, fetchTicket} =
+        await prepareRequests();
+
+      await raceRequests(server.databaseUrl, [
+        assignTicket,
+        deactivateAssignee,
+      ]);
+
+      expect((await fetchTicket()).assigneeId).toBe(
+        server.technician.operator.id,
+      );
+    });
+
+    test('refuse the assignment if the deactivation is first', async () => {
+      const {assignTicket, deactivateAssignee} = await prepareRequests();
+
+      const responses = await raceRequests(server.databaseUrl, [
+        deactivateAssignee,
+        assignTicket,
+      ]);
+
+      expect(listOutcomes(responses)).toEqual([
+        'accepted',
+        'assignee_not_eligible',
+      ]);
+    });
+  });
 });
 
 describe('with two administrators', () => {
@@ -127,7 +180,9 @@ describe('with two administrators', () => {
     await waitForBlockedQueries(databaseUrl, 2);
     await blocker.commit();
 
-    const results = (await responses).map(({body}) => body.code ?? 'accepted');
-    expect(results.sort()).toEqual(['accepted', 'last_administrator']);
+    expect(listOutcomes(await responses)).toEqual([
+      'accepted',
+      'last_administrator',
+    ]);
   });
 });
