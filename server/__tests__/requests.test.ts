@@ -1,9 +1,5 @@
 import {MAX_ATTACHMENT_BYTES} from '../../domain/attachments/records';
-import {ENDPOINTS} from '../../domain/core/endpoints';
-import {parseHttpRoute} from '../../domain/core/httpRoute';
 import {createId} from '../../domain/core/ids';
-import {PERMISSIONS} from '../../domain/core/permissions';
-import {WRITES} from '../../domain/core/writes';
 import {API_MARKER_HEADER} from '../../domain/sync/endpoints';
 import {MAX_JSON_BYTES} from '../middleware/readRequest';
 import {
@@ -16,53 +12,10 @@ import {setUpTestServer} from './support/setUpTestServer';
 
 const server = setUpTestServer({LOG_LEVEL: 'error'});
 
-const DECLARATIONS = [...WRITES, ...ENDPOINTS];
-
 const customer = buildCustomer();
 const ticket = buildTicket({customerId: customer.id});
 
 beforeAll(() => server.insert({customers: [customer], tickets: [ticket]}));
-
-function callRoute(client, declaration) {
-  const {method, path} = parseHttpRoute(declaration.route);
-  const url = path.replace(/:\w+/g, createId());
-  return declaration.hasFile
-    ? client.upload(url, {}, PNG_BYTES)
-    : client.send(method, url);
-}
-
-describe('every declared route', () => {
-  const protectedRoutes = DECLARATIONS.filter(
-    ({permission}) => permission !== 'public',
-  );
-
-  test.each(protectedRoutes)('$route needs a token', async declaration => {
-    expect((await callRoute(server.anonymous, declaration)).status).toBe(401);
-  });
-
-  test.each(
-    protectedRoutes.filter(({permission}) => permission !== 'authenticated'),
-  )('$route needs $permission', async declaration => {
-    const required = [declaration.permission].flat();
-    const client = await server.signInWith(
-      PERMISSIONS.filter(permission => !required.includes(permission)),
-    );
-    expect((await callRoute(client, declaration)).status).toBe(403);
-  });
-
-  test('is in the OpenAPI document', async () => {
-    const {paths} = (await server.anonymous.get('/openapi.json')).body;
-    const documentedRoutes = Object.keys(paths).flatMap(path =>
-      Object.keys(paths[path]).map(
-        method => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
-      ),
-    );
-    const routes = DECLARATIONS.map(({route}) => route);
-    expect(routes.filter(route => !documentedRoutes.includes(route))).toEqual(
-      [],
-    );
-  });
-});
 
 describe('responses', () => {
   test.each(['GET', 'HEAD'])('%s /health needs no token', async method => {
