@@ -1,7 +1,8 @@
-import {StatusBar, StyleSheet} from 'react-native';
+import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {Api} from './api/Api';
+import {styles} from './App.styles';
 import {ToastHost} from './components';
 import type {Device} from './device/Device';
 import {DeviceProvider} from './device/DeviceProvider';
@@ -43,7 +44,3 @@ function ConfiguredApp() {
     </LanguageProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  root: {flex: 1},
-});

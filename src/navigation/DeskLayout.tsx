@@ -7,8 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {EmptyState} from '../components';
-import {createStyles} from '../theme/createStyles';
 import {assignPanes, isListRoute} from './assignPanes';
+import {useStyles} from './DeskLayout.styles';
 import {HasBackButtonContext, SelectedRoutesContext} from './pane';
 import {SideBar} from './SideBar';
 import {RouteTableContext} from './useCanOpen';
@@ -90,24 +90,3 @@ export function DeskLayout({
     </SafeAreaView>
   );
 }
-
-const useStyles = createStyles(({colors, sizes}) => ({
-  desk: {flex: 1, flexDirection: 'row', backgroundColor: colors.header},
-  panes: {flex: 1, flexDirection: 'row', backgroundColor: colors.page},
-  listPane: {
-    width: sizes.listPane,
-    minWidth: 360,
-    maxWidth: '40%',
-    borderRightWidth: 1,
-    borderRightColor: colors.border,
-  },
-  mainPane: {flex: 1},
-  // `display: none` would collapse a list and lose its scroll position.
-  hidden: {
-    position: 'absolute',
-    inset: 0,
-    opacity: 0,
-    visibility: 'hidden',
-    pointerEvents: 'none',
-  },
-}));

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {displayName} from '../../app.json';
 import {Icon, Logo, Row, SyncBadge, Text, Touchable} from '../components';
-import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/useTheme';
+import {useStyles} from './SideBar.styles';
 import {useAppNavigation} from './useAppNavigation';
 import {useVisibleTabs} from './useVisibleTabs';
 
@@ -43,24 +43,3 @@ export function SideBar({activeName}: {activeName: string}) {
     </View>
   );
 }
-
-const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
-  bar: {
-    width: sizes.sideBar,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.lg,
-    backgroundColor: colors.header,
-  },
-  brand: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm},
-  tabs: {flex: 1, gap: 2},
-  tab: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.control,
-  },
-  activeTab: {backgroundColor: colors.onPrimary},
-}));

@@ -1,9 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../components';
-import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/useTheme';
 import {useIsDesk} from './LayoutProvider';
+import {useStyles} from './TabBar.styles';
 import {useVisibleTabs} from './useVisibleTabs';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -57,17 +57,3 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
     </View>
   );
 }
-
-const useStyles = createStyles(({colors, spacing}) => ({
-  bar: {flexDirection: 'row', backgroundColor: colors.header},
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm},
-  indicator: {
-    width: 56,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 15,
-    overflow: 'hidden',
-  },
-  activeIndicator: {backgroundColor: colors.onPrimary},
-}));

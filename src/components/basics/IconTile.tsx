@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {getInitials} from './getInitials';
 import {Icon, type IconName} from './Icon';
+import {useStyles} from './IconTile.styles';
 import {Text} from './Text';
 
 export interface IconTileProps {
@@ -48,7 +48,3 @@ export function IconTile({
     </View>
   );
 }
-
-const useStyles = createStyles(() => ({
-  tile: {alignItems: 'center', justifyContent: 'center'},
-}));

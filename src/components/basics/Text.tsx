@@ -1,11 +1,15 @@
 import {
-  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type {ThemeColors, Tone} from '../../theme/colors';
-import {createStyles, mapToStyles} from '../../theme/createStyles';
 import type {TextVariant} from '../../theme/theme';
+import {
+  alignStyles,
+  useColorStyles,
+  useToneStyles,
+  useVariantStyles,
+} from './Text.styles';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -41,19 +45,3 @@ export function Text({
     />
   );
 }
-
-const useVariantStyles = createStyles(({typography}) => typography);
-
-const useColorStyles = createStyles(({colors}) =>
-  mapToStyles(colors, color => ({color})),
-);
-
-const useToneStyles = createStyles(({tones}) =>
-  mapToStyles(tones, ({foreground}) => ({color: foreground})),
-);
-
-const alignStyles = StyleSheet.create({
-  left: {textAlign: 'left'},
-  center: {textAlign: 'center'},
-  right: {textAlign: 'right'},
-});

@@ -1,10 +1,10 @@
 import {
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {styles} from './Touchable.styles';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -32,8 +32,3 @@ export function Touchable({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  pressed: {opacity: 0.7},
-  disabled: {opacity: 0.5},
-});

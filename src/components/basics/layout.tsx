@@ -1,6 +1,6 @@
-import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
-import {createStyles, mapToStyles} from '../../theme/createStyles';
+import {View, type FlexStyle, type ViewProps} from 'react-native';
 import type {Theme} from '../../theme/theme';
+import {alignStyles, styles, useGapStyles} from './layout.styles';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof Theme['spacing'] | 'none';
@@ -47,21 +47,3 @@ export function Row({
     />
   );
 }
-
-const useGapStyles = createStyles(({spacing}) =>
-  mapToStyles(spacing, gap => ({gap})),
-);
-
-const alignStyles = StyleSheet.create({
-  'flex-start': {alignItems: 'flex-start'},
-  'flex-end': {alignItems: 'flex-end'},
-  center: {alignItems: 'center'},
-  baseline: {alignItems: 'baseline'},
-  stretch: {alignItems: 'stretch'},
-});
-
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-  row: {flexDirection: 'row'},
-  wrap: {flexWrap: 'wrap'},
-});

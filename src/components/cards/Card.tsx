@@ -1,5 +1,5 @@
 import {View, type ViewProps} from 'react-native';
-import {createStyles} from '../../theme/createStyles';
+import {useStyles} from './Card.styles';
 
 export function Card({style, ...viewProps}: ViewProps) {
   const styles = useStyles();
@@ -11,22 +11,3 @@ export function Inset({style, ...viewProps}: ViewProps) {
   const styles = useStyles();
   return <View {...viewProps} style={[styles.inset, style]} />;
 }
-
-const useStyles = createStyles(({colors, radius, shadows, spacing}) => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
-  },
-  inset: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.inset,
-    backgroundColor: colors.inset,
-  },
-}));

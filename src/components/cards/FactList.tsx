@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {Inset} from './Card';
 import {DividedList} from './DividedList';
+import {useStyles} from './FactList.styles';
 
 export const EMPTY_VALUE = '—';
 
@@ -70,16 +70,3 @@ export function FactRow({
     <View style={styles.row}>{content}</View>
   );
 }
-
-const useStyles = createStyles(({sizes, spacing}) => ({
-  list: {paddingVertical: 0},
-  row: {flexDirection: 'row', alignItems: 'center', minHeight: 38},
-  pressableRow: {minHeight: sizes.touchTarget},
-  label: {
-    maxWidth: '50%',
-    paddingVertical: spacing.sm,
-    marginRight: spacing.md,
-  },
-  wideLabel: {maxWidth: '75%'},
-  value: {flex: 1, paddingVertical: spacing.sm, textAlign: 'right'},
-}));

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {PanelTone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Gradient} from '../basics/Gradient';
 import {Icon, type IconName} from '../basics/Icon';
@@ -9,6 +8,7 @@ import {IconTile} from '../basics/IconTile';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {Card} from './Card';
+import {useStyles} from './GradientPanel.styles';
 
 interface GradientPanelProps {
   tone: PanelTone;
@@ -58,15 +58,3 @@ export function GradientPanel({
     </Card>
   );
 }
-
-const useStyles = createStyles(({sizes, spacing}) => ({
-  panel: {overflow: 'hidden'},
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    marginVertical: -spacing.sm,
-  },
-  title: {flex: 1},
-}));

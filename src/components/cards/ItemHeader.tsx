@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {createStyles} from '../../theme/createStyles';
 import {Icon} from '../basics/Icon';
 import {IconTile, type IconTileProps} from '../basics/IconTile';
 import {Column, Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {StatusPill, type Status} from '../feedback/StatusPill';
+import {useStyles} from './ItemHeader.styles';
 
 export interface ItemHeaderProps extends Omit<IconTileProps, 'size'> {
   title: string;
@@ -55,10 +55,3 @@ export function ItemHeader({
 
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  summary: {rowGap: spacing.xs},
-  // The pill moves below the titles rather than squeeze them under this width.
-  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
-  titlesBesideChevron: {flexBasis: 100},
-}));

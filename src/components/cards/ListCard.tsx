@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {Column} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {Card, Inset} from './Card';
 import {ItemHeader, type ItemHeaderProps} from './ItemHeader';
+import {useStyles} from './ListCard.styles';
 
 interface ListCardProps extends ItemHeaderProps {
   /** The start of the inset row. It lies inside the card's button, so it holds no controls. */
@@ -77,13 +77,3 @@ export function ListCard({
     </Card>
   );
 }
-
-const useStyles = createStyles(({colors, radius, spacing}) => ({
-  card: {padding: 0, gap: 0},
-  selected: {borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}`},
-  content: {padding: spacing.md, gap: 10, borderRadius: radius.card},
-  facts: {flexDirection: 'row', alignItems: 'center'},
-  fact: {flex: 1},
-  value: {maxWidth: '60%', textAlign: 'right'},
-  controls: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
-}));

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {createStyles} from '../../theme/createStyles';
 import {Icon, type IconName} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Button, type ButtonProps} from '../controls/Button';
 import {Card} from './Card';
+import {useStyles} from './SectionCard.styles';
 
 interface SectionCardProps {
   title: string;
@@ -48,13 +48,3 @@ export function SectionCard({
     </Card>
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  title: {flex: 1},
-  // Negative margins keep the 48-point target from making the title row taller.
-  action: {
-    maxWidth: '50%',
-    marginVertical: -spacing.md,
-    marginRight: -spacing.sm,
-  },
-}));

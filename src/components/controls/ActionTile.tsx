@@ -1,8 +1,8 @@
-import {createStyles} from '../../theme/createStyles';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {Spinner} from '../feedback/Spinner';
+import {useStyles} from './ActionTile.styles';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
 interface ActionTileProps extends PressProps {
@@ -48,17 +48,3 @@ export function ActionTile({
     </Touchable>
   );
 }
-
-const useStyles = createStyles(({colors, radius, spacing}) => ({
-  tile: {
-    flex: 1,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    minHeight: 60,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 9,
-    borderRadius: radius.control,
-    backgroundColor: colors.tint,
-  },
-  disabled: {backgroundColor: colors.track},
-}));

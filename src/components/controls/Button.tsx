@@ -6,13 +6,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {Spinner} from '../feedback/Spinner';
+import {useStyles} from './Button.styles';
 import {isDoubleTap, type Tap} from './isDoubleTap';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
@@ -107,24 +107,3 @@ export function Button({
     </Touchable>
   );
 }
-
-const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 3,
-    borderRadius: radius.control,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
-  textButton: {paddingHorizontal: spacing.sm, borderWidth: 0},
-  disabledFill: {backgroundColor: colors.track, borderColor: colors.track},
-  inRow: {flexGrow: 1, minWidth: '40%'},
-  labels: {flexShrink: 1},
-}));

@@ -1,11 +1,11 @@
 import type {ComponentProps} from 'react';
 import {View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
+import {useStyles} from './Chip.styles';
 
 interface ChipProps
   extends Pick<
@@ -46,27 +46,3 @@ export function Chip({label, icon, isSelected, ...touchableProps}: ChipProps) {
     </Touchable>
   );
 }
-
-const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
-  target: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-  chip: {
-    minWidth: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  withIcon: {paddingLeft: 10, paddingRight: spacing.md},
-  narrow: {paddingLeft: 9, paddingRight: 9},
-  selected: {borderColor: colors.primary, backgroundColor: colors.primary},
-}));

@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
-import {createStyles} from '../../theme/createStyles';
 import {Chip} from './Chip';
+import {useStyles} from './FilterChips.styles';
 import type {ChoiceProps} from './Option';
 
 /** Scrolling to the selected chip also reveals part of the next one. */
@@ -78,17 +78,3 @@ export function FilterChips<Value extends string>({
     </ScrollView>
   );
 }
-
-const useStyles = createStyles(({colors, spacing}) => ({
-  // The row scrolls under the page gutter, up to the screen's edges.
-  scroll: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
-  scrollContent: {paddingHorizontal: spacing.lg},
-  group: {flexDirection: 'row', columnGap: spacing.sm},
-  wrapped: {flexWrap: 'wrap', columnGap: 6},
-  divider: {
-    width: 1,
-    height: 24,
-    alignSelf: 'center',
-    backgroundColor: colors.inputBorder,
-  },
-}));

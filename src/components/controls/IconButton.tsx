@@ -1,12 +1,12 @@
 import {useContext} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Touchable} from '../basics/Touchable';
 import {Spinner} from '../feedback/Spinner';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
+import {useStyles} from './IconButton.styles';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
 interface IconButtonProps extends PressProps {
@@ -51,20 +51,3 @@ export function IconButton({
     </Touchable>
   );
 }
-
-const useStyles = createStyles(({colors, radius, shadows, sizes}) => ({
-  target: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    padding: 4,
-    borderRadius: radius.pill,
-  },
-  floating: {backgroundColor: colors.card, boxShadow: shadows.header},
-  face: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-  headerFace: {backgroundColor: colors.headerControl},
-}));

@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {Switch} from 'react-native-paper';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {IconTile} from '../basics/IconTile';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {Spinner} from '../feedback/Spinner';
+import {useStyles} from './MenuRow.styles';
 import {usePressHandler, type PressProps} from './usePressHandler';
 
 interface RowLabelProps {
@@ -117,21 +117,3 @@ export function SwitchRow({
     </View>
   );
 }
-
-const useStyles = createStyles(({colors, radius, spacing}) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 56,
-    paddingVertical: spacing.sm,
-  },
-  selectedRow: {
-    marginHorizontal: -spacing.md,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.tint,
-  },
-  switchRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  labels: {flex: 1},
-}));

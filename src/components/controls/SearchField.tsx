@@ -1,11 +1,11 @@
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon} from '../basics/Icon';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
 import {IconButton} from './IconButton';
+import {useStyles} from './SearchField.styles';
 
 interface SearchFieldProps {
   value: string;
@@ -66,26 +66,3 @@ export function SearchField({
     </View>
   );
 }
-
-const useStyles = createStyles(
-  ({colors, isDark, radius, sizes, spacing, textInput}) => ({
-    field: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: 14,
-      borderRadius: radius.control,
-      borderWidth: 1,
-      borderColor: colors.inputBorder,
-      backgroundColor: isDark ? colors.inset : colors.card,
-    },
-    onHeader: {borderColor: 'transparent'},
-    focused: {borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}`},
-    input: {
-      ...textInput,
-      flex: 1,
-      minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.md,
-      color: colors.text,
-    },
-  }),
-);

@@ -1,10 +1,10 @@
 import {useContext} from 'react';
 import {View} from 'react-native';
-import {createStyles} from '../../theme/createStyles';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
 import type {ChoiceProps} from './Option';
+import {useStyles} from './Segments.styles';
 
 export function Segments<Value extends string>({
   label,
@@ -46,27 +46,3 @@ export function Segments<Value extends string>({
     </View>
   );
 }
-
-const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
-  track: {
-    flexDirection: 'row',
-    borderRadius: radius.control,
-    backgroundColor: colors.track,
-  },
-  trackOnHeader: {backgroundColor: colors.headerInset},
-  target: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: sizes.touchTarget,
-    padding: spacing.xs,
-    borderRadius: radius.control,
-  },
-  segment: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: 9,
-  },
-  selected: {backgroundColor: colors.primary},
-  selectedOnHeader: {backgroundColor: colors.onPrimary},
-}));

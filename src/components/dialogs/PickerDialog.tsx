@@ -2,7 +2,6 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {foldText} from '../../../domain/core/text';
-import {createStyles} from '../../theme/createStyles';
 import {Icon} from '../basics/Icon';
 import {Column} from '../basics/layout';
 import {Text} from '../basics/Text';
@@ -11,6 +10,7 @@ import type {Option} from '../controls/Option';
 import {SearchField} from '../controls/SearchField';
 import {EmptyState} from '../feedback/states';
 import {Dialog} from './Dialog';
+import {useStyles} from './PickerDialog.styles';
 
 /** A longer list gets a search field. */
 const MAX_UNSEARCHED_OPTIONS = 8;
@@ -139,16 +139,3 @@ function OptionRow({option, isSelected, onPress}: OptionRowProps) {
     </Touchable>
   );
 }
-
-const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.control,
-  },
-  selected: {backgroundColor: colors.tint},
-}));

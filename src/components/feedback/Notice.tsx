@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
+import {useStyles} from './Notice.styles';
 
 interface NoticeProps {
   message: string;
@@ -46,14 +46,3 @@ export function Notice({
     </View>
   );
 }
-
-const useStyles = createStyles(({fonts, spacing}) => ({
-  notice: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-    borderRadius: 10,
-  },
-  message: {flex: 1, fontFamily: fonts.medium},
-  title: {fontFamily: fonts.bold},
-}));

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {ProgressBar as PaperProgressBar} from 'react-native-paper';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
+import {useStyles} from './ProgressBar.styles';
 
 interface ProgressBarProps {
   /** Read by screen readers. */
@@ -32,7 +32,3 @@ export function ProgressBar({
     </View>
   );
 }
-
-const useStyles = createStyles(() => ({
-  bar: {height: 8, borderRadius: 4},
-}));

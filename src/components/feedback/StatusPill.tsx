@@ -1,10 +1,10 @@
 import {useContext} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Text} from '../basics/Text';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
+import {useStyles} from './StatusPill.styles';
 
 export interface Status {
   label: string;
@@ -32,12 +32,3 @@ export function StatusPill({
     </View>
   );
 }
-
-const useStyles = createStyles(() => ({
-  pill: {
-    maxWidth: '100%',
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: 13,
-  },
-}));

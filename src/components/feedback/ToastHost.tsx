@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
+import {useStyles} from './ToastHost.styles';
 import {repeatLatestToast} from './useToast';
 
 /** Clears the tab bar and a screen's footer actions. */
@@ -75,30 +75,3 @@ export function ToastHost() {
     </View>
   );
 }
-
-const useStyles = createStyles(({colors, radius, shadows, spacing}) => ({
-  // A toast never takes a tap meant for the control beneath it.
-  host: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    maxWidth: 480,
-    marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderLeftWidth: 4,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.inset,
-    boxShadow: shadows.floating,
-    pointerEvents: 'none',
-  },
-  message: {flexShrink: 1},
-}));

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Button, type ButtonProps} from '../controls/Button';
 import {Spinner} from './Spinner';
+import {useStyles} from './states.styles';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -83,25 +83,3 @@ export function ErrorState({title, message, onRetry}: ErrorStateProps) {
     />
   );
 }
-
-const useStyles = createStyles(({colors, radius, spacing}) => ({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xxl,
-    paddingVertical: 40,
-  },
-  tile: {
-    width: 80,
-    height: 80,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radius.dialog,
-    backgroundColor: colors.track,
-  },
-  message: {maxWidth: 360},
-  action: {marginTop: spacing.md},
-}));

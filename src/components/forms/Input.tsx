@@ -2,7 +2,8 @@ import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '../../theme/useTheme';
 import {Text} from '../basics/Text';
-import {FieldFrame, useFieldStyles, type FieldFrameProps} from './FieldFrame';
+import {FieldFrame, type FieldFrameProps} from './FieldFrame';
+import {useFieldStyles} from './FieldFrame.styles';
 
 const VERBATIM = {
   autoCapitalize: 'none',

@@ -3,7 +3,8 @@ import {View} from 'react-native';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
-import {FieldFrame, useFieldStyles, type FieldFrameProps} from './FieldFrame';
+import {FieldFrame, type FieldFrameProps} from './FieldFrame';
+import {useFieldStyles} from './FieldFrame.styles';
 
 interface SelectButtonProps extends FieldFrameProps {
   selection?: {label: string; description?: string} | null;

@@ -10,7 +10,8 @@ import {useCompany} from '../../store/hooks';
 import {useTheme} from '../../theme/useTheme';
 import {Row} from '../basics/layout';
 import {IconButton} from '../controls/IconButton';
-import {FieldFrame, useFieldStyles} from './FieldFrame';
+import {FieldFrame} from './FieldFrame';
+import {useFieldStyles} from './FieldFrame.styles';
 import {useFormField, type FieldProps} from './useFormField';
 
 const DEFAULT_TIME = '09:00';

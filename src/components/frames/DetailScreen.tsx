@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
-import {createStyles} from '../../theme/createStyles';
 import {ButtonRow} from '../controls/Button';
 import {StatusPill, type Status} from '../feedback/StatusPill';
+import {useStyles} from './DetailScreen.styles';
 import {ScreenBody} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
 import {ScreenHeader} from './ScreenHeader';
@@ -73,13 +73,3 @@ export function DetailScreen({
     </ScreenFrame>
   );
 }
-
-const useStyles = createStyles(({colors, spacing}) => ({
-  banner: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
-  footer: {
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  actions: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-}));

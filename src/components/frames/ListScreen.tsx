@@ -1,18 +1,16 @@
 import {useContext, type ReactNode} from 'react';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {HasBackButtonContext} from '../../navigation/pane';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Touchable} from '../basics/Touchable';
 import {Button} from '../controls/Button';
+import {FLOATING_BUTTON_SIZE, useStyles} from './ListScreen.styles';
 import {ScreenBody} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
 import {ScreenHeader} from './ScreenHeader';
 import {SyncBadge} from './SyncBadge';
 import {useScreenInsets} from './useScreenInsets';
-
-const FLOATING_BUTTON_SIZE = 56;
 
 interface AddAction {
   label: string;
@@ -104,16 +102,3 @@ export function ListScreen({
     </ScreenFrame>
   );
 }
-
-const useStyles = createStyles(({colors, radius, shadows}) => ({
-  floatingButton: {
-    position: 'absolute',
-    width: FLOATING_BUTTON_SIZE,
-    height: FLOATING_BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.primary,
-    boxShadow: shadows.floating,
-  },
-}));

@@ -10,7 +10,6 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useIsOnline, useSyncNow, useSyncProgress} from '../../store/hooks';
-import {createStyles} from '../../theme/createStyles';
 import {Column} from '../basics/layout';
 import {Button} from '../controls/Button';
 import {
@@ -19,6 +18,7 @@ import {
   type EmptyStateProps,
 } from '../feedback/states';
 import {useToast} from '../feedback/useToast';
+import {useStyles} from './RecordList.styles';
 import {BottomPaddingContext} from './ScreenBody';
 
 interface ListItem {
@@ -126,9 +126,3 @@ export function RecordList<Item extends ListItem>({
     />
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  header: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
-  row: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
-  footer: {paddingHorizontal: spacing.lg},
-}));

@@ -1,9 +1,9 @@
 import {createContext, useState, type ReactNode} from 'react';
 import {Dimensions, ScrollView, View} from 'react-native';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Deferred} from '../basics/Deferred';
 import {Column} from '../basics/layout';
+import {useStyles} from './ScreenBody.styles';
 import {ScrollToFieldContext, useScrollToField} from './useScrollToField';
 
 const TWO_COLUMN_MIN_WIDTH = 640;
@@ -81,17 +81,3 @@ export function ScreenBody({
     </ScrollView>
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  body: {flex: 1},
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-  },
-  columns: {flexDirection: 'row', alignItems: 'flex-start'},
-  growing: {flexGrow: 1},
-  mainColumn: {flex: 4},
-  asideColumn: {flex: 3},
-}));

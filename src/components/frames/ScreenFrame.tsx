@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createStyles} from '../../theme/createStyles';
+import {useStyles} from './ScreenFrame.styles';
 import {SyncBanner} from './SyncBanner';
 import {useScreenInsets} from './useScreenInsets';
 
@@ -41,9 +41,3 @@ export function ScreenFrame({header, isFullWidth, children}: ScreenFrameProps) {
     </KeyboardAvoidingView>
   );
 }
-
-const useStyles = createStyles(({colors, sizes}) => ({
-  page: {flex: 1, backgroundColor: colors.page},
-  content: {flex: 1, width: '100%', alignSelf: 'center'},
-  limited: {maxWidth: sizes.page},
-}));

@@ -5,11 +5,11 @@ import {View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {HasBackButtonContext} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {createStyles} from '../../theme/createStyles';
 import {Column, Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {IconButton} from '../controls/IconButton';
 import {IsOnHeaderContext} from './IsOnHeaderContext';
+import {useStyles} from './ScreenHeader.styles';
 import {useScreenInsets} from './useScreenInsets';
 
 /** A longer title, such as a greeting, is set in the smaller size. */
@@ -114,28 +114,3 @@ export function ScreenHeader({
     </IsOnHeaderContext>
   );
 }
-
-const useStyles = createStyles(({colors, radius, shadows, sizes, spacing}) => ({
-  band: {
-    zIndex: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-    backgroundColor: colors.header,
-    boxShadow: shadows.header,
-  },
-  tabBand: {
-    borderBottomLeftRadius: radius.header,
-    borderBottomRightRadius: radius.header,
-  },
-  tabContent: {paddingHorizontal: spacing.xl, paddingVertical: spacing.lg},
-  detailContent: {paddingHorizontal: spacing.lg, paddingVertical: 14},
-  deskHeader: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: 14,
-    paddingBottom: spacing.xs,
-  },
-  deskActions: {flexShrink: 1},
-  titleRow: {flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget},
-  titles: {flexGrow: 1, flexShrink: 1},
-  backButton: {marginLeft: -spacing.xs},
-}));

@@ -5,11 +5,11 @@ import {useFormatter} from '../../i18n/useFormatter';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useIsOnline, useSyncStatus} from '../../store/hooks';
 import {lightTones} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
+import {useStyles} from './SyncBadge.styles';
 import {useSyncSummary} from './useSyncSummary';
 
 function getSyncIcon(status: ReturnType<typeof useSyncStatus>): IconName {
@@ -83,19 +83,3 @@ function SyncBadgeView({hasLongLabel}: {hasLongLabel?: boolean}) {
 
 /** Memoized, because its header renders on every keystroke of a search. */
 export const SyncBadge = memo(SyncBadgeView);
-
-const useStyles = createStyles(({colors, radius, sizes}) => ({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: 13,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.headerBorder,
-    backgroundColor: colors.headerInset,
-  },
-  count: {paddingHorizontal: 7, borderRadius: radius.pill},
-  label: {flexShrink: 1},
-}));

@@ -2,11 +2,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {useIsOnline, useSyncProgress} from '../../store/hooks';
-import {createStyles} from '../../theme/createStyles';
 import {Column} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Notice} from '../feedback/Notice';
 import {ProgressBar} from '../feedback/ProgressBar';
+import {useStyles} from './SyncBanner.styles';
 
 /** The offline notice or the first sync's progress, shown once where two panes are visible. */
 export function SyncBanner() {
@@ -37,11 +37,3 @@ export function SyncBanner() {
     </Column>
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  banner: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-}));

@@ -5,7 +5,7 @@ import {
   useRef,
   type CSSProperties,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import CanvasPad from 'signature_pad';
 import {
   IMAGE_BACKGROUND_COLOR,
@@ -15,6 +15,7 @@ import {
   SIGNATURE_INK_COLOR,
 } from '../shared/images';
 import type {SignaturePadProps} from '../views';
+import {styles} from './SignaturePad.styles';
 
 /** Matches the bitmap to the displayed size. Resizing erases it, so the ink is redrawn. */
 function resizeCanvas(canvas: HTMLCanvasElement, pad: CanvasPad) {
@@ -82,11 +83,3 @@ const canvasStyle: CSSProperties = {
   height: '100%',
   cursor: 'crosshair',
 };
-
-const styles = StyleSheet.create({
-  container: {
-    minHeight: 160,
-    overflow: 'hidden',
-    backgroundColor: IMAGE_BACKGROUND_COLOR,
-  },
-});

@@ -3,15 +3,9 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
-import {
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  Text,
-  View,
-} from 'react-native';
+import {Keyboard, Platform, Pressable, Text, View} from 'react-native';
 import type {DatePickerProps, TimePickerProps} from '../views';
+import {styles} from './DateTimeInput.styles';
 
 /** Dates are built at local noon, so no offset or daylight saving change shifts the day. */
 const MODES = {
@@ -87,14 +81,3 @@ export function DatePicker(props: DatePickerProps) {
 export function TimePicker(props: TimePickerProps) {
   return <DateTimeInput {...props} mode="time" />;
 }
-
-const styles = StyleSheet.create({
-  input: {
-    flexGrow: 1,
-    minHeight: 48,
-    alignItems: 'flex-start',
-    justifyContent: 'center',
-  },
-  pressed: {opacity: 0.6},
-  placeholder: {opacity: 0.7},
-});

@@ -1,5 +1,5 @@
 import {memo, useMemo, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import NativeMap, {
   Marker,
   Polyline,
@@ -14,6 +14,7 @@ import {useTheme} from '../../theme/useTheme';
 import type {MapMarker, MapViewProps} from '../MapView';
 import {getMarkerZIndex, MarkerSymbol} from '../shared/MarkerSymbol';
 import {useCameraSync} from '../shared/useCameraSync';
+import {styles} from './MapView.styles';
 
 const CENTER_ANCHOR = {x: 0.5, y: 0.5};
 const ANIMATION_MS = 300;
@@ -109,5 +110,3 @@ export function MapView(props: MapViewProps) {
     </NativeMap>
   );
 }
-
-const styles = StyleSheet.create({map: {flex: 1}});

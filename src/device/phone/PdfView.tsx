@@ -1,7 +1,8 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Pdf from 'react-native-pdf';
 import type {PdfViewProps} from '../views';
+import {styles} from './PdfView.styles';
 
 export function PdfView({file, accessibilityLabel, onError}: PdfViewProps) {
   const source = useMemo(() => ({uri: file.uri}), [file.uri]);
@@ -16,7 +17,3 @@ export function PdfView({file, accessibilityLabel, onError}: PdfViewProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: {flex: 1, backgroundColor: 'transparent'},
-});

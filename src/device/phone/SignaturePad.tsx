@@ -1,5 +1,5 @@
 import {useImperativeHandle, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import SignatureCanvas, {
   type SignatureViewRef,
 } from 'react-native-signature-canvas';
@@ -9,6 +9,7 @@ import {
   SIGNATURE_INK_COLOR,
 } from '../shared/images';
 import type {SignaturePadProps} from '../views';
+import {styles} from './SignaturePad.styles';
 import {SIGNATURE_EXPORT_SCRIPT, SIGNATURE_PAGE_STYLE} from './signaturePage';
 
 const WEBVIEW_PROPS = {injectedJavaScript: SIGNATURE_EXPORT_SCRIPT};
@@ -54,11 +55,3 @@ export function SignaturePad(props: SignaturePadProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    minHeight: 160,
-    overflow: 'hidden',
-    backgroundColor: IMAGE_BACKGROUND_COLOR,
-  },
-});

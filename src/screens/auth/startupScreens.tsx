@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Logo} from '../../components';
 import {useSessionActions} from '../../store/hooks';
-import {createStyles} from '../../theme/createStyles';
 import {AuthBackdrop} from './components/AuthBackdrop';
 import {AuthButton, AuthMessage} from './components/authControls';
+import {useStyles} from './startupScreens.styles';
 
 /** Continues the native launch screen while the stored session loads. */
 export function LaunchScreen() {
@@ -48,12 +48,3 @@ export function StorageFailureScreen() {
     </AuthBackdrop>
   );
 }
-
-const useStyles = createStyles(({colors}) => ({
-  launch: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primary,
-  },
-}));

@@ -2,10 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, Touchable} from '../../../components';
-import {createStyles} from '../../../theme/createStyles';
+import {CELL_GAP, useStyles} from './PortGrid.styles';
 
 const MIN_CELL_WIDTH = 48;
-const CELL_GAP = 6;
 /** Splitters come in multiples of four ports, so these counts fill their rows. */
 const COLUMN_COUNTS = [16, 8];
 const MIN_COLUMN_COUNT = 4;
@@ -85,22 +84,3 @@ function getTouchColumnCount(gridWidth: number): number {
     ) ?? MIN_COLUMN_COUNT
   );
 }
-
-const useStyles = createStyles(({radius, sizes, tones}) => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_GAP / 2},
-  slot: {padding: CELL_GAP / 2},
-  cell: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    borderRadius: radius.control,
-    borderWidth: 2,
-    borderColor: tones.green.accent,
-  },
-  readOnlyCell: {minHeight: 38, borderRadius: radius.inset},
-  used: {backgroundColor: tones.blue.solid, borderColor: tones.blue.solid},
-  selected: {
-    backgroundColor: tones.green.solid,
-    borderColor: tones.green.solid,
-  },
-}));

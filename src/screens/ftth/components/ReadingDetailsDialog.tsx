@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useRecordQuery, useRecordsBy} from '../../../store/hooks';
-import {createStyles} from '../../../theme/createStyles';
+import {useStyles} from './ReadingDetailsDialog.styles';
 import {GradePill} from './SignalGauge';
 
 const MAX_LISTED_READINGS = 20;
@@ -129,7 +129,3 @@ export function ReadingDetailsDialog({
     </Dialog>
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  row: {paddingVertical: spacing.sm},
-}));

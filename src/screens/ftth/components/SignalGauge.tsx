@@ -10,11 +10,9 @@ import {
 } from '../../../../domain/ftth/signalScale';
 import {Column, EMPTY_VALUE, Row, StatusPill, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/useTheme';
 import {GRADE_TONES} from '../tones';
-
-const MARKER_SIZE = 20;
+import {useStyles} from './SignalGauge.styles';
 
 export function GradePill({sample}: {sample: SignalSample}) {
   const {t} = useTranslation();
@@ -66,18 +64,3 @@ export function SignalGauge({sample}: {sample: SignalSample}) {
     </Column>
   );
 }
-
-const useStyles = createStyles(({colors}) => ({
-  scale: {flexDirection: 'row', alignItems: 'center', height: MARKER_SIZE},
-  band: {height: 10, marginHorizontal: 1, borderRadius: 5},
-  marker: {
-    position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    borderRadius: MARKER_SIZE / 2,
-    borderWidth: 4,
-    borderColor: colors.text,
-    backgroundColor: colors.card,
-  },
-}));

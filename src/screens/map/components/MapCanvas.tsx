@@ -9,8 +9,8 @@ import {
 import {IconButton} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {MapViewProps} from '../../../device/MapView';
-import {createStyles} from '../../../theme/createStyles';
 import type {MapViewport} from '../hooks/useMapViewport';
+import {useStyles} from './MapCanvas.styles';
 
 const LOAD_TIMEOUT_MS = 10_000;
 
@@ -101,15 +101,3 @@ export function MapCanvas({
     </View>
   );
 }
-
-const useStyles = createStyles(({colors, spacing}) => ({
-  canvas: {flex: 1, backgroundColor: colors.track},
-  controls: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.md,
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  controlRow: {flexDirection: 'row'},
-}));

@@ -3,16 +3,12 @@ import {View} from 'react-native';
 import type {Coordinates} from '../../../../domain/core/geo';
 import {Button, Column, Dialog, Icon, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {createStyles} from '../../../theme/createStyles';
 import {useLivePosition} from '../hooks/useLivePosition';
 import {useNetwork, type Network} from '../hooks/useNetwork';
 import {useNetworkViewport} from '../hooks/useNetworkViewport';
 import {MapUnavailableNotice} from './MapUnavailableNotice';
 import {NetworkMap} from './NetworkMap';
-
-const PIN_SIZE = 48;
-/** The tip of the pin glyph is 2/24 above the bottom of its box. */
-const PIN_TIP_OFFSET = (PIN_SIZE * 22) / 24;
+import {PIN_SIZE, useStyles} from './PositionPickerDialog.styles';
 
 interface PositionPickerProps {
   initialPosition: Coordinates | null;
@@ -96,15 +92,3 @@ export function PositionPickerDialog(props: PositionPickerProps) {
   const network = useNetwork();
   return network ? <PositionPicker {...props} network={network} /> : null;
 }
-
-const useStyles = createStyles(({radius}) => ({
-  map: {flex: 1, overflow: 'hidden', borderRadius: radius.control},
-  pin: {
-    position: 'absolute',
-    left: '50%',
-    top: '50%',
-    marginLeft: -PIN_SIZE / 2,
-    marginTop: -PIN_TIP_OFFSET,
-    pointerEvents: 'none',
-  },
-}));

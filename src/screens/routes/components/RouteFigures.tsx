@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import type {Route} from '../../../../domain/routes/records';
 import {Row, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
-import {createStyles} from '../../../theme/createStyles';
 import {useRouteFormatter} from '../hooks/useRouteFormatter';
+import {useStyles} from './RouteFigures.styles';
 
 export function RouteFigures({
   route,
@@ -34,16 +34,3 @@ export function RouteFigures({
     </Row>
   );
 }
-
-const useStyles = createStyles(({colors, radius, spacing}) => ({
-  figure: {
-    flexGrow: 1,
-    gap: 2,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  value: {fontVariant: ['tabular-nums']},
-}));

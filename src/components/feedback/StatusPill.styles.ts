@@ -1,0 +1,10 @@
+import {createStyles} from '../../theme/createStyles';
+
+export const useStyles = createStyles(() => ({
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 13,
+  },
+}));

@@ -1,0 +1,5 @@
+import {createStyles} from '../../../theme/createStyles';
+
+export const useStyles = createStyles(({spacing}) => ({
+  row: {paddingVertical: spacing.sm},
+}));
