@@ -85,6 +85,22 @@ test('a list keeps its scroll position beneath a record', async ({
   await expect(page.getByRole('radio', {name: 'All'})).not.toBeInViewport();
 });
 
+test('a covered list shows a saved change on return', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('office');
+  await editPhone(page);
+  await page.getByRole('button', {name: 'Save'}).click();
+  await expect(getHeading(page, 'Adriana Conceição')).toBeVisible();
+
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(
+    page.getByTestId('customer-card').filter({hasText: '555-0190'}),
+  ).toBeVisible();
+});
+
 test("the browser's Back asks before leaving a changed form", async ({
   page,
   signIn,

@@ -5,12 +5,10 @@ import {useIsDesk} from './LayoutProvider';
 import {isTabName} from './routeParams';
 import {RouteTableContext} from './useCanOpen';
 
-const MAX_DELAY_MS = 500;
-
 /**
  * Tabs and lists query whole collections. While another screen covers one, the
- * returned function waits until it is focused or `MAX_DELAY_MS` has passed, so
- * that the visible screen shows a change first. At the desk a list stays visible.
+ * returned function waits until it is focused again, so that a save or a sync
+ * recomputes only what is visible. At the desk a list stays visible.
  */
 export function useCoveredListDelay(routeName: string): () => Promise<void> {
   const navigation = useNavigation();
@@ -23,14 +21,10 @@ export function useCoveredListDelay(routeName: string): () => Promise<void> {
       return;
     }
     await new Promise<void>(resolve => {
-      const timer = setTimeout(endDelay, MAX_DELAY_MS);
-      const unsubscribe = navigation.addListener('focus', endDelay);
-
-      function endDelay() {
-        clearTimeout(timer);
+      const unsubscribe = navigation.addListener('focus', () => {
         unsubscribe();
         resolve();
-      }
+      });
     });
   }, [navigation, canBeCovered]);
 }
