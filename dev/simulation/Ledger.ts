@@ -1,8 +1,7 @@
-import type {RecordKey} from '../../domain/core/collections';
 import type {WriteResponse} from '../../domain/core/defineWrite';
 import type {Outcome} from '../../src/api/failures';
 import {
-  getBases,
+  getTargetKey,
   type PendingChange,
   type Queue,
 } from '../../src/sync/outbox/PendingChange';
@@ -75,11 +74,14 @@ export class Ledger {
 
   /** True when another device edited a record of `entry` after its form opened. */
   private hasForeignEdit({role, change}: LedgerEntry): boolean {
-    const bases = getBases(change);
-    return this.edits.some(edit => {
-      const base = bases[edit.key as RecordKey];
-      return base !== undefined && edit.role !== role && edit.version > base;
-    });
+    const base = change.baseUpdatedAt;
+    const key = getTargetKey(change);
+    return (
+      base !== null &&
+      this.edits.some(
+        edit => edit.key === key && edit.role !== role && edit.version > base,
+      )
+    );
   }
 
   private checkConflict(entry: LedgerEntry): void {

@@ -1,4 +1,3 @@
-import {toRecordKey} from '../../domain/core/collections';
 import {deriveId} from '../../domain/core/ids';
 import {findWrite} from '../../domain/core/writes';
 import {createChallenge} from '../../server/auth/challenges';
@@ -88,13 +87,10 @@ export class SimulatedDevice {
         new InputSource(seed, now, actor, reader),
       );
       const target = await reader.get(write.collection, String(input.id));
-      const bases = target && {
-        [toRecordKey(write.collection, target.id)]: target.updatedAt,
-      };
       const file = write.hasFile
         ? {storedName: await this.hardware.files.saveDataUrl(IMAGE_URL)}
         : undefined;
-      return {write, input, bases, file};
+      return {write, input, base: target?.updatedAt, file};
     } catch (error) {
       if (error instanceof NoCandidateError) {
         return undefined;

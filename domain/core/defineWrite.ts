@@ -70,8 +70,6 @@ export interface WriteDefinition<
     input: z.output<Input>,
     context: WriteContext,
   ): Result<DraftSet>;
-  /** Records besides the target that are edited, and checked against `otherBases`. */
-  listOtherEdits?(loaded: Loaded, input: z.output<Input>): RecordKey[];
   /** Records that the write needs besides those that it loads by id. */
   listDependencies?(loaded: Loaded, input: z.output<Input>): RecordKey[];
 }
@@ -100,7 +98,6 @@ export type RecordVersions = Partial<Record<RecordKey, string>>;
 /** Body fields that every write accepts beside its own input. */
 export const writeEnvelopeSchema = z.object({
   baseUpdatedAt: instantSchema.nullish(),
-  otherBases: z.record(z.string(), instantSchema).optional(),
   at: instantSchema.optional(),
 });
 

@@ -1,10 +1,5 @@
 import {z} from 'zod';
-import {toRecordKey} from './collections';
-import {
-  writeEnvelopeSchema,
-  type AnyWrite,
-  type RecordVersions,
-} from './defineWrite';
+import {writeEnvelopeSchema, type AnyWrite} from './defineWrite';
 import {deriveId} from './ids';
 import {parseInput} from './parseInput';
 import {hasPermission, type Actor} from './permissions';
@@ -17,7 +12,8 @@ export interface WriteRequest {
   /** The idempotency key. */
   changeId: string;
   input: {id: string; [field: string]: unknown};
-  bases: RecordVersions;
+  /** Set for an update: the target's `updatedAt` as the caller saw it. */
+  baseUpdatedAt?: string;
   /** The device's clock when the change was made. */
   at?: string;
 }
@@ -41,7 +37,7 @@ export function parseWriteRequest(
   if (!envelope.ok) {
     return envelope;
   }
-  const {baseUpdatedAt, otherBases, at, ...fields} = envelope.value;
+  const {baseUpdatedAt, at, ...fields} = envelope.value;
   if (write.operation === 'create') {
     fields.id ??= deriveId(actor.operatorId, changeId);
   }
@@ -50,12 +46,11 @@ export function parseWriteRequest(
     return parsed;
   }
   const input = parsed.value as WriteRequest['input'];
-  const bases: RecordVersions = {...otherBases};
-  if (write.operation === 'update') {
-    if (!baseUpdatedAt) {
-      return refuse('required', {field: 'baseUpdatedAt'});
-    }
-    bases[toRecordKey(write.collection, input.id)] = baseUpdatedAt;
+  const request = {write, actor, changeId, input, at};
+  if (write.operation !== 'update') {
+    return accept(request);
   }
-  return accept({write, actor, changeId, input, bases, at});
+  return baseUpdatedAt
+    ? accept({...request, baseUpdatedAt})
+    : refuse('required', {field: 'baseUpdatedAt'});
 }

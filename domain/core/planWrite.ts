@@ -1,5 +1,5 @@
 /**
- * Runs a write up to the point of saving it: load, check bases, decide.
+ * Runs a write up to the point of saving it: check the target, load, decide.
  * The server saves the plan in its transaction, the app lays it over the
  * cache, and the in-memory API stores it in maps.
  */
@@ -7,9 +7,7 @@ import type {Company} from '../admin/records';
 import {canReadRecord, omitHiddenFields} from './access';
 import {
   flattenRecordSet,
-  parseRecordKey,
   toRecordKey,
-  type AnyRecord,
   type RecordKey,
   type RecordSet,
 } from './collections';
@@ -17,7 +15,7 @@ import type {RecordVersions, WriteContext} from './defineWrite';
 import {deriveId} from './ids';
 import type {WriteRequest} from './parseWriteRequest';
 import {stampVersion, type RecordChange} from './recordChanges';
-import type {RecordReader} from './RecordReader';
+import type {RecordReader, RuleReader} from './RecordReader';
 import {accept, refuse, type Refusal, type Result} from './result';
 import {MissingRecordError, trackReads} from './trackReads';
 
@@ -30,11 +28,9 @@ export interface WriteEnvironment {
 export interface WritePlan {
   /** In an order that satisfies foreign keys. */
   changes: RecordChange[];
-  /** The records that are checked against a base. */
-  editedKeys: RecordKey[];
   /** The records that the write depends on. */
   referencedKeys: RecordKey[];
-  /** The new versions of the created and the base-checked records. */
+  /** The new versions of the created records and of an update's target. */
   versions: RecordVersions;
 }
 
@@ -51,24 +47,25 @@ function createContext(
   };
 }
 
-function findConflict(
-  {actor, bases}: WriteRequest,
-  editedKeys: RecordKey[],
-  loadedRecords: Map<RecordKey, AnyRecord>,
-): Refusal | undefined {
-  for (const key of editedKeys) {
-    const base = bases[key];
-    const record = loadedRecords.get(key);
-    if (base && record && record.updatedAt > base) {
-      const {collection} = parseRecordKey(key);
-      const current = canReadRecord(actor, collection, record)
-        ? omitHiddenFields(actor, collection, record)
-        : undefined;
-      return {
-        ok: false,
-        problem: {code: 'conflict', params: {collection}, current},
-      };
-    }
+async function checkTarget(
+  {write, actor, input, baseUpdatedAt}: WriteRequest,
+  reader: RuleReader,
+): Promise<Refusal | undefined> {
+  const {collection} = write;
+  if (write.operation === 'create') {
+    const existing = await reader.get(collection, input.id);
+    return existing && refuse('id_taken', {field: 'id'});
+  }
+  const target = await reader.getRequired(collection, input.id);
+  if (!canReadRecord(actor, collection, target)) {
+    return refuse('forbidden');
+  }
+  if (baseUpdatedAt && target.updatedAt > baseUpdatedAt) {
+    const current = omitHiddenFields(actor, collection, target);
+    return {
+      ok: false,
+      problem: {code: 'conflict', params: {collection}, current},
+    };
   }
   return undefined;
 }
@@ -88,30 +85,17 @@ async function runRule(
   request: WriteRequest,
   environment: WriteEnvironment,
 ): Promise<Result<WritePlan>> {
-  const {write, actor, input} = request;
+  const {write, input} = request;
   const context = createContext(request, environment);
   const {reader, requestedKeys, loadedRecords} = trackReads(environment.reader);
   const targetKey = toRecordKey(write.collection, input.id);
 
-  if (write.operation === 'create') {
-    if (await reader.get(write.collection, input.id)) {
-      return refuse('id_taken', {field: 'id'});
-    }
-  } else {
-    const target = await reader.getRequired(write.collection, input.id);
-    if (!canReadRecord(actor, write.collection, target)) {
-      return refuse('forbidden');
-    }
+  const targetRefusal = await checkTarget(request, reader);
+  if (targetRefusal) {
+    return targetRefusal;
   }
-
   const loaded = await write.load(reader, input, context);
-  const editedKeys = [
-    ...(write.operation === 'update' ? [targetKey] : []),
-    ...(write.listOtherEdits?.(loaded, input) ?? []),
-  ];
-  const decision =
-    findConflict(request, editedKeys, loadedRecords) ??
-    write.decide(loaded, input, context);
+  const decision = write.decide(loaded, input, context);
   if (!decision.ok) {
     return decision;
   }
@@ -129,7 +113,7 @@ async function runRule(
     ) {
       return refuse('id_taken');
     }
-    const isBaseChecked = editedKeys.includes(key);
+    const isBaseChecked = write.operation === 'update' && key === targetKey;
     const change = stampVersion({...draft, previous}, environment.now, {
       isBaseChecked,
     });
@@ -140,12 +124,10 @@ async function runRule(
   }
   const referencedKeys = [
     ...requestedKeys,
-    ...editedKeys,
     ...(write.listDependencies?.(loaded, input) ?? []),
   ];
   return accept({
     changes,
-    editedKeys,
     referencedKeys: Array.from(new Set(referencedKeys)),
     versions,
   });

@@ -27,7 +27,7 @@ export interface CallOptions {
 export interface WriteMessage {
   /** The idempotency key. */
   changeId: string;
-  /** The write's input with `baseUpdatedAt`, `otherBases` and `at`. */
+  /** The write's input with `baseUpdatedAt` and `at`. */
   body: Record<string, unknown>;
   file?: CallOptions['file'];
 }

@@ -1,13 +1,11 @@
 import {
   flattenRecordSet,
+  toRecordKey,
   type CollectionName,
   type RecordEntry,
 } from '../../domain/core/collections';
-import type {
-  RecordVersions,
-  WriteResponse,
-} from '../../domain/core/defineWrite';
-import {getBases, type PendingChange, type Queue} from './outbox/PendingChange';
+import type {WriteResponse} from '../../domain/core/defineWrite';
+import type {PendingChange, Queue} from './outbox/PendingChange';
 import type {Replica} from './Replica';
 import {selectCacheableRecords} from './selectCacheableRecords';
 
@@ -15,16 +13,22 @@ import {selectCacheableRecords} from './selectCacheableRecords';
 export interface AcceptedWrite {
   changeId: string;
   collection: CollectionName;
-  bases: RecordVersions;
+  targetId: string;
+  baseUpdatedAt: string | null;
   response: WriteResponse;
 }
 
 export function toAcceptedWrite(
-  change: PendingChange,
+  {id, entity, entityId, baseUpdatedAt}: PendingChange,
   response: WriteResponse,
 ): AcceptedWrite {
-  const bases = getBases(change);
-  return {changeId: change.id, collection: change.entity, bases, response};
+  return {
+    changeId: id,
+    collection: entity,
+    targetId: entityId,
+    baseUpdatedAt,
+    response,
+  };
 }
 
 export function listResponseRecords({
@@ -44,8 +48,9 @@ export function dequeueAcceptedWrites(
   if (writes.length === 0) {
     return queue;
   }
-  for (const {bases, response} of writes) {
-    baseChain.addAcceptedWrite(bases, response.versions);
+  for (const {collection, targetId, baseUpdatedAt, response} of writes) {
+    const targetKey = toRecordKey(collection, targetId);
+    baseChain.addAcceptedWrite(targetKey, baseUpdatedAt, response.versions);
   }
   return queue
     .filter(change => !writes.some(write => write.changeId === change.id))

@@ -1,10 +1,6 @@
 /** Saves writes: into the queue, or straight to the server if they need a connection. */
 import {toRecordKey} from '../../domain/core/collections';
-import type {
-  AnyWrite,
-  RecordVersions,
-  WriteInput,
-} from '../../domain/core/defineWrite';
+import type {AnyWrite, WriteInput} from '../../domain/core/defineWrite';
 import {deriveId} from '../../domain/core/ids';
 import {accept} from '../../domain/core/result';
 import type {CallOptions} from '../api/Api';
@@ -14,8 +10,7 @@ import {
   prepareOnlineAction,
   type SettledKeysOption,
 } from './createOnlineActions';
-import {splitBases} from './outbox/PendingChange';
-import type {ChangeRequest} from './outbox/planChange';
+import {resolveBase, type ChangeRequest} from './outbox/planChange';
 import {getConflictRecords, isTransientFailure} from './push';
 import type {SyncContext} from './SyncContext';
 import type {SyncRounds} from './SyncRounds';
@@ -27,8 +22,8 @@ export type SubmitInput<Write extends AnyWrite> = Omit<
 > & {id?: string};
 
 export interface SubmitOptions extends SettledKeysOption {
-  /** The `updatedAt` values from when the form opened. Defaults to the current ones. */
-  bases?: RecordVersions;
+  /** The target's `updatedAt` from when the form opened. Defaults to the current one. */
+  base?: string;
   /** A queued write needs a `storedName`. */
   file?: CallOptions['file'];
 }
@@ -54,7 +49,7 @@ export function prepareWrite<Write extends AnyWrite>(
 
 function toChangeRequest(
   {environment}: SyncContext,
-  {write, input, bases, file}: Submission,
+  {write, input, base, file}: Submission,
 ): ChangeRequest {
   if (file && !('storedName' in file)) {
     throw new Error(`Queued write ${write.name} requires file.storedName`);
@@ -70,7 +65,7 @@ function toChangeRequest(
     id: environment.createId(),
     write,
     payload,
-    bases,
+    base,
     fileName: file?.storedName ?? null,
     at: new Date(environment.clock.now()).toISOString(),
   };
@@ -78,22 +73,25 @@ function toChangeRequest(
 
 async function exchangeWrite(
   {replica, server}: SyncContext,
-  {write, input, bases: formBases, file}: Submission,
+  {write, input, base, file}: Submission,
   changeId: string,
 ): Promise<WriteOutcome> {
   const {collection} = write;
   const id = input.id ?? deriveId(changeId);
-  const targetKey = toRecordKey(collection, id);
-  const bases = replica.baseChain.advanceBases(formBases ?? {});
-  if (write.operation === 'update') {
-    const target = await replica.createReader().get(collection, id);
-    bases[targetKey] ??= target?.updatedAt;
-  }
-  const body = {...input, id, ...splitBases(targetKey, bases)};
+  const seenBase = await resolveBase({write, base}, id, replica.createReader());
+  const baseUpdatedAt =
+    seenBase &&
+    replica.baseChain.advanceBase(toRecordKey(collection, id), seenBase);
+  const body = {...input, id, baseUpdatedAt};
   const outcome = await server.sendWrite(write, {changeId, body, file});
   if (outcome.ok) {
-    const response = outcome.value;
-    await storeAcceptedWrite(replica, {changeId, collection, bases, response});
+    await storeAcceptedWrite(replica, {
+      changeId,
+      collection,
+      targetId: id,
+      baseUpdatedAt,
+      response: outcome.value,
+    });
     return accept({id});
   }
   if (outcome.problem.code === 'conflict') {

@@ -96,9 +96,7 @@ test('the base is the version from when the form opened', async () => {
     <TestApp customer={{...CUSTOMER, updatedAt: '2027-01-01T09:05:00.000Z'}} />,
   );
   await pressSave();
-  expect(mockSubmitWrite.mock.calls[0][2].bases).toEqual({
-    [`customers/${CUSTOMER.id}`]: CUSTOMER.updatedAt,
-  });
+  expect(mockSubmitWrite.mock.calls[0][2].base).toBe(CUSTOMER.updatedAt);
 });
 
 test('an unchanged form closes without a write', async () => {

@@ -1,11 +1,6 @@
 import {useRef} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {toRecordKey} from '../../../domain/core/collections';
-import type {
-  AnyWrite,
-  RecordVersions,
-  WriteInput,
-} from '../../../domain/core/defineWrite';
+import type {AnyWrite, WriteInput} from '../../../domain/core/defineWrite';
 import {createId} from '../../../domain/core/ids';
 import {parseInput} from '../../../domain/core/parseInput';
 import {accept} from '../../../domain/core/result';
@@ -28,8 +23,6 @@ interface WriteFormOptions<Write extends AnyWrite, Values extends FieldValues>
   > {
   /** The record being edited. It supplies the input's `id` and, as of opening, the base. */
   record?: {id: string; updatedAt: string} | null;
-  /** Bases of the other records that the write edits. Read once. */
-  otherBases?: RecordVersions;
   /** Needed when the form's values are not the write's input as they stand. */
   toInput?: (values: Values) => DraftInput<Write>;
   /** Runs once the input is valid. Resolves to false to stop the save. */
@@ -56,21 +49,15 @@ export function useWriteForm<
   write: Write,
   {
     record,
-    otherBases,
     toInput,
     confirmSave,
     ...formOptions
   }: WriteFormOptions<Write, Values>,
 ): AppForm<Values> {
   const submitWrite = useSubmitWrite();
-  const original = useRef<{values: Values; bases?: RecordVersions}>({
+  const original = useRef<{values: Values; base?: string}>({
     values: formOptions.defaultValues,
-    bases: record
-      ? {
-          ...otherBases,
-          [toRecordKey(write.collection, record.id)]: record.updatedAt,
-        }
-      : otherBases,
+    base: record?.updatedAt,
   });
 
   function buildInput(values: Values): FieldValues {
@@ -97,7 +84,7 @@ export function useWriteForm<
       return undefined;
     }
     const outcome = await submitWrite(write, writeInput, {
-      bases: original.current.bases,
+      base: original.current.base,
     });
     if (outcome.ok) {
       original.current = {values};

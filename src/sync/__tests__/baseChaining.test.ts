@@ -16,7 +16,6 @@ import {
 
 const nameEdit = {id: customer.id, name: 'Ana Silva'};
 const addressEdit = {id: customer.id, address: '4 Mill Lane'};
-const formBases = {[`customers/${customer.id}`]: customer.updatedAt};
 
 describe('no conflict arises from', () => {
   test('consecutive offline edits of one record', async () => {
@@ -66,7 +65,7 @@ describe('no conflict arises from', () => {
     await app.save(updateCustomer, nameEdit);
     await app.save(updateCustomer, {id: customer.id, status: 'suspended'});
     await app.sync();
-    await app.save(updateCustomer, addressEdit, {bases: formBases});
+    await app.save(updateCustomer, addressEdit, {base: customer.updatedAt});
     await app.sync();
 
     expect(await database.get('customers', customer.id)).toMatchObject(
@@ -117,7 +116,7 @@ describe("another operator's edit still conflicts", () => {
     const {app, editOnServer} = await createScenario();
     await editOnServer('customers', customer.id, {name: 'Office Name'});
     await app.sync();
-    await app.save(updateCustomer, nameEdit, {bases: formBases});
+    await app.save(updateCustomer, nameEdit, {base: customer.updatedAt});
     await app.sync();
 
     expect(app.queue).toMatchObject([{status: 'conflict'}]);

@@ -237,13 +237,12 @@ describe('a permission that changes and changes back between two pulls', () => {
   test('leaves no readable field out of the cache', async () => {
     const {app, editOnServer, revokePermission} = await createScenario();
     const {id: groupId, perms} = app.state.session.profile!.group;
-    const bases = {[`services/${service.id}`]: service.updatedAt};
     await editOnServer('services', service.id, {plan: 'Office plan'});
     await app.sync();
     await app.save(
       updateService,
       {id: service.id, plan: 'Local plan'},
-      {bases},
+      {base: service.updatedAt},
     );
     await revokePermission('service.credentials');
     await app.syncWithFault('pullChanges', 'timeout');

@@ -7,9 +7,7 @@
 import type {RecordKey} from '../../../domain/core/collections';
 import type {RecordVersions} from '../../../domain/core/defineWrite';
 import {
-  getBases,
   getTargetKey,
-  splitBases,
   UNSYNCED_VERSION,
   type PendingChange,
 } from './PendingChange';
@@ -18,40 +16,34 @@ export class BaseChain {
   /** Also serves forms that were opened before the write was accepted. */
   private readonly successors = new Map<string, string>();
 
-  /** Records that the write sent with `bases` produced `versions`. */
-  addAcceptedWrite(bases: RecordVersions, versions: RecordVersions): void {
+  /** Records that the write sent with `targetBase` produced `versions`. */
+  addAcceptedWrite(
+    targetKey: RecordKey,
+    targetBase: string | null,
+    versions: RecordVersions,
+  ): void {
     for (const [key, version] of Object.entries(versions)) {
-      const base = bases[key as RecordKey] ?? UNSYNCED_VERSION;
+      // Any other record in `versions` was created by the write.
+      const base =
+        key === targetKey && targetBase ? targetBase : UNSYNCED_VERSION;
       if (version && version > base) {
         this.successors.set(`${key}@${base}`, version);
       }
     }
   }
 
-  advanceBases(bases: RecordVersions): RecordVersions {
-    return Object.fromEntries(
-      Object.entries(bases).map(([key, base]) => [
-        key,
-        this.advanceBase(key, base),
-      ]),
-    );
-  }
-
-  /** Returns `change` itself when none of its bases moves. */
-  advanceChange(change: PendingChange): PendingChange {
-    const bases = getBases(change);
-    const isBehind = Object.entries(bases).some(
-      ([key, base]) => this.advanceBase(key, base) !== base,
-    );
-    if (!isBehind) {
-      return change;
-    }
-    const advancedBases = this.advanceBases(bases);
-    return {...change, ...splitBases(getTargetKey(change), advancedBases)};
-  }
-
-  private advanceBase(key: string, base?: string): string | undefined {
+  advanceBase(key: RecordKey, base: string): string {
     const successor = this.successors.get(`${key}@${base}`);
     return successor ? this.advanceBase(key, successor) : base;
+  }
+
+  /** Returns `change` itself when its base does not move. */
+  advanceChange(change: PendingChange): PendingChange {
+    const baseUpdatedAt =
+      change.baseUpdatedAt &&
+      this.advanceBase(getTargetKey(change), change.baseUpdatedAt);
+    return baseUpdatedAt === change.baseUpdatedAt
+      ? change
+      : {...change, baseUpdatedAt};
   }
 }

@@ -5,7 +5,7 @@ import {
   toRecordKey,
   type RecordKey,
 } from '../../../domain/core/collections';
-import type {AnyWrite, RecordVersions} from '../../../domain/core/defineWrite';
+import type {AnyWrite} from '../../../domain/core/defineWrite';
 import {findWrite} from '../../../domain/core/writes';
 import type {WriteMessage} from '../../api/Api';
 import type {Failure} from '../../api/failures';
@@ -35,8 +35,6 @@ export const pendingChangeSchema = z.object({
   /** The device's clock when the change was made. */
   at: z.string(),
   baseUpdatedAt: z.string().nullable(),
-  /** The bases of the edited records besides the target. */
-  otherBases: z.record(z.string(), z.string().optional()),
   /** The ids of earlier changes. It is held back while any of them is queued. */
   dependsOn: z.array(z.string()),
   /** The records that the rule read. */
@@ -62,8 +60,6 @@ export type Queue = readonly PendingChange[];
 
 type Target = Pick<PendingChange, 'entity' | 'entityId'>;
 
-export type BaseFields = Pick<PendingChange, 'baseUpdatedAt' | 'otherBases'>;
-
 export function getWrite({writeName}: PendingChange): AnyWrite {
   const write = findWrite(writeName);
   if (!write) {
@@ -76,27 +72,11 @@ export function getTargetKey({entity, entityId}: Target): RecordKey {
   return toRecordKey(entity, entityId);
 }
 
-/** The bases of all edited records, the target included. */
-export function getBases(change: Target & BaseFields): RecordVersions {
-  return change.baseUpdatedAt
-    ? {...change.otherBases, [getTargetKey(change)]: change.baseUpdatedAt}
-    : change.otherBases;
-}
-
-/** The inverse of `getBases`. */
-export function splitBases(
-  targetKey: RecordKey,
-  bases: RecordVersions,
-): BaseFields {
-  const {[targetKey]: baseUpdatedAt = null, ...otherBases} = bases;
-  return {baseUpdatedAt, otherBases};
-}
-
 export function toWriteMessage(change: PendingChange): WriteMessage {
-  const {id, payload, baseUpdatedAt, otherBases, at, fileName} = change;
+  const {id, payload, baseUpdatedAt, at, fileName} = change;
   return {
     changeId: id,
-    body: {...payload, baseUpdatedAt, otherBases, at},
+    body: {...payload, baseUpdatedAt, at},
     file: fileName ? {storedName: fileName} : undefined,
   };
 }

@@ -1,10 +1,10 @@
 /** Runs a write's rule on the device and describes the result as a queue entry. */
 import {createActor} from '../../../domain/admin/records';
 import {canReadRecord, omitHiddenFields} from '../../../domain/core/access';
-import {parseRecordKey, toRecordKey} from '../../../domain/core/collections';
-import type {AnyWrite, RecordVersions} from '../../../domain/core/defineWrite';
+import {toRecordKey} from '../../../domain/core/collections';
+import type {AnyWrite} from '../../../domain/core/defineWrite';
 import {parseWriteRequest} from '../../../domain/core/parseWriteRequest';
-import {planWrite, type WritePlan} from '../../../domain/core/planWrite';
+import {planWrite} from '../../../domain/core/planWrite';
 import {
   listChangedFields,
   type RecordChange,
@@ -14,7 +14,6 @@ import {accept, type Result} from '../../../domain/core/result';
 import type {Profile} from '../session';
 import {getEntryKey, type Layer} from './overlay';
 import {
-  splitBases,
   UNSYNCED_VERSION,
   type PendingChange,
   type Queue,
@@ -23,16 +22,16 @@ import {
 export interface ChangeRequest
   extends Pick<PendingChange, 'id' | 'payload' | 'fileName' | 'at'> {
   write: AnyWrite;
-  /** An edited record that is absent here gets its current version as its base. */
-  bases?: RecordVersions;
+  /** The base of an update. Defaults to the target's current version. */
+  base?: string;
 }
 
-interface LocalPlan extends Layer, Pick<WritePlan, 'editedKeys'> {
+interface LocalPlan extends Layer {
   targetId: string;
   entries: RecordChange[];
 }
 
-/** Runs the rule without bases, since only the server decides on conflicts. */
+/** Runs the rule without a base, since only the server decides on conflicts. */
 export async function runRule(
   {id, write, payload, at}: ChangeRequest,
   reader: RecordReader,
@@ -45,13 +44,13 @@ export async function runRule(
     return request;
   }
   const plan = await planWrite(
-    {...request.value, bases: {}},
+    {...request.value, baseUpdatedAt: undefined},
     {reader, company, now: at},
   );
   if (!plan.ok) {
     return plan;
   }
-  const {changes, editedKeys, referencedKeys} = plan.value;
+  const {changes, referencedKeys} = plan.value;
   const entries = changes
     .filter(({collection, record}) => canReadRecord(actor, collection, record))
     .map(({collection, record, previous}) => ({
@@ -64,21 +63,21 @@ export async function runRule(
       },
     }));
   const targetId = request.value.input.id;
-  return accept({changeId: id, targetId, entries, editedKeys, referencedKeys});
+  return accept({changeId: id, targetId, entries, referencedKeys});
 }
 
-async function collectBases(
-  {editedKeys}: LocalPlan,
-  request: ChangeRequest,
+/** The `baseUpdatedAt` of a write to `targetId`. Only an update has one. */
+export async function resolveBase(
+  {write, base}: Pick<ChangeRequest, 'write' | 'base'>,
+  targetId: string,
   reader: RecordReader,
-): Promise<RecordVersions> {
-  const bases: RecordVersions = {};
-  for (const key of editedKeys) {
-    const {collection, id} = parseRecordKey(key);
-    bases[key] =
-      request.bases?.[key] ?? (await reader.get(collection, id))?.updatedAt;
+): Promise<string | null> {
+  if (write.operation !== 'update') {
+    return null;
   }
-  return bases;
+  return (
+    base ?? (await reader.get(write.collection, targetId))?.updatedAt ?? null
+  );
 }
 
 function listDependencyIds(queue: Queue, write: AnyWrite, plan: LocalPlan) {
@@ -131,7 +130,7 @@ export async function planChange(
     payload: {...payload, id: plan.targetId},
     fileName,
     at,
-    ...splitBases(targetKey, await collectBases(plan, request, reader)),
+    baseUpdatedAt: await resolveBase(request, plan.targetId, reader),
     dependsOn: listDependencyIds(queue, write, plan),
     referencedKeys: plan.referencedKeys,
     changedKeys: [...new Set([targetKey, ...plan.entries.map(getEntryKey)])],

@@ -6,11 +6,7 @@ import {toWorkOrder} from '../../../../domain/workOrders/workOrder';
 import type {Failure} from '../../../api/failures';
 import {useConfirm, useToast} from '../../../components';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {
-  prepareWrite,
-  useFormBases,
-  useSubmitWrites,
-} from '../../../store/hooks';
+import {prepareWrite, useSubmitWrites} from '../../../store/hooks';
 import {prepareSignatureWrite} from '../../attachments/capturedSignature';
 import {listSignatures, type FinishDraftState} from './useFinishDraft';
 import {useServiceActivation} from './useServiceActivation';
@@ -25,7 +21,8 @@ export function useFinishTicket(
   const confirm = useConfirm();
   const toast = useToast();
   const submitWrites = useSubmitWrites();
-  const bases = useFormBases('tickets', ticket);
+  // A pull must not move the base while the form is open.
+  const [base] = useState(ticket.updatedAt);
   const activation = useServiceActivation(ticket);
   const [resolution, setResolution] = useState(draft.resolution);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -69,7 +66,7 @@ export function useFinishTicket(
       prepareWrite(
         changeTicketState,
         {id: ticket.id, to: 'closed', resolution},
-        {bases},
+        {base},
       ),
       ...(activation?.submissions ?? []),
     ]);
