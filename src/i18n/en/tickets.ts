@@ -41,6 +41,7 @@ export const tickets = {
     details: 'Details',
     call: 'Call',
     route: 'Route',
+    openPendingService: 'Set up the service',
     setLocation: 'Set location',
   },
   assignment: {

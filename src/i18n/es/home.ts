@@ -18,7 +18,7 @@ export const home: typeof english = {
   openTickets: 'Tickets abiertos',
   monthInvoices: 'Facturas de {{month}}',
   toCollect: 'por cobrar',
-  paidShare: '{{percent}}% pagado',
+  paidShare: '{{percent}}% pago',
   invoiceLegend: {
     due: 'Por vencer',
     overdue: 'Vencidas',

@@ -43,6 +43,7 @@ export const tickets: typeof english = {
     details: 'Detalles',
     call: 'Llamar',
     route: 'Ruta',
+    openPendingService: 'Configurar el servicio',
     setLocation: 'Ubicar',
   },
   assignment: {

@@ -43,6 +43,7 @@ export const tickets: typeof english = {
     details: 'Detalhes',
     call: 'Ligar',
     route: 'Rota',
+    openPendingService: 'Configurar o serviço',
     setLocation: 'Marcar local',
   },
   assignment: {

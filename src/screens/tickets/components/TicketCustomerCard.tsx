@@ -3,7 +3,14 @@ import {getCoordinates} from '../../../../domain/core/geo';
 import type {Customer} from '../../../../domain/customers/records';
 import type {Service} from '../../../../domain/services/records';
 import type {Ticket} from '../../../../domain/tickets/records';
-import {ActionTile, Card, ItemHeader, Row, Text} from '../../../components';
+import {
+  ActionTile,
+  Button,
+  Card,
+  ItemHeader,
+  Row,
+  Text,
+} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
@@ -46,6 +53,7 @@ function CustomerActionTiles({
 }
 
 export function TicketCustomerCard({ticket}: {ticket: Ticket}) {
+  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {data: customer} = useRecord('customers', ticket.customerId);
   const {data: service} = useRecord('services', ticket.serviceId);
@@ -70,6 +78,16 @@ export function TicketCustomerCard({ticket}: {ticket: Ticket}) {
       )}
       {customer && (
         <CustomerActionTiles customer={customer} service={service} />
+      )}
+      {service?.status === 'pending' && ticket.finishedAt === null && (
+        <Button
+          variant="outlined"
+          icon="cable"
+          label={t('tickets.detail.openPendingService')}
+          onPress={() =>
+            navigation.navigate('ServiceDetail', {serviceId: service.id})
+          }
+        />
       )}
     </Card>
   );
