@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {compareWorkOrders} from '../domain/workOrders/filterWorkOrders';
 import {clickButton} from './support/controls';
 import {expect, test} from './support/test';
 
@@ -30,7 +31,8 @@ test('the search finds a ticket by customer, category or number', async ({
   server,
 }) => {
   const {records} = server.context;
-  const [closedTicket] = await records.find('tickets', 'state', 'closed');
+  const closedTickets = await records.find('tickets', 'state', 'closed');
+  const [closedTicket] = closedTickets.sort(compareWorkOrders);
   await clickButton(page, 'Search');
   const searchField = page.getByRole('searchbox');
 

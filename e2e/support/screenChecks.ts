@@ -25,11 +25,18 @@ export async function waitForContent(page: Page): Promise<void> {
   await expect(
     page.getByRole('status').filter({has: page.locator('[role=progressbar]')}),
   ).toHaveCount(0);
+  await expect(page.getByText('Loading…').filter({visible: true})).toHaveCount(
+    0,
+  );
 }
 
-export async function listSeriousViolations(page: Page): Promise<string[]> {
+export async function listSeriousViolations(
+  page: Page,
+  selector = 'html',
+): Promise<string[]> {
   // Legacy mode analyses in the page itself, where the default opens another for each run.
   const {violations} = await new AxeBuilder({page})
+    .include(selector)
     .setLegacyMode()
     .options({resultTypes: ['violations'], iframes: false})
     .analyze();
