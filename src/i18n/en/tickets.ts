@@ -39,7 +39,6 @@ export const tickets = {
   },
   detail: {
     details: 'Details',
-    call: 'Call',
     route: 'Route',
     openPendingService: 'Set up the service',
     setLocation: 'Set location',

@@ -41,7 +41,6 @@ export const tickets: typeof english = {
   },
   detail: {
     details: 'Detalles',
-    call: 'Llamar',
     route: 'Ruta',
     openPendingService: 'Configurar el servicio',
     setLocation: 'Ubicar',

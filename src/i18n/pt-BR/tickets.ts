@@ -41,7 +41,6 @@ export const tickets: typeof english = {
   },
   detail: {
     details: 'Detalhes',
-    call: 'Ligar',
     route: 'Rota',
     openPendingService: 'Configurar o serviço',
     setLocation: 'Marcar local',
