@@ -84,6 +84,23 @@ describe('a full pull', () => {
     expect(pages[2].progress).toBeCloseTo(8000 / 10500, 1);
   });
 
+  test('holds a password that was entered again after the key was lost', async () => {
+    const services = ['1', '2'].map(digit =>
+      buildService({
+        id: `00000000-0000-4000-8000-00000000000${digit}`,
+        customerId: customer.id,
+      }),
+    );
+    await server.insert({services});
+    await runSql('update services set pppoe_pass = null where id = $1', [
+      services[0].id,
+    ]);
+
+    const {pages} = await pullAll(server.office, {format: 'shards'});
+
+    expect(JSON.stringify(pages)).toContain(services[1].pppoePass);
+  });
+
   test('omits long-finished tickets and their history', async () => {
     const ticket = buildTicket({
       customerId: customer.id,

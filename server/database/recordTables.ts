@@ -78,9 +78,8 @@ export function decodeRow(
 ): AnyRecord {
   for (const field of secretFields) {
     const value = row[field];
-    if (typeof value === 'string') {
-      row[field] = keyring.decrypt(value);
-    }
+    // A discarded secret is empty: an absent field would mean that it is hidden.
+    row[field] = typeof value === 'string' ? keyring.decrypt(value) : '';
   }
   for (const field of omittableFields) {
     if (row[field] === null) {
