@@ -16,6 +16,11 @@ import {
   createWriteReceipt,
   type WriteReceipt,
 } from '../../domain/core/writeReceipt';
+import {
+  isManualRequest,
+  requestProvisioning,
+} from '../../domain/ftth/provisioning';
+import type {FtthData} from '../../domain/ftth/records';
 import {MemoryAuth, type SignInChallenge} from './MemoryAuth';
 import {MemoryDatabase} from './MemoryDatabase';
 import type {PageContext} from './memoryPages';
@@ -38,9 +43,11 @@ interface WriteCall {
 
 /** True for a write whose real effect is a job that sends mail or talks to an OLT. */
 function needsJobRunner(write: AnyWrite, changes: RecordChange[]): boolean {
-  return (
-    write.requiresConnection === true &&
-    changes.some(({collection}) => ['emails', 'ftth'].includes(collection))
+  return changes.some(
+    ({collection, record}) =>
+      collection === 'emails' ||
+      (write.name === requestProvisioning.name &&
+        !isManualRequest(record as FtthData)),
   );
 }
 

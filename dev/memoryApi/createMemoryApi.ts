@@ -4,7 +4,7 @@ import type {
   FileEndpoint,
 } from '../../domain/core/defineEndpoint';
 import {parseInput} from '../../domain/core/parseInput';
-import {hasPermission} from '../../domain/core/permissions';
+import {canCallRoute} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
 import type {Api, Connection} from '../../src/api/Api';
 import {fail} from '../../src/api/failures';
@@ -25,13 +25,12 @@ async function handleRequest(
   endpoint: AnyEndpoint,
   input: unknown,
 ): Promise<Result<unknown>> {
-  const {permission} = endpoint;
   const actor = await server.auth.authenticate(token);
-  if (permission !== 'public') {
+  if (endpoint.permission !== 'public') {
     if (!actor) {
       return refuse('unauthorized');
     }
-    if (permission !== 'authenticated' && !hasPermission(actor, permission)) {
+    if (!canCallRoute(actor, endpoint)) {
       return refuse('forbidden');
     }
   }

@@ -22,6 +22,7 @@ import type {
 import type {WriteResponse} from '../../domain/core/defineWrite';
 import type {Actor} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
+import {getFtth} from '../../domain/ftth/endpoints';
 import {getBoxPorts} from '../../domain/map/endpoints';
 import {loadBoxPorts} from '../../domain/map/ports';
 import {listNotifications} from '../../domain/notifications/endpoints';
@@ -105,6 +106,11 @@ export const HANDLERS: readonly Handler[] = [
     );
     const items = rows.filter(({createdAt}) => createdAt > since);
     return accept({items, next: null});
+  }),
+
+  implementEndpoint(getFtth, async ({server, input}) => {
+    const ftth = await server.database.get('ftth', input.id);
+    return ftth ? accept(ftth) : refuse('not_found');
   }),
 
   implementEndpoint(getBoxPorts, ({server, actor, input}) =>

@@ -1,14 +1,11 @@
 import type {z} from 'zod';
 import type {HttpRoute} from './httpRoute';
-import type {Permission, PermissionRequirement} from './permissions';
+import type {RouteAccess} from './permissions';
 
-interface EndpointBase<Input extends z.ZodObject> {
+interface EndpointBase<Input extends z.ZodObject> extends RouteAccess {
   name: string;
   route: HttpRoute;
   summary: string;
-  permission: PermissionRequirement | 'authenticated' | 'public';
-  /** All of these are needed too, because the response holds records that they protect. */
-  readPermissions?: readonly Permission[];
   /** Path fields plus the query (GET) or the body (other methods). */
   input: Input;
   /** Set when the request is multipart and carries a `file` part. */

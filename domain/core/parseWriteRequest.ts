@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {writeEnvelopeSchema, type AnyWrite} from './defineWrite';
 import {deriveId} from './ids';
 import {parseInput} from './parseInput';
-import {hasPermission, type Actor} from './permissions';
+import {canCallRoute, type Actor} from './permissions';
 import {accept, refuse, type Result} from './result';
 
 /** An authorized write with validated input. */
@@ -27,10 +27,7 @@ export function parseWriteRequest(
   changeId: string,
   body: unknown,
 ): Result<WriteRequest> {
-  if (
-    write.permission !== 'authenticated' &&
-    !hasPermission(actor, write.permission)
-  ) {
+  if (!canCallRoute(actor, write)) {
     return refuse('forbidden');
   }
   const envelope = parseInput(bodySchema, body);

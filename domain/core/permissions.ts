@@ -50,6 +50,27 @@ export function hasPermission(
   return [requirement].flat().some(name => actor.permissions.includes(name));
 }
 
+/** Who may call a write or an endpoint. */
+export interface RouteAccess {
+  permission: PermissionRequirement | 'authenticated' | 'public';
+  /** All of these are needed too, because the response holds records that they protect. */
+  readPermissions?: readonly Permission[];
+}
+
+export function canCallRoute(
+  actor: Actor,
+  {permission, readPermissions = []}: RouteAccess,
+): boolean {
+  const hasRoutePermission =
+    permission === 'public' ||
+    permission === 'authenticated' ||
+    hasPermission(actor, permission);
+  return (
+    hasRoutePermission &&
+    readPermissions.every(name => hasPermission(actor, name))
+  );
+}
+
 function listAreaPermissions(...areas: string[]): Permission[] {
   return PERMISSIONS.filter(name =>
     areas.some(area => name.startsWith(`${area}.`)),

@@ -9,7 +9,7 @@ import type {
   JsonEndpoint,
 } from '../../domain/core/defineEndpoint';
 import {parseInput} from '../../domain/core/parseInput';
-import {hasPermission, type Actor} from '../../domain/core/permissions';
+import {canCallRoute, type Actor} from '../../domain/core/permissions';
 import {refuse, type Result} from '../../domain/core/result';
 import type {Session} from '../auth/sessions';
 import type {ServerContext} from '../context';
@@ -117,17 +117,6 @@ async function sendResult(
   }
 }
 
-function isPermitted(
-  actor: Actor,
-  {permission, readPermissions = []}: AnyEndpoint,
-): boolean {
-  const mayCall =
-    permission === 'public' ||
-    permission === 'authenticated' ||
-    hasPermission(actor, permission);
-  return mayCall && readPermissions.every(name => hasPermission(actor, name));
-}
-
 export function implementEndpoint<Endpoint extends AnyEndpoint>(
   endpoint: Endpoint,
   run: (call: EndpointCall<Endpoint>) => Promise<EndpointResult<Endpoint>>,
@@ -137,7 +126,7 @@ export function implementEndpoint<Endpoint extends AnyEndpoint>(
     async handle(context, request, response) {
       const session = await authenticateRequest(context, request);
       const {actor, id: sessionId} = session;
-      if (!isPermitted(actor, endpoint)) {
+      if (!canCallRoute(actor, endpoint)) {
         throw new ProblemError({code: 'forbidden'});
       }
       const call = await readCall(endpoint, request, response);

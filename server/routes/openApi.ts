@@ -13,6 +13,7 @@ import {
 } from '../../domain/core/defineWrite';
 import {idSchema, instantSchema} from '../../domain/core/fields';
 import {parseHttpRoute} from '../../domain/core/httpRoute';
+import type {RouteAccess} from '../../domain/core/permissions';
 import {PROBLEM_TITLES} from '../../domain/core/problems';
 import {version} from '../package.json';
 import {getSuccessStatus, writeHeadersSchema} from './writes';
@@ -39,10 +40,7 @@ const problemSchema = z
   })
   .meta({id: 'Problem'});
 
-function describePermission({
-  permission,
-  readPermissions = [],
-}: Pick<AnyEndpoint, 'permission' | 'readPermissions'>) {
+function describePermission({permission, readPermissions = []}: RouteAccess) {
   const requirements = [[permission].flat().join(' or '), ...readPermissions];
   return permission === 'public' || permission === 'authenticated'
     ? undefined

@@ -9,6 +9,8 @@ import {
 } from '../../../domain/auth/endpoints';
 import {createId} from '../../../domain/core/ids';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
+import {getFtth} from '../../../domain/ftth/endpoints';
+import {requestProvisioning} from '../../../domain/ftth/provisioning';
 import {voidInvoice} from '../../../domain/invoices/reversals';
 import {createStockMove} from '../../../domain/stock/createStockMove';
 import {getArchivePage, pullChanges} from '../../../domain/sync/endpoints';
@@ -191,6 +193,16 @@ describe.each([
 
       expect(await technician.sendWrite(createStockMove, body)).toMatchObject({
         problem: {code: 'exceeds_stock'},
+      });
+    });
+
+    test('provisioning on a manual OLT waits for an operator', async () => {
+      const {id} = records.ftth!.find(({onuSerial}) => onuSerial !== '')!;
+
+      await technician.sendWrite(requestProvisioning, {id});
+
+      expect(await technician.call(getFtth, {id})).toMatchObject({
+        value: {provisionState: 'requested'},
       });
     });
 
