@@ -5,5 +5,5 @@ import {addStandIns} from '../addStandIns';
 
 void startApp(device => {
   const api = createHttpApi(device);
-  return {device: addStandIns(device, api), api};
+  return {device: addStandIns(device), api};
 });

@@ -1,5 +1,5 @@
 import {addHours} from 'date-fns/addHours';
-import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+import {fromZonedTime} from 'date-fns-tz';
 import {uniformInt} from 'pure-rand/distribution/uniformInt';
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
 import {v4 as createUuid} from 'uuid';
@@ -8,6 +8,7 @@ import type {
   RecordOf,
   RecordSet,
 } from '../../domain/core/collections';
+import {getDateInZone} from '../../domain/core/dates';
 import type {Draft} from '../../domain/core/defineWrite';
 
 /** Collects generated records. The same seed and time give the same records. */
@@ -66,10 +67,9 @@ export class DemoContext {
 
   /** The instant of `time` (HH:mm) in the company's zone, `daysFromNow` days on. */
   getLocalInstant(daysFromNow: number, time: string): string {
-    const date = formatInTimeZone(
+    const date = getDateInZone(
       this.getInstant(daysFromNow * 24),
       this.timeZone,
-      'yyyy-MM-dd',
     );
     return fromZonedTime(`${date}T${time}`, this.timeZone).toISOString();
   }

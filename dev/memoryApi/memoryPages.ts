@@ -11,11 +11,12 @@ import type {Actor} from '../../domain/core/permissions';
 import {accept, refuse} from '../../domain/core/result';
 import {compareText} from '../../domain/core/text';
 import {encodeShards} from '../../domain/sync/encodeShards';
-import type {
-  getArchivePage,
-  pullChanges,
-  RemovedIds,
-  SyncPage,
+import {
+  ARCHIVE_PAGE_ROWS,
+  type getArchivePage,
+  type pullChanges,
+  type RemovedIds,
+  type SyncPage,
 } from '../../domain/sync/endpoints';
 import {
   createExpiryTest,
@@ -23,8 +24,6 @@ import {
   SYNCED_COLLECTIONS,
 } from '../../domain/sync/workingSet';
 import type {MemoryDatabase, StoredRow} from './MemoryDatabase';
-
-const ARCHIVE_PAGE_ROWS = 50;
 
 export interface PageContext {
   database: MemoryDatabase;

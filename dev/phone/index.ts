@@ -17,5 +17,5 @@ registerPhoneApp(phoneDevice => {
     },
   };
   const api = createHttpApi(device);
-  return {device: addStandIns(device, api), api};
+  return {device: addStandIns(device), api};
 });

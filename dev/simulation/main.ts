@@ -2,7 +2,7 @@
 import {randomInt} from 'node:crypto';
 import {parseArgs} from 'node:util';
 import {runSimulation} from './runSimulation';
-import {startWorld} from './startWorld';
+import {startHarness} from './startHarness';
 
 function parsePositiveInteger(option: string, text: string): number {
   if (!/^[1-9]\d{0,8}$/.test(text)) {
@@ -21,14 +21,14 @@ async function runCommand(): Promise<void> {
   const scheduleCount = parsePositiveInteger('schedules', values.schedules);
   const seed = parsePositiveInteger('seed', values.seed);
   console.log(`Running ${scheduleCount} schedules with seed ${seed}`);
-  const world = await startWorld();
+  const harness = await startHarness();
   try {
     const startTime = performance.now();
-    const stateCounts = await runSimulation(world, {scheduleCount, seed});
+    const stateCounts = await runSimulation(harness, {scheduleCount, seed});
     const seconds = Math.round((performance.now() - startTime) / 1000);
     console.log(`Passed in ${seconds} s. Saved changes:`, stateCounts);
   } finally {
-    await world.close();
+    await harness.close();
   }
 }
 

@@ -10,7 +10,7 @@ import {flushPromises} from '../testHelpers';
 import type {Ledger} from './Ledger';
 import type {Action, Resolution, Step} from './schedules';
 import type {SimulatedDevice} from './SimulatedDevice';
-import type {World} from './startWorld';
+import type {Harness} from './startHarness';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MAX_DRAIN_ROUNDS = 10;
@@ -162,8 +162,14 @@ async function drainQueue(device: SimulatedDevice) {
 }
 
 /** Runs `steps` from the initial state, then lets every device push and pull without faults. */
-export async function runSchedule(world: World, steps: Step[]): Promise<Run> {
-  const run: Run = {context: world.server.context, ...(await world.reset())};
+export async function runSchedule(
+  harness: Harness,
+  steps: Step[],
+): Promise<Run> {
+  const run: Run = {
+    context: harness.server.context,
+    ...(await harness.reset()),
+  };
   try {
     for (const step of steps) {
       await runStep(run, step);

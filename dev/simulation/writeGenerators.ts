@@ -3,9 +3,6 @@ import type {InputSource} from './InputSource';
 
 type Generator = (source: InputSource) => Promise<Record<string, unknown>>;
 
-/** Writes without `requiresConnection` that the app never queues, with the reason. */
-export const EXEMPT_WRITES: Record<string, string> = {};
-
 const NEXT_TICKET_STATES: Record<string, string[]> = {
   open: ['assigned'],
   assigned: ['in_progress'],

@@ -93,11 +93,3 @@ export const listAuditEntries = defineEndpoint({
     next: z.int().nullable(),
   }),
 });
-
-export const adminEndpoints = [
-  getCompanyLogo,
-  listRegionalOptions,
-  listDevices,
-  revokeDevice,
-  listAuditEntries,
-] as const;

@@ -10,5 +10,3 @@ export const getAttachmentFile = defineFileEndpoint({
   input: z.object({id: idSchema}),
   contentType: 'image/*',
 });
-
-export const attachmentEndpoints = [getAttachmentFile] as const;

@@ -69,10 +69,3 @@ export const endSession = defineEndpoint({
   input: z.object({}),
   output: z.object({}),
 });
-
-export const authEndpoints = [
-  checkHealth,
-  requestSignIn,
-  verifySignIn,
-  endSession,
-] as const;

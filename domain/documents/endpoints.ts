@@ -31,9 +31,3 @@ export const getVisitReportPdf = defineFileEndpoint({
   summary: 'Download the visit report of a closed ticket',
   permission: DOCUMENT_READ_PERMISSIONS.visit_report,
 });
-
-export const documentEndpoints = [
-  getInvoicePdf,
-  getContractPdf,
-  getVisitReportPdf,
-] as const;

@@ -59,10 +59,3 @@ export const testOltConnection = defineEndpoint({
     areProfilesVerified: z.boolean(),
   }),
 });
-
-export const ftthEndpoints = [
-  getFtth,
-  collectFtthInfo,
-  listUnauthorizedOnus,
-  testOltConnection,
-] as const;

@@ -22,7 +22,6 @@ export const PROVISION_STEPS = [
 export type ProvisionStep = (typeof PROVISION_STEPS)[number];
 
 export const OLT_VENDORS = ['huawei', 'zte', 'manual'] as const;
-export type OltVendor = (typeof OLT_VENDORS)[number];
 
 const READING_RETENTION_DAYS = 365;
 

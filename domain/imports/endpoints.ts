@@ -90,11 +90,3 @@ export const exportInvoices = defineFileEndpoint({
   input: z.object({}),
   contentType: 'text/csv',
 });
-
-export const importEndpoints = [
-  importCustomers,
-  importMap,
-  getImportProgress,
-  exportCustomers,
-  exportInvoices,
-] as const;

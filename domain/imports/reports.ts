@@ -9,7 +9,6 @@ export const ROW_OUTCOMES = [
   'skipped',
   'refused',
 ] as const;
-export type RowOutcome = (typeof ROW_OUTCOMES)[number];
 
 /** With `auto`, the name of each point decides its kind. */
 export const FOLDER_TARGETS = [...MAP_FEATURE_KINDS, 'auto', 'skip'] as const;

@@ -26,5 +26,3 @@ export const getBoxPorts = defineEndpoint({
   input: z.object({id: idSchema}),
   output: boxPortsSchema,
 });
-
-export const mapEndpoints = [getBoxPorts] as const;

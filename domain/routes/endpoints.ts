@@ -16,5 +16,3 @@ export const getRoute = defineEndpoint({
   input: z.object({id: idSchema}),
   output: routeSchema.extend({points: z.array(routePointSchema)}),
 });
-
-export const routeEndpoints = [getRoute] as const;

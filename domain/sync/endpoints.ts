@@ -69,6 +69,8 @@ export const pullChanges = defineEndpoint({
   output: syncPageSchema,
 });
 
+export const ARCHIVE_PAGE_ROWS = 50;
+
 export const getArchivePage = defineEndpoint({
   name: 'getArchivePage',
   route: 'GET /archive/:collection',
@@ -89,5 +91,3 @@ export const getArchivePage = defineEndpoint({
   }),
   output: z.object({records: recordSetSchema, next: z.string().nullable()}),
 });
-
-export const syncEndpoints = [pullChanges, getArchivePage] as const;

@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {defineWrite} from '../core/defineWrite';
 import {idSchema} from '../core/fields';
-import {refuse} from '../core/result';
 import {canBeAssigned} from '../workOrders/assignment';
+import {checkTicketService} from './checkTicketService';
 import {planNewTicket} from './planNewTicket';
-import {loadOptionalService, ticketFields} from './fields';
+import {ticketFields} from './fields';
 
 export const createTicket = defineWrite({
   name: 'createTicket',
@@ -25,16 +25,13 @@ export const createTicket = defineWrite({
     assigneeId: idSchema.nullable().default(null),
   }),
   async load(reader, {customerId, serviceId, assigneeId}) {
+    await reader.getRequired('customers', customerId);
     return {
-      customer: await reader.getRequired('customers', customerId),
-      service: await loadOptionalService(reader, serviceId),
+      serviceRefusal: await checkTicketService(reader, customerId, serviceId),
       isAssigneeEligible: await canBeAssigned(reader, 'ticket', assigneeId),
     };
   },
-  decide({customer, service, isAssigneeEligible}, input, context) {
-    if (service && service.customerId !== customer.id) {
-      return refuse('service_of_other_customer', {field: 'serviceId'});
-    }
-    return planNewTicket(input, isAssigneeEligible, context);
+  decide({serviceRefusal, isAssigneeEligible}, input, context) {
+    return serviceRefusal ?? planNewTicket(input, isAssigneeEligible, context);
   },
 });

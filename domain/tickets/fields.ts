@@ -6,7 +6,6 @@ import {
   idSchema,
   instantSchema,
 } from '../core/fields';
-import type {RuleReader} from '../core/RecordReader';
 import {TICKET_PRIORITIES} from './records';
 
 export const ticketFields = {
@@ -16,10 +15,3 @@ export const ticketFields = {
   priority: z.enum(TICKET_PRIORITIES),
   appointmentAt: instantSchema.nullable(),
 };
-
-export async function loadOptionalService(
-  reader: RuleReader,
-  serviceId: string | null | undefined,
-) {
-  return serviceId ? reader.getRequired('services', serviceId) : null;
-}

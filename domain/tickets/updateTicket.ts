@@ -4,7 +4,8 @@ import {idSchema} from '../core/fields';
 import {accept, refuse} from '../core/result';
 import {createHistoryEntry} from '../history/createHistoryEntry';
 import {isFinished, toWorkOrder} from '../workOrders/workOrder';
-import {loadOptionalService, ticketFields} from './fields';
+import {checkTicketService} from './checkTicketService';
+import {ticketFields} from './fields';
 
 export const updateTicket = defineWrite({
   name: 'updateTicket',
@@ -15,17 +16,22 @@ export const updateTicket = defineWrite({
   operation: 'update',
   input: z.strictObject(ticketFields).partial().extend({id: idSchema}),
   async load(reader, {id, serviceId}) {
+    const ticket = await reader.getRequired('tickets', id);
     return {
-      ticket: await reader.getRequired('tickets', id),
-      service: await loadOptionalService(reader, serviceId),
+      ticket,
+      serviceRefusal: await checkTicketService(
+        reader,
+        ticket.customerId,
+        serviceId,
+      ),
     };
   },
-  decide({ticket, service}, input, context) {
+  decide({ticket, serviceRefusal}, input, context) {
     if (isFinished(toWorkOrder(ticket))) {
       return refuse('already_finished');
     }
-    if (service && service.customerId !== ticket.customerId) {
-      return refuse('service_of_other_customer', {field: 'serviceId'});
+    if (serviceRefusal) {
+      return serviceRefusal;
     }
     return accept({
       tickets: [{...ticket, ...input}],

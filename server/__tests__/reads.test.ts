@@ -1,4 +1,4 @@
-import {ARCHIVE_PAGE_ROWS} from '../sync/readArchivePage';
+import {ARCHIVE_PAGE_ROWS} from '../../domain/sync/endpoints';
 import {
   buildCustomer,
   buildHistoryEntry,

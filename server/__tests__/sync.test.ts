@@ -35,7 +35,7 @@ const buildCustomers = (length: number) =>
 const getName = ({records}) => records.get(`customers/${customer.id}`)?.name;
 
 describe('a full pull', () => {
-  test("starts with the operator's own jobs and their records", async () => {
+  test("starts with the operator's own work orders and their records", async () => {
     const {id: operatorId} = server.technician.operator;
     const [otherCustomer] = buildCustomers(1);
     const service = buildService({customerId: customer.id});

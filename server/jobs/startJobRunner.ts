@@ -1,6 +1,5 @@
 import {EventEmitter} from 'node:events';
 import {
-  parseCronItems,
   run,
   type Runner,
   type TaskList,
@@ -57,17 +56,14 @@ export async function startJobRunner(
       concurrency: CONCURRENT_JOBS,
       logger: createJobLogger(logger),
       noHandleSignals: true,
-      parsedCronItems: parseCronItems(
-        tasks.flatMap(({name, cron, maxAttempts}) =>
-          cron ? [{task: name, match: cron, options: {maxAttempts}}] : [],
-        ),
-      ),
+      // Without this, graphile-worker looks for a crontab file.
+      parsedCronItems: [],
       taskList: buildTaskList(context, tasks),
     });
-    const forgetRunner = () => {
+    const clearRunner = () => {
       runner = undefined;
     };
-    started.promise.then(forgetRunner, forgetRunner);
+    started.promise.then(clearRunner, clearRunner);
     return started;
   }
 
@@ -77,17 +73,17 @@ export async function startJobRunner(
     await recordHeartbeat(database, runnerId);
   }
 
-  let hasJustFailed = false;
+  let hasLastRunFailed = false;
   async function runPeriodicWork() {
     try {
       await keepRunnerAlive();
       // After an outage, the other runners get one interval to show that they are alive.
-      if (!hasJustFailed) {
+      if (!hasLastRunFailed) {
         await runMaintenance(context);
       }
-      hasJustFailed = false;
+      hasLastRunFailed = false;
     } catch (err) {
-      hasJustFailed = true;
+      hasLastRunFailed = true;
       logger.warn({err}, 'Periodic maintenance failed');
     }
   }

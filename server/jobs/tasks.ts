@@ -17,8 +17,6 @@ export interface Task<Payload extends z.ZodType = z.ZodType> {
   /** Payloads are stored in clear: they hold ids, never secrets. */
   payload: Payload;
   maxAttempts: number;
-  /** Also runs the task on this crontab schedule (UTC), with an empty payload. */
-  cron?: string;
   run(payload: z.output<Payload>, attempt: JobAttempt): Promise<void>;
 }
 
@@ -27,7 +25,6 @@ export interface JobOptions {
   queueName?: string;
   /** Replaces the waiting job that has the same key. */
   jobKey?: string;
-  runAt?: Date;
 }
 
 export function defineTask<Payload extends z.ZodType>(task: Task<Payload>) {
@@ -39,7 +36,7 @@ export async function enqueueJob<Payload extends z.ZodType>(
   database: Database,
   task: Task<Payload>,
   payload: z.input<Payload>,
-  {queueName, jobKey, runAt}: JobOptions = {},
+  {queueName, jobKey}: JobOptions = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
@@ -47,7 +44,6 @@ export async function enqueueJob<Payload extends z.ZodType>(
       ${JSON.stringify(payload)},
       max_attempts => ${task.maxAttempts},
       queue_name => ${queueName ?? null},
-      job_key => ${jobKey ?? null},
-      run_at => ${runAt ?? null}
+      job_key => ${jobKey ?? null}
     )`.execute(database);
 }

@@ -31,8 +31,10 @@ export const adminModule: AreaModule = {
     implementEndpoint(listRegionalOptions, async ({input}) =>
       accept(buildRegionalOptions(input.language)),
     ),
-    implementEndpoint(listDevices, async ({context, input, sessionId}) =>
-      accept({items: await readDevices(context.database, input.id, sessionId)}),
+    implementEndpoint(listDevices, async ({context, input, session}) =>
+      accept({
+        items: await readDevices(context.database, input.id, session.id),
+      }),
     ),
     implementEndpoint(revokeDevice, async ({context, input, actor}) => {
       await revokeSession(context.database, input.id, {

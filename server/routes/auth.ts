@@ -25,8 +25,8 @@ export const authModule: AreaModule = {
       const deviceName = input.deviceName || describeBrowser(userAgent);
       return completeSignIn(context, {...input, deviceName}, clientAddress);
     }),
-    implementEndpoint(endSession, async ({context, sessionId}) => {
-      await deleteSession(context.database, sessionId);
+    implementEndpoint(endSession, async ({context, session}) => {
+      await deleteSession(context.database, session.id);
       return accept({});
     }),
   ],

@@ -9,8 +9,8 @@ import {
   type RecordOf,
 } from '../../domain/core/collections';
 import {defineEndpoint} from '../../domain/core/defineEndpoint';
-import {idSchema, instantSchema} from '../../domain/core/fields';
-import type {HttpRoute} from '../../domain/core/httpRoute';
+import {idSchema} from '../../domain/core/fields';
+import {pagingSchema} from '../../domain/core/paging';
 import {PERMISSIONS} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
 import {
@@ -21,27 +21,17 @@ import {
 import type {ReadRequest, RecordDecorator} from './areaModule';
 import {implementEndpoint, type EndpointHandler} from './implementEndpoint';
 
-const DEFAULT_PAGE_SIZE = 200;
-const MAX_PAGE_SIZE = 5000;
-
-export const pagingSchema = z.strictObject({
-  updatedSince: instantSchema.optional(),
-  /** The `next` value of the previous page. */
-  after: idSchema.optional(),
-  limit: z.int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-});
-
 /** One id-ordered page of the readable records that meet `conditions`. */
 export async function listRecords<Name extends CollectionName>(
   {context, actor}: ReadRequest,
   collection: Name,
-  paging: z.input<typeof pagingSchema>,
+  paging: z.output<typeof pagingSchema>,
   conditions: readonly Condition[] = [],
 ): Promise<Result<{items: RecordOf<Name>[]; next: string | null}>> {
   if (!canReadCollection(actor, collection)) {
     return refuse('forbidden');
   }
-  const {updatedSince, after, limit = DEFAULT_PAGE_SIZE} = paging;
+  const {updatedSince, after, limit} = paging;
   const records = await context.records.selectReadable(actor, collection, {
     where: [
       ...conditions,
@@ -111,14 +101,10 @@ function implementList({collection, itemSchema, decorate}: Resource) {
   });
 }
 
-function implementGet(
-  {collection, itemSchema, decorate}: Resource,
-  name = `get-${collection}`,
-  route: HttpRoute = `GET /${collection}/:id`,
-) {
+function implementGet({collection, itemSchema, decorate}: Resource) {
   const endpoint = defineEndpoint({
-    name,
-    route,
+    name: `get-${collection}`,
+    route: `GET /${collection}/:id`,
     summary: `Get one record of ${collection}`,
     permission: 'authenticated',
     input: z.object({id: z.string()}),
@@ -150,17 +136,10 @@ const UNRESTRICTED_ACTOR = {
 export function implementCollectionReads(
   decorators: readonly RecordDecorator[],
 ): EndpointHandler[] {
-  return [
-    ...COLLECTION_NAMES.filter(name =>
-      canReadCollection(UNRESTRICTED_ACTOR, name),
-    ).flatMap(collection => {
-      const resource = describeResource(collection, decorators);
-      return [implementList(resource), implementGet(resource)];
-    }),
-    implementGet(
-      describeResource('ftth', decorators),
-      'get-service-ftth',
-      'GET /services/:id/ftth',
-    ),
-  ];
+  return COLLECTION_NAMES.filter(name =>
+    canReadCollection(UNRESTRICTED_ACTOR, name),
+  ).flatMap(collection => {
+    const resource = describeResource(collection, decorators);
+    return [implementList(resource), implementGet(resource)];
+  });
 }

@@ -42,7 +42,6 @@ export interface PublicCall<Endpoint extends AnyEndpoint> {
 export interface EndpointCall<Endpoint extends AnyEndpoint>
   extends PublicCall<Endpoint> {
   actor: Actor;
-  sessionId: string;
   session: Session;
 }
 
@@ -125,12 +124,12 @@ export function implementEndpoint<Endpoint extends AnyEndpoint>(
     endpoint,
     async handle(context, request, response) {
       const session = await authenticateRequest(context, request);
-      const {actor, id: sessionId} = session;
+      const {actor} = session;
       if (!canCallRoute(actor, endpoint)) {
         throw new ProblemError({code: 'forbidden'});
       }
       const call = await readCall(endpoint, request, response);
-      const result = await run({...call, context, actor, session, sessionId});
+      const result = await run({...call, context, actor, session});
       await sendResult(response, endpoint, result);
     },
   };

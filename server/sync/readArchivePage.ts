@@ -6,7 +6,10 @@ import type {EndpointOutput} from '../../domain/core/defineEndpoint';
 import {idSchema, instantSchema} from '../../domain/core/fields';
 import type {Actor} from '../../domain/core/permissions';
 import {accept, refuse, type Result} from '../../domain/core/result';
-import type {getArchivePage} from '../../domain/sync/endpoints';
+import {
+  ARCHIVE_PAGE_ROWS,
+  type getArchivePage,
+} from '../../domain/sync/endpoints';
 import {getExpiryRule} from '../../domain/sync/workingSet';
 import {
   canReadCollection,
@@ -20,8 +23,6 @@ import {
   omitEmptyCollections,
   readChildRecords,
 } from './workingSet';
-
-export const ARCHIVE_PAGE_ROWS = 50;
 
 const POSITION_SEPARATOR = '_';
 

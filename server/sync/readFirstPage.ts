@@ -7,7 +7,7 @@ import type {PageContent, Pull} from './pull';
 import {omitEmptyCollections, readChildRecords} from './workingSet';
 
 /** These keep the page small. The later pages repeat it and add the rest. */
-const MAX_JOBS = 100;
+const MAX_WORK_ORDERS = 100;
 const MAX_RELATED_ROWS = 500;
 
 function readRelated<Name extends CollectionName>(
@@ -57,7 +57,7 @@ async function readCustomerRecords(
   return {customers, services, loans, ftth};
 }
 
-async function readOwnJobs(pull: Pull): Promise<RecordSet> {
+async function readOwnWorkOrders(pull: Pull): Promise<RecordSet> {
   const {actor} = pull;
   const {records} = pull.context;
   const query = {
@@ -66,7 +66,7 @@ async function readOwnJobs(pull: Pull): Promise<RecordSet> {
       matchField('finishedAt', null),
     ],
     orderBy: sql`updated_at desc`,
-    limit: MAX_JOBS,
+    limit: MAX_WORK_ORDERS,
   };
   const [tickets, feasibilities] = await Promise.all([
     records.selectReadable(actor, 'tickets', query),
@@ -81,9 +81,9 @@ async function readOwnJobs(pull: Pull): Promise<RecordSet> {
 }
 
 export async function readFirstPage(pull: Pull): Promise<PageContent> {
-  const [organization, jobs, stock] = await Promise.all([
+  const [organization, workOrders, stock] = await Promise.all([
     readOrganization(pull),
-    readOwnJobs(pull),
+    readOwnWorkOrders(pull),
     readOwnStock(pull),
   ]);
   return {
@@ -92,7 +92,7 @@ export async function readFirstPage(pull: Pull): Promise<PageContent> {
     reset: true,
     progress: 0,
     changed: encodeRecords(
-      omitEmptyCollections({...organization, ...jobs, ...stock}),
+      omitEmptyCollections({...organization, ...workOrders, ...stock}),
     ),
     removed: {},
   };

@@ -28,4 +28,4 @@ const server = new MemoryServer({
 const device = createBrowserDevice({googleMapsApiKey: null});
 const api = injectFaults(createMemoryApi(server, readDataUrl), chooseFault);
 listLogins();
-renderApp(addStandIns(device, api), api);
+renderApp(addStandIns(device), api);

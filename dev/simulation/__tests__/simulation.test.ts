@@ -3,28 +3,26 @@ import {checkEndConditions} from '../endConditions';
 import {runSchedule} from '../runSchedule';
 import {runSimulation} from '../runSimulation';
 import type {Step} from '../schedules';
-import {startWorld, type World} from '../startWorld';
-import {EXEMPT_WRITES, WRITE_GENERATORS} from '../writeGenerators';
+import {startHarness, type Harness} from '../startHarness';
+import {WRITE_GENERATORS} from '../writeGenerators';
 
 /** Leaves time to shrink a failing schedule. */
 const SIMULATION_TIMEOUT_MS = 400_000;
 
-let world: World;
+let harness: Harness;
 
 beforeAll(async () => {
-  world = await startWorld();
+  harness = await startHarness();
 }, 60_000);
 
-afterAll(() => world?.close());
+afterAll(() => harness?.close());
 
-test('every queued write has a generator or a stated exemption', () => {
+test('every queued write has a generator', () => {
   const queuedNames = WRITES.filter(write => !write.requiresConnection).map(
     write => write.name,
   );
 
-  expect(Object.keys({...WRITE_GENERATORS, ...EXEMPT_WRITES}).sort()).toEqual(
-    queuedNames.sort(),
-  );
+  expect(Object.keys(WRITE_GENERATORS).sort()).toEqual(queuedNames.sort());
 });
 
 test.each(Object.keys(WRITE_GENERATORS))(
@@ -37,7 +35,7 @@ test.each(Object.keys(WRITE_GENERATORS))(
       requestFaults: [],
       deviceFault: null,
     };
-    const run = await runSchedule(world, [step]);
+    const run = await runSchedule(harness, [step]);
 
     expect(await checkEndConditions(run)).toContain('applied');
   },
@@ -46,7 +44,7 @@ test.each(Object.keys(WRITE_GENERATORS))(
 test(
   'nothing is lost or doubled in 40 generated schedules',
   async () => {
-    const stateCounts = await runSimulation(world, {
+    const stateCounts = await runSimulation(harness, {
       scheduleCount: 40,
       seed: 1,
     });

@@ -126,5 +126,5 @@ export function FinishTicketScreen({route}: ScreenProps<'FinishTicket'>) {
       />
     );
   }
-  return <FinishForm ticket={ticket} draftState={draftState} />;
+  return <FinishForm key={ticket.id} ticket={ticket} draftState={draftState} />;
 }

@@ -20,7 +20,7 @@ import {SimulatedDevice} from './SimulatedDevice';
 /** Restores leave dead rows behind, which slow later schedules down. */
 const SCHEDULES_PER_VACUUM = 100;
 
-export type World = Awaited<ReturnType<typeof startWorld>>;
+export type Harness = Awaited<ReturnType<typeof startHarness>>;
 
 /** The demo provider, with invoices that do not depend on the day of the month. */
 function buildRecords(): RecordSet {
@@ -75,7 +75,7 @@ async function startCaptivePortal() {
 }
 
 /** The real server on its own database, and five devices that have completed a first pull. */
-export async function startWorld() {
+export async function startHarness() {
   const databaseUrl = await createTemporaryDatabase();
   const databaseName = new URL(databaseUrl).pathname.slice(1);
   await queryOnce(
