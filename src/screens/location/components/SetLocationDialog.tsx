@@ -1,16 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
-import {Button, Dialog, Notice} from '../../../components';
+import {Button, Dialog, LoadingState, Notice} from '../../../components';
 import type {LocationFix} from '../../../device/LocationService';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {LocationFixSummary} from './LocationFixSummary';
 
 interface SetLocationDialogProps {
   title: string;
-  fix: LocationFix;
+  /** Null until the first fix arrives. */
+  fix: LocationFix | null;
   savedCoordinates: Coordinates | null;
   onRetry: () => Promise<void>;
-  onSave: () => Promise<void>;
+  onSave: (fix: LocationFix) => Promise<void>;
   onDismiss: () => void;
 }
 
@@ -25,6 +26,13 @@ export function SetLocationDialog({
   const {t} = useTranslation();
   const {formatDistance} = useFormatter();
 
+  if (!fix) {
+    return (
+      <Dialog title={title} onDismiss={onDismiss}>
+        <LoadingState message={t('attachments.location.locating')} />
+      </Dialog>
+    );
+  }
   return (
     <Dialog
       title={title}
@@ -42,7 +50,7 @@ export function SetLocationDialog({
                 ? 'customers.location.replace'
                 : 'customers.location.save',
             )}
-            onPress={onSave}
+            onPress={() => onSave(fix)}
           />
         </>
       }>

@@ -16,32 +16,41 @@ export function useSetLocation(
   const {t} = useTranslation();
   const toast = useToast();
   const getPosition = useDevicePosition();
+  const [isOpen, setIsOpen] = useState(false);
   const [fix, setFix] = useState<LocationFix | null>(null);
 
+  // The dialog opens before the fix arrives: iOS cannot present it later over the camera or another dialog.
   async function setLocation() {
-    setFix(await getPosition());
+    setFix(null);
+    setIsOpen(true);
+    const firstFix = await getPosition();
+    setFix(firstFix);
+    if (!firstFix) {
+      setIsOpen(false);
+    }
   }
 
   async function refreshFix() {
     const nextFix = await getPosition();
-    // The dialog may have closed during the wait, and must not reopen.
-    setFix(currentFix => currentFix && (nextFix ?? currentFix));
+    if (nextFix) {
+      setFix(nextFix);
+    }
   }
 
   async function saveFix({lat, lng}: LocationFix) {
     const outcome = await saveCoordinates({lat, lng});
-    setFix(null);
+    setIsOpen(false);
     toast.showOutcome(outcome, t('customers.location.saved'));
   }
 
-  const dialog = fix && (
+  const dialog = isOpen && (
     <SetLocationDialog
       title={dialogTitle}
       fix={fix}
       savedCoordinates={savedCoordinates}
       onRetry={refreshFix}
-      onSave={() => saveFix(fix)}
-      onDismiss={() => setFix(null)}
+      onSave={saveFix}
+      onDismiss={() => setIsOpen(false)}
     />
   );
   return {setLocation, dialog};
