@@ -63,7 +63,6 @@ export const invoices = {
   amountPreview: 'Will be billed as {{amount}}',
   saved: 'Invoice saved',
   payment: {
-    title: 'Payment',
     record: 'Record payment',
     confirm: 'Record',
     summary: 'This marks the full {{amount}} as paid.',

@@ -97,7 +97,7 @@ export const admin: typeof english = {
     holdings: 'Trabajo e inventario',
     tickets: 'Tickets sin terminar',
     feasibilities: 'Solicitudes sin terminar',
-    products: 'Productos a transferir',
+    products: 'Productos a traspasar',
     section: 'Traspaso',
     successor: 'Los tickets y las solicitudes pasan a',
     noSuccessors: 'Ningún otro operador puede tomar este trabajo',
@@ -258,7 +258,7 @@ export const admin: typeof english = {
     },
     stock: {
       view: 'Ver su propio grupo de inventario',
-      move: 'Recibir, usar y transferir su propio inventario',
+      move: 'Recibir, usar y traspasar su propio inventario',
     },
     route: {
       record: 'Grabar sus propias rutas',

@@ -65,7 +65,6 @@ export const invoices: typeof english = {
   amountPreview: 'Se facturará {{amount}}',
   saved: 'Factura guardada',
   payment: {
-    title: 'Pago',
     record: 'Registrar pago',
     confirm: 'Registrar',
     summary: 'Se marcará como pagado el total de {{amount}}.',

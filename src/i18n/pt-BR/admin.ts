@@ -241,7 +241,7 @@ export const admin: typeof english = {
       edit: 'Editar faturas em aberto',
       pay: 'Registrar pagamentos',
       send: 'Enviar faturas por e-mail aos clientes',
-      reverse: 'Anular faturas e desfazer pagamentos',
+      reverse: 'Cancelar faturas e desfazer pagamentos',
     },
     ticket: {
       view: 'Ver chamados',

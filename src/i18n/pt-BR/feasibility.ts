@@ -15,8 +15,8 @@ export const feasibility: typeof english = {
     survey: 'Vistoria',
   },
   boxes: {
-    title: 'CTOs mais próximas',
-    empty: 'O mapa ainda não tem CTOs.',
+    title: 'Caixas mais próximas',
+    empty: 'O mapa ainda não tem caixas.',
     distance: 'A {{distance}}',
     freePorts: '{{free}} de {{total}} livres',
     full: 'Lotada',

@@ -26,7 +26,7 @@ export const ftth: typeof english = {
     detailsTitle: 'Detalhes da leitura',
     sources: {
       olt: 'Da OLT',
-      meter: 'Power meter',
+      meter: 'Medidor de potência',
     },
     onuState: 'Status da ONU',
     onuStates: {
@@ -74,14 +74,14 @@ export const ftth: typeof english = {
       no_neighbors:
         'Não foi possível comparar com outra linha da mesma caixa. Meça na caixa.',
       no_signal_value:
-        'A ONU está online, mas não informa o sinal. Use um power meter.',
+        'A ONU está online, mas não informa o sinal. Use um medidor de potência.',
       unknown_down_cause:
         'A OLT não informa por que a ONU está offline. Verifique os LEDs.',
     },
   },
   meter: {
     add: 'Adicionar leitura do medidor',
-    title: 'Leitura do power meter',
+    title: 'Leitura do medidor',
     signal: 'Sinal',
     hint: 'Como o medidor mostra na ONU, com o sinal de menos',
   },
@@ -165,7 +165,7 @@ export const ftth: typeof english = {
   problems: ftthProblems,
   writes: {
     updateFtth: 'Edição de FTTH',
-    recordMeterReading: 'Leitura do power meter',
+    recordMeterReading: 'Leitura do medidor',
     requestProvisioning: 'Pedido de provisionamento',
     recordManualProvisioning: 'Resultado do provisionamento manual',
     collectFtthInfo: 'Coleta de dados',

@@ -48,8 +48,8 @@ export const invoices: typeof english = {
   empty: {
     title: 'Nenhuma fatura encontrada',
     unpaid: 'Não há nada em aberto aqui. Tente outro filtro.',
-    paid: 'Este aparelho guarda os pagamentos por {{days}} dias. Carregue os anteriores para ver mais.',
-    void: 'Este aparelho guarda as faturas canceladas por {{days}} dias. Carregue as anteriores para ver mais.',
+    paid: 'Este dispositivo guarda os pagamentos por {{days}} dias. Carregue os anteriores para ver mais.',
+    void: 'Este dispositivo guarda as faturas canceladas por {{days}} dias. Carregue as anteriores para ver mais.',
     search: 'Confira o nome ou o número, ou tente outro filtro.',
   },
   dueOn: 'Vencimento {{date}}',
@@ -65,7 +65,6 @@ export const invoices: typeof english = {
   amountPreview: 'Será cobrado {{amount}}',
   saved: 'Fatura salva',
   payment: {
-    title: 'Pagamento',
     record: 'Registrar pagamento',
     confirm: 'Registrar',
     summary: 'O total de {{amount}} será marcado como pago.',

@@ -17,7 +17,7 @@ export const routes: typeof english = {
   showWholeRoute: 'Ver toda a rota',
   pointsUnavailable: 'Os pontos estão no servidor',
   unfinished:
-    'Este aparelho não está gravando esta rota. Se nenhum outro estiver, encerre-a no último ponto.',
+    'Este dispositivo não está gravando esta rota. Se nenhum outro estiver, encerre-a no último ponto.',
   endRoute: 'Encerrar rota',
   empty: {
     title: 'Ainda não há rotas',
@@ -27,7 +27,7 @@ export const routes: typeof english = {
   noPoints: {
     title: 'Sem pontos',
     message:
-      'Os pontos aparecem quando o aparelho que grava tem posição e sincroniza.',
+      'Os pontos aparecem quando o dispositivo que grava tem posição e sincroniza.',
   },
   markers: {
     first: 'Primeiro ponto',
