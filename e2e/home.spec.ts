@@ -1,14 +1,10 @@
-import type {Page} from '@playwright/test';
 import {DEMO_LOGINS} from '../dev/demo/logins';
 import {parseSignInMessage} from '../dev/server/startInbox';
+import {getCard} from './support/controls';
 import {goOffline} from './support/device';
 import {revokePermission} from './support/permissions';
 import {requestCode} from './support/session';
 import {expect, test} from './support/test';
-
-function getCard(page: Page, name: string | RegExp) {
-  return page.getByRole('group', {name});
-}
 
 test('Acceptance check 1: Sign-in', async ({page, server}) => {
   await revokePermission(server, 'office', 'map.view');

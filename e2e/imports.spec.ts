@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {
   buildFolder,
@@ -7,13 +6,11 @@ import {
   buildWorkbook,
   CABLE_PLACEMARK,
 } from '../server/imports/__tests__/importFiles';
+import {chooseFile, downloadFile, getButton} from './support/controls';
 import {expect, test} from './support/test';
 
-async function chooseFile(page: Page, name: string, content: Buffer | string) {
-  const chooserEvent = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: /^Choose (another )?file/}).click();
-  const chooser = await chooserEvent;
-  await chooser.setFiles({
+async function uploadFile(page: Page, name: string, content: Buffer | string) {
+  await chooseFile(page, /^Choose (another )?file/, {
     name,
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),
@@ -44,10 +41,10 @@ test('an owner corrects a column, leaves out a refused row and imports customers
   });
   await signIn('owner');
   await page.goto('admin/import-customers');
-  await chooseFile(page, 'rede.kml', buildKml());
+  await uploadFile(page, 'rede.kml', buildKml());
   await expect(page.getByText('This is not a spreadsheet')).toBeVisible();
 
-  await chooseFile(page, 'clientes.xlsx', workbook);
+  await uploadFile(page, 'clientes.xlsx', workbook);
   const rows = page.getByRole('group', {name: 'Rows'});
   await expect(rows).toContainText('Row 5');
   await expect(rows).toContainText('E-mail “zelia@”');
@@ -82,7 +79,7 @@ test('an owner maps a folder to splitter boxes and imports the network', async (
   await signIn('owner');
   await page.goto('admin/import-network');
 
-  await chooseFile(page, 'rede.kml', kml);
+  await uploadFile(page, 'rede.kml', kml);
   await selectOption(page, 'Rede nova:', 'Splitter boxes');
   await selectOption(page, 'Ports per box: 16', '8');
   await page.getByRole('radio', {name: 'Skipped 1'}).click();
@@ -106,9 +103,7 @@ test('an owner exports customers and invoices as CSV', async ({
   signIn,
 }) => {
   async function downloadExport(buttonName: string) {
-    const downloadEvent = page.waitForEvent('download');
-    await page.getByRole('button', {name: buttonName}).click();
-    return readFile(await (await downloadEvent).path(), 'utf8');
+    return String(await downloadFile(getButton(page, buttonName)));
   }
   await signIn('owner');
   await page.goto('admin/export');

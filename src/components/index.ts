@@ -33,6 +33,7 @@ export {PickerDialog} from './dialogs/PickerDialog';
 export {Notice} from './feedback/Notice';
 export {ProblemNotice} from './feedback/ProblemNotice';
 export {ProgressBar} from './feedback/ProgressBar';
+export {Spinner} from './feedback/Spinner';
 export {EmptyState, ErrorState, LoadingState} from './feedback/states';
 export {StatusPill, type Status} from './feedback/StatusPill';
 export {SyncMarker, SyncNotice} from './feedback/SyncMarker';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Image, View} from 'react-native';
+import {Image, View} from 'react-native';
 import type {Attachment} from '../../../../domain/attachments/records';
-import {Button, Icon, Text} from '../../../components';
+import {Button, Icon, Spinner, Text} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import {useAttachmentUri} from '../../../store/hooks';
 import {useStyles} from './attachments.styles';
@@ -32,11 +32,7 @@ export function AttachmentImage({attachment, label}: AttachmentImageProps) {
   }
   return (
     <View style={styles.centered}>
-      {problem ? (
-        <Icon name="cloud-off" size={24} />
-      ) : (
-        <ActivityIndicator aria-hidden />
-      )}
+      {problem ? <Icon name="cloud-off" size={24} /> : <Spinner size={24} />}
       {problem && !isThumbnail && (
         <>
           <Text variant="secondary" align="center">

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {
   Button,
   Inset,
   Notice,
   Row,
   SectionCard,
+  Spinner,
   Text,
 } from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
@@ -63,7 +63,7 @@ function SigningLocationStatus({
       return (
         <Inset>
           <Row>
-            <ActivityIndicator aria-hidden />
+            <Spinner size={24} />
             <Text variant="secondary">
               {t('attachments.location.locating')}
             </Text>

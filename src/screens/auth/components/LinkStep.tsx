@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native-paper';
-import {ProblemNotice, Text} from '../../../components';
+import {ProblemNotice, Spinner, Text} from '../../../components';
 import {useTheme} from '../../../theme/useTheme';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {isRetryable} from '../isRetryable';
@@ -17,7 +16,7 @@ export function LinkStep({flow}: {flow: SignInFlow}) {
   if (!flow.failure) {
     return (
       <>
-        <ActivityIndicator aria-hidden color={colors.onPrimary} />
+        <Spinner size={24} color={colors.onPrimary} />
         <Text role="status" color="onPrimary" align="center">
           {t('auth.link.verifying')}
         </Text>

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import {
   Column,
   Icon,
+  Spinner,
   Text,
   Touchable,
   type IconName,
@@ -59,9 +59,7 @@ export function AuthButton({
       aria-busy={isBusy}
       onPress={() => onPress()}
       style={styles.button}>
-      {isBusy && (
-        <ActivityIndicator aria-hidden size={18} color={BUTTON_TEXT_COLOR} />
-      )}
+      {isBusy && <Spinner size={18} color={BUTTON_TEXT_COLOR} />}
       <Text variant="button" align="center" style={styles.buttonLabel}>
         {label}
       </Text>

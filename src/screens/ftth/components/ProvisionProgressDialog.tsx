@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import type {
   FtthData,
   ProvisionJob,
@@ -13,6 +12,7 @@ import {
   Notice,
   ProgressBar,
   Row,
+  Spinner,
   Text,
 } from '../../../components';
 import {useIsOnline} from '../../../store/hooks';
@@ -40,11 +40,7 @@ function StepRow({step, status}: {step: ProvisionStep; status: StepStatus}) {
       role="listitem"
       aria-label={`${label}: ${t(`ftth.provision.stepStatuses.${status}`)}`}>
       {status === 'running' ? (
-        <ActivityIndicator
-          aria-hidden
-          size={ICON_SIZE}
-          color={tones.blue.accent}
-        />
+        <Spinner size={ICON_SIZE} color={tones.blue.accent} />
       ) : (
         <Icon {...STEP_ICONS[status]} size={ICON_SIZE} />
       )}

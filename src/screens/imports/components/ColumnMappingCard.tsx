@@ -9,11 +9,11 @@ import type {CustomerReport} from '../../../../domain/imports/reports';
 import {
   Notice,
   SectionCard,
+  Select,
   SwitchRow,
   Text,
   type Option,
 } from '../../../components';
-import {OptionSelect} from './OptionSelect';
 
 export type ColumnSettings = Pick<
   CustomerImportInput,
@@ -64,7 +64,7 @@ export function ColumnMappingCard({
         <Notice tone="amber" message={t('problems.name_column_missing')} />
       )}
       {sheets.length > 1 && (
-        <OptionSelect
+        <Select
           label={t('imports.customers.sheet')}
           description={t('imports.customers.sheetHint', {total: sheets.length})}
           options={sheets.map(name => ({value: name, label: name}))}
@@ -75,7 +75,7 @@ export function ColumnMappingCard({
       )}
       {columns.map(({header, sample, field}, index) =>
         header || sample ? (
-          <OptionSelect
+          <Select
             key={index}
             label={
               header || t('imports.customers.columnNumber', {number: index + 1})

@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {MapImportInput} from '../../../../domain/imports/endpoints';
 import type {FolderTarget, MapReport} from '../../../../domain/imports/reports';
 import {MAP_FEATURE_KINDS} from '../../../../domain/map/records';
-import {SectionCard, Text, type Option} from '../../../components';
-import {OptionSelect} from './OptionSelect';
+import {SectionCard, Select, Text, type Option} from '../../../components';
 
 const PORT_COUNT_OPTIONS = ['4', '8', '12', '16', '24', '32', '48', '64'].map(
   value => ({value, label: value}),
@@ -46,7 +45,7 @@ export function FolderMappingCard({
     <SectionCard icon="folder-open" title={t('imports.network.folders')}>
       <Text variant="secondary">{t('imports.network.foldersHint')}</Text>
       {folders.map(({path, pointCount, target}) => (
-        <OptionSelect
+        <Select
           key={path}
           label={path || t('imports.network.noFolder')}
           description={t('imports.network.pointCount', {count: pointCount})}
@@ -56,7 +55,7 @@ export function FolderMappingCard({
           onChange={newTarget => mapFolder(path, newTarget)}
         />
       ))}
-      <OptionSelect
+      <Select
         label={t('imports.network.defaultPorts')}
         description={t('imports.network.defaultPortsHint')}
         options={PORT_COUNT_OPTIONS}
