@@ -92,7 +92,7 @@ export const tickets = {
     terms: 'Terms',
     accept: 'Accept and sign',
     noText:
-      'The company has no contract text yet. An administrator can add it in the company profile.',
+      'The company has no contract text yet. An administrator can add it under Administration.',
   },
   noRecentTickets: 'No recent tickets',
   showAll: 'Show all {{total}}',

@@ -92,7 +92,7 @@ export const tickets: typeof english = {
     terms: 'Condiciones',
     accept: 'Aceptar y firmar',
     noText:
-      'La empresa aún no tiene texto de contrato. Un administrador puede añadirlo en el perfil de la empresa.',
+      'La empresa aún no tiene texto de contrato. Un administrador puede añadirlo en Administración.',
   },
   noRecentTickets: 'No hay tickets recientes',
   showAll: 'Ver los {{total}}',

@@ -93,7 +93,7 @@ export const tickets: typeof english = {
     terms: 'Termos',
     accept: 'Aceitar e assinar',
     noText:
-      'A empresa ainda não tem texto de contrato. Um administrador pode adicioná-lo no perfil da empresa.',
+      'A empresa ainda não tem texto de contrato. Um administrador pode adicioná-lo em Administração.',
   },
   noRecentTickets: 'Nenhum chamado recente',
   showAll: 'Ver todos os {{total}}',
