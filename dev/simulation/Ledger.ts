@@ -1,4 +1,8 @@
-import type {WriteResponse} from '../../domain/core/defineWrite';
+import {isDeepStrictEqual} from 'node:util';
+import type {
+  RecordVersions,
+  WriteResponse,
+} from '../../domain/core/defineWrite';
 import type {Outcome} from '../../src/api/failures';
 import {
   getTargetKey,
@@ -11,11 +15,16 @@ export interface LedgerEntry {
   role: DemoRole;
   /** As it was saved or last reapplied, before any base moved. */
   change: PendingChange;
-  /** The distinct `versions` that the server answered. Each is one application. */
-  results: Set<string>;
+  /** The `versions` that the server answered, once per application. */
+  results: RecordVersions[];
   wasForbidden: boolean;
   /** `requested` when the app was killed before it answered. */
   discard?: 'requested' | 'confirmed';
+}
+
+/** A response omits unreadable records, so only the records in both are compared. */
+function isSameApplication(left: RecordVersions, right: RecordVersions) {
+  return isDeepStrictEqual({...left, ...right}, {...right, ...left});
 }
 
 /**
@@ -37,7 +46,7 @@ export class Ledger {
         this.entries.set(change.id, {
           role,
           change,
-          results: new Set(),
+          results: [],
           wasForbidden: false,
         });
       } else if (wasConflict && change.status === 'pending') {
@@ -91,12 +100,13 @@ export class Ledger {
   }
 
   private recordAcceptance(entry: LedgerEntry, {versions}: WriteResponse) {
-    if (entry.results.size === 0 && this.hasForeignEdit(entry)) {
+    if (entry.results.length === 0 && this.hasForeignEdit(entry)) {
       this.reportViolation(entry, "overwrote another device's edit");
     }
-    const versionEntries = Object.entries(versions).sort();
-    entry.results.add(JSON.stringify(versionEntries));
-    for (const [key, version] of versionEntries) {
+    if (!entry.results.some(result => isSameApplication(result, versions))) {
+      entry.results.push(versions);
+    }
+    for (const [key, version] of Object.entries(versions)) {
       this.edits.push({key, version: version!, role: entry.role});
     }
   }
