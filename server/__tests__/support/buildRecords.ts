@@ -12,8 +12,12 @@ export const PNG_BYTES = Buffer.from(
   'base64',
 );
 
+/** Only a reference to another record may lack a default. */
+type Defaults<Name extends CollectionName> = Partial<RecordOf<Name>> &
+  Omit<RecordOf<Name>, 'id' | 'updatedAt' | `${string}Id`>;
+
 function createBuilder<Name extends CollectionName>(
-  getDefaults: (id: string) => Partial<RecordOf<Name>>,
+  getDefaults: (id: string) => Defaults<Name>,
 ) {
   return (fields: Partial<RecordOf<Name>> = {}) => {
     const id = createId();
