@@ -12,8 +12,8 @@ import {canEditFeature, planFeature} from './rules';
 async function loadFeature(reader: RuleReader, id: string) {
   // A port claim locks the box too, so none can commit after this read.
   const feature = await reader.getRequired('map-features', id);
-  const usedPorts = listUsedPorts(await reader.find('ftth', 'ctoId', id));
-  return {feature, usedPorts};
+  const lines = await reader.find('ftth', 'ctoId', id);
+  return {feature, lines};
 }
 
 async function requireOlt(reader: RuleReader, oltId?: string | null) {
@@ -74,9 +74,9 @@ export const updateMapFeature = defineWrite({
     await requireOlt(reader, oltId);
     return loadFeature(reader, id);
   },
-  decide: ({feature, usedPorts}, input, {actor}) =>
+  decide: ({feature, lines}, input, {actor}) =>
     checkEditable(actor, feature) ??
-    checkPortCount(input.ports, usedPorts) ??
+    checkPortCount(input.ports, listUsedPorts(lines)) ??
     planFeature({...feature, ...input}),
 });
 
@@ -89,12 +89,12 @@ export const removeMapFeature = defineWrite({
   operation: 'update',
   input: z.strictObject({id: idSchema}),
   load: (reader, {id}) => loadFeature(reader, id),
-  decide({feature, usedPorts}, _input, {actor, receivedAt}) {
+  decide({feature, lines}, _input, {actor, receivedAt}) {
     const refusal = checkEditable(actor, feature);
     if (refusal) {
       return refusal;
     }
-    return usedPorts.length > 0
+    return lines.length > 0
       ? refuse('box_in_use')
       : accept({'map-features': [{...feature, removedAt: receivedAt}]});
   },

@@ -83,6 +83,14 @@ test('a box with a used port cannot be removed', async () => {
   );
 });
 
+test('a box cannot be removed while a service without a port is on it', async () => {
+  const {runRefused, insert, supervisor} = await createRunnerWithBox();
+  insert({ftth: [{...createEmptyFtth(createId()), ctoId: id}]});
+  expect((await runRefused(supervisor, removeMapFeature, {id})).code).toBe(
+    'box_in_use',
+  );
+});
+
 test('removing an unused box keeps its record', async () => {
   const {runAccepted, get, supervisor} = await createRunnerWithBox();
   await runAccepted(supervisor, removeMapFeature, {id});

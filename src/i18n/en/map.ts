@@ -74,7 +74,7 @@ export const map = {
   problems: {
     box_field_only: 'Only a splitter box has ports or an OLT',
     ports_below_used: 'Port {{port}} is in use. Move that service first.',
-    box_in_use: 'This box still has ports in use. Move its services first.',
+    box_in_use: 'This box still has services. Move them first.',
     feature_removed: 'This was removed from the map',
   },
   writes: {

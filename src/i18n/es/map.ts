@@ -77,8 +77,7 @@ export const map: typeof english = {
     box_field_only: 'Solo una caja tiene puertos u OLT',
     ports_below_used:
       'El puerto {{port}} está ocupado. Mueve antes ese servicio.',
-    box_in_use:
-      'Esta caja aún tiene puertos ocupados. Mueve antes sus servicios.',
+    box_in_use: 'Esta caja aún tiene servicios. Muévelos antes.',
     feature_removed: 'Esto se quitó del mapa',
   },
   writes: {

@@ -76,7 +76,7 @@ export const map: typeof english = {
   problems: {
     box_field_only: 'Só uma caixa tem portas ou OLT',
     ports_below_used: 'A porta {{port}} está ocupada. Mova esse serviço antes.',
-    box_in_use: 'Esta caixa ainda tem portas ocupadas. Mova os serviços antes.',
+    box_in_use: 'Esta caixa ainda tem serviços. Mova-os antes.',
     feature_removed: 'Este item foi removido do mapa',
   },
   writes: {
