@@ -35,9 +35,10 @@ export const selectStatusByRecord = createSelector([selectChanges], changes => {
   return statuses;
 });
 
+/** Leaves out the counts of drafts and route points, which change every few seconds. */
 export const selectSyncStatus = createSelector(
-  [(state: RootState) => state.outbox, (state: RootState) => state.sync],
-  ({changes, unreadableCount, draftCount, unsentValueCount}, sync) => {
+  [selectChanges, (state: RootState) => state.sync],
+  (changes, sync) => {
     const countChanges = (status: ChangeStatus) =>
       changes.filter(change => change.status === status).length;
     return {
@@ -45,12 +46,18 @@ export const selectSyncStatus = createSelector(
       pendingCount: countChanges('pending'),
       errorCount: countChanges('error'),
       conflictCount: countChanges('conflict'),
-      unreadableCount,
-      draftCount,
-      unsentValueCount,
-      /** Everything that exists only on this device. */
-      unsyncedCount:
-        changes.length + unreadableCount + draftCount + unsentValueCount,
     };
   },
+);
+
+export const selectUnsyncedCounts = createSelector(
+  [(state: RootState) => state.outbox],
+  ({changes, unreadableCount, draftCount, unsentValueCount}) => ({
+    unreadableCount,
+    draftCount,
+    unsentValueCount,
+    /** Everything that exists only on this device. */
+    unsyncedCount:
+      changes.length + unreadableCount + draftCount + unsentValueCount,
+  }),
 );

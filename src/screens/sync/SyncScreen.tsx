@@ -9,7 +9,12 @@ import {
 } from '../../components';
 import {describeProblem} from '../../i18n/describe';
 import {useFormatter} from '../../i18n/useFormatter';
-import {useIsOnline, usePendingChanges, useSyncStatus} from '../../store/hooks';
+import {
+  useIsOnline,
+  usePendingChanges,
+  useSyncStatus,
+  useUnsyncedCounts,
+} from '../../store/hooks';
 import type {ChangeStatus} from '../../store/selectors';
 import {ChangeCard} from './components/ChangeCard';
 import {useManualSync} from './hooks/useManualSync';
@@ -23,8 +28,8 @@ export function SyncScreen() {
   const isOnline = useIsOnline();
   const changes = usePendingChanges();
   const syncManually = useManualSync();
-  const {lastSyncedAt, failure, unreadableCount, unsentValueCount} =
-    useSyncStatus();
+  const {lastSyncedAt, failure} = useSyncStatus();
+  const {unreadableCount, unsentValueCount} = useUnsyncedCounts();
   const [chosenStatus, setChosenStatus] = useState<ChangeStatus>();
   const listChanges = (status: ChangeStatus) =>
     changes.filter(change => change.status === status);

@@ -12,6 +12,7 @@ import {
   selectChanges,
   selectStatusByRecord,
   selectSyncStatus,
+  selectUnsyncedCounts,
 } from '../selectors';
 import {useAppSelector, useWorkspace} from './engineHooks';
 import {useRecordQuery} from './recordHooks';
@@ -30,6 +31,10 @@ export function useIsOnline(): boolean {
 
 export function useSyncStatus() {
   return useAppSelector(selectSyncStatus);
+}
+
+export function useUnsyncedCounts() {
+  return useAppSelector(selectUnsyncedCounts);
 }
 
 /** From 0 to 1 during a full pull, else null. Unlike the whole status, a save does not change it. */

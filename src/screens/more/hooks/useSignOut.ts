@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm, useToast} from '../../../components';
 import {useChangedForms} from '../../../navigation/unsavedChanges';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useSessionActions, useSyncStatus} from '../../../store/hooks';
+import {useSessionActions, useUnsyncedCounts} from '../../../store/hooks';
 
 export function useSignOut(): () => Promise<void> {
   const {t} = useTranslation();
@@ -10,7 +10,7 @@ export function useSignOut(): () => Promise<void> {
   const toast = useToast();
   const navigation = useAppNavigation();
   const {signOut} = useSessionActions();
-  const {unsyncedCount} = useSyncStatus();
+  const {unsyncedCount} = useUnsyncedCounts();
   const changedForms = useChangedForms();
 
   return async () => {

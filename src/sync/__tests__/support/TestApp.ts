@@ -11,7 +11,7 @@ import {flushPromises, unwrapOutcome} from '../../../../dev/testHelpers';
 import type {CollectionName} from '../../../../domain/core/collections';
 import type {AnyWrite} from '../../../../domain/core/defineWrite';
 import type {Api} from '../../../api/Api';
-import {selectSyncStatus} from '../../../store/selectors';
+import {selectSyncStatus, selectUnsyncedCounts} from '../../../store/selectors';
 import {createSyncEngine, type SyncEngine} from '../../createSyncEngine';
 import type {SubmitInput, SubmitOptions} from '../../createWriteActions';
 
@@ -49,7 +49,10 @@ export class TestApp {
   }
 
   get syncStatus() {
-    return selectSyncStatus(this.state);
+    return {
+      ...selectSyncStatus(this.state),
+      ...selectUnsyncedCounts(this.state),
+    };
   }
 
   /** Kills the app wherever it is, and starts it again. */
