@@ -73,18 +73,21 @@ function createLayout(
   };
 }
 
+function listValues(record: AnyRecord, fields: string[]): unknown[] {
+  return fields.map(field => record[field]);
+}
+
 export function encodeRow(
   collection: CollectionName,
   layout: ShardLayout,
   record: AnyRecord,
 ): ShardRow {
-  const listValues = (fields: string[]) => fields.map(field => record[field]);
   return {
     id: record.id,
     searchKey: getCollection(collection).buildSearchKey?.(record) ?? '',
-    summaryValues: listValues(layout.summaryFields),
-    rowText: JSON.stringify(listValues(layout.rowFields)),
-    secretValues: listValues(layout.secretFields),
+    summaryValues: listValues(record, layout.summaryFields),
+    rowText: JSON.stringify(listValues(record, layout.rowFields)),
+    secretValues: listValues(record, layout.secretFields),
   };
 }
 
