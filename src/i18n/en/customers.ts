@@ -26,7 +26,8 @@ export const customers = {
     setForService: 'Set install location',
     setFromDevice: 'Set location from device',
     coordinates: 'Coordinates',
-    coordinatesHint: 'A map link, or as in -23.55052, -46.63331',
+    coordinatesHint:
+      'Paste a map link, or type coordinates such as -23.55052, -46.63331',
     lowAccuracy: 'Accuracy is worse than {{limit}}. Go outdoors and try again.',
     pinMoves: 'This moves the saved pin by {{distance}}.',
     tryAgain: 'Try again',
