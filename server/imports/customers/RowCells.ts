@@ -1,12 +1,12 @@
 import type {z} from 'zod';
 import type {Coordinates} from '../../../domain/core/geo';
 import {parseCoordinates} from '../../../domain/core/parseCoordinates';
+import {removeInvisibleCharacters} from '../../../domain/core/text';
 import type {ImportField} from '../../../domain/imports/columns';
 import type {ServiceStatus} from '../../../domain/services/records';
 import {parseRowValue, RowRefusedError} from '../RowRefusedError';
 import {parseStatus} from './statuses';
 
-const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const PLACEHOLDER =
   /^([-–—.?]+|n\/[ad]|n\.a\.|s\/[nd]|null|none|\\N|(sem|sin) (cpf|dni|documento|e-?mail)|no tiene|n[aã]o (tem|possui|informado))$/i;
 const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-ZÚ/0]+[!?]|#{2,})$/;
@@ -51,8 +51,7 @@ export class RowCells {
   }
 
   readText(field: ImportField): string | undefined {
-    const text = this.readCell(field)
-      ?.replace(INVISIBLE_CHARACTERS, '')
+    const text = removeInvisibleCharacters(this.readCell(field) ?? '')
       .replace(TEXT_FORMULA, '$1')
       .replace(TEXT_PREFIX, '')
       .trim();
