@@ -15,6 +15,9 @@ const KEEP_ALIVE_TIMEOUT_MS = 65000;
 /** Allows for a photo upload on a very slow connection. */
 const REQUEST_TIMEOUT_MS = 15 * 60 * 1000;
 
+/** Lets every device connect at once. Node's default is 511. */
+const LISTEN_BACKLOG = 4096;
+
 const SHUTDOWN_TIMEOUT_MS = 20000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;
 
@@ -26,7 +29,7 @@ export interface RunningServer {
 
 async function bindPort(server: Server, {port, listenAddress}: Settings) {
   try {
-    await once(server.listen(port, listenAddress), 'listening');
+    await once(server.listen(port, listenAddress, LISTEN_BACKLOG), 'listening');
   } catch (error) {
     throw new SetupError(
       `Cannot listen on port ${port}: ${(error as Error).message}\n` +
