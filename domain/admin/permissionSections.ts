@@ -15,14 +15,16 @@ export const PERMISSION_SECTIONS = Object.keys(
   SECTION_PREFIXES,
 ) as PermissionSection[];
 
-/** By prefix: the permissions without which an action's screen cannot be opened. */
+/** By name or prefix: the permissions without which an action's screen cannot be opened. */
 const PREREQUISITES: Record<string, readonly Permission[]> = {
   customer: ['customer.view'],
   service: ['customer.view'],
   ftth: ['customer.view'],
   loan: ['customer.view', 'stock.view'],
   invoice: ['invoice.view'],
+  'invoice.create': ['invoice.view', 'customer.view'],
   ticket: ['ticket.view'],
+  'ticket.create': ['ticket.view', 'customer.view'],
   feasibility: ['feasibility.view'],
   stock: ['stock.view'],
   map: ['map.view'],
@@ -33,7 +35,9 @@ function getPrefix(permission: Permission): string {
 }
 
 function listPrerequisites(permission: Permission): readonly Permission[] {
-  return PREREQUISITES[getPrefix(permission)] ?? [];
+  return (
+    PREREQUISITES[permission] ?? PREREQUISITES[getPrefix(permission)] ?? []
+  );
 }
 
 export function listSectionPermissions(section: PermissionSection) {

@@ -144,6 +144,13 @@ describe('the group editor', () => {
     ]);
   });
 
+  test.each(['ticket.create', 'invoice.create'])(
+    'grants customer.view with %s, whose form picks a customer',
+    permission => {
+      expect(grantPermission([], permission)).toContain('customer.view');
+    },
+  );
+
   test('withdraws the dependants of a permission', () => {
     expect(
       withdrawPermission(
