@@ -96,3 +96,21 @@ test('the plan field suggests the plans in use', async ({
 
   await expect(planField).toHaveValue('Fibre 300');
 });
+
+test('saving the PPPoE user of another service asks first', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const {customer} = await findDemoCustomer(server, 'Bruno Okafor');
+  await signIn('office');
+  await page.goto(`customers/${customer.id}/service-form`);
+
+  await page.getByRole('textbox', {name: 'Plan'}).fill('Shop 600');
+  await page.getByRole('textbox', {name: 'Username'}).fill('C.Nunez');
+  await page.getByRole('button', {name: 'Save'}).click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    'A service of Camila Núñez already has this PPPoE username.',
+  );
+});

@@ -6,6 +6,10 @@ export const services = {
   addService: 'Add service',
   editService: 'Edit service',
   pppoe: 'PPPoE',
+  duplicateUser: {
+    title: 'Username already in use',
+    message: 'A service of {{name}} already has this PPPoE username.',
+  },
   copyUsername: 'Copy username',
   copyPassword: 'Copy password',
   showPassword: 'Show password',

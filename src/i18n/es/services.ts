@@ -8,6 +8,10 @@ export const services: typeof english = {
   addService: 'Añadir servicio',
   editService: 'Editar servicio',
   pppoe: 'PPPoE',
+  duplicateUser: {
+    title: 'Usuario ya en uso',
+    message: 'Un servicio de {{name}} ya tiene este usuario PPPoE.',
+  },
   copyUsername: 'Copiar usuario',
   copyPassword: 'Copiar contraseña',
   showPassword: 'Mostrar contraseña',

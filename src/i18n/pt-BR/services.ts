@@ -8,6 +8,10 @@ export const services: typeof english = {
   addService: 'Adicionar serviço',
   editService: 'Editar serviço',
   pppoe: 'PPPoE',
+  duplicateUser: {
+    title: 'Usuário já em uso',
+    message: 'Um serviço de {{name}} já tem este usuário PPPoE.',
+  },
   copyUsername: 'Copiar usuário',
   copyPassword: 'Copiar senha',
   showPassword: 'Mostrar senha',

@@ -22,6 +22,7 @@ import {
   toCoordinatesText,
 } from '../location/coordinatesText';
 import {RevealButton} from './components/RevealButton';
+import {useConfirmPppoeUser} from './hooks/useConfirmPppoeUser';
 import {usePlanNames} from './hooks/usePlanNames';
 
 interface ServiceFormProps {
@@ -35,6 +36,7 @@ function ServiceForm({customer, service}: ServiceFormProps) {
   const navigation = useAppNavigation();
   const canEditPassword = usePermission('service.credentials');
   const [isRevealed, setIsRevealed] = useState(false);
+  const confirmPppoeUser = useConfirmPppoeUser(service);
   const form = useWriteForm(service ? updateService : createService, {
     record: service,
     defaultValues: {
@@ -49,6 +51,7 @@ function ServiceForm({customer, service}: ServiceFormProps) {
       ...fields,
       ...toCoordinateFields(coordinates),
     }),
+    confirmSave: confirmPppoeUser,
     onSaved: ({id}) =>
       service
         ? navigation.goBack()
