@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ACCURACY_WARNING_METERS,
@@ -22,28 +22,31 @@ export function useLivePosition() {
   const {formatDistance} = useFormatter();
   const {location} = useDevice();
   const toast = useToast();
-  const isFocused = useIsFocused();
   const getDevicePosition = useDevicePosition();
   const [isPermitted, setIsPermitted] = useState(false);
   const [position, setPosition] = useState<Coordinates | null>(null);
 
-  useEffect(() => {
-    void location.hasPermission('foreground').then(setIsPermitted);
-  }, [location, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      void location.hasPermission('foreground').then(setIsPermitted);
+    }, [location]),
+  );
 
-  useEffect(() => {
-    if (!isFocused || !isPermitted) {
-      return undefined;
-    }
-    return location.watchPosition({
-      onFix: fix =>
-        setPosition(previous =>
-          previous && getDistanceMeters(previous, fix) < MIN_MOVE_METERS
-            ? previous
-            : fix,
-        ),
-    });
-  }, [location, isFocused, isPermitted]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPermitted) {
+        return undefined;
+      }
+      return location.watchPosition({
+        onFix: fix =>
+          setPosition(previous =>
+            previous && getDistanceMeters(previous, fix) < MIN_MOVE_METERS
+              ? previous
+              : fix,
+          ),
+      });
+    }, [location, isPermitted]),
+  );
 
   async function requestPosition(): Promise<Coordinates | null> {
     const fix = await getDevicePosition();
