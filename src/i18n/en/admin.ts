@@ -147,6 +147,8 @@ export const admin = {
   audit: {
     title: 'Audit log',
     description: 'Who changed what and when',
+    offline:
+      'The server keeps this log. It opens here when you are back online.',
     refresh: 'Refresh',
     chooseOperator: 'Filter by operator',
     everyone: 'All operators',

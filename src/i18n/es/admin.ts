@@ -150,6 +150,8 @@ export const admin: typeof english = {
   audit: {
     title: 'Auditoría',
     description: 'Quién cambió qué y cuándo',
+    offline:
+      'El servidor guarda este registro. Se abrirá cuando vuelva la conexión.',
     refresh: 'Actualizar',
     chooseOperator: 'Filtrar por operador',
     everyone: 'Todos los operadores',

@@ -148,6 +148,8 @@ export const admin: typeof english = {
   audit: {
     title: 'Auditoria',
     description: 'Quem alterou o quê e quando',
+    offline:
+      'O servidor guarda este registro. Ele abre quando a conexão voltar.',
     refresh: 'Atualizar',
     chooseOperator: 'Filtrar por operador',
     everyone: 'Todos os operadores',

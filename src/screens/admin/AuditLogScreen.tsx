@@ -4,8 +4,10 @@ import {
   COLLECTION_NAMES,
   getCollection,
 } from '../../../domain/core/collections';
+import type {Failure} from '../../api/failures';
 import {
   DetailScreen,
+  EmptyState,
   ErrorState,
   FilterChips,
   IconButton,
@@ -32,6 +34,25 @@ const FILTER_COLLECTIONS = [
   'stock-moves',
   'operators',
 ] as const;
+
+function LoadFailure({
+  problem,
+  onRetry,
+}: {
+  problem: Failure;
+  onRetry: () => unknown;
+}) {
+  const {t} = useTranslation();
+  return problem.code === 'needs_connection' ? (
+    <EmptyState
+      icon="cloud-off"
+      title={t('common.needsConnection')}
+      message={t('admin.audit.offline')}
+    />
+  ) : (
+    <ErrorState message={describeProblem(t, problem)} onRetry={onRetry} />
+  );
+}
 
 export function AuditLogScreen({route}: ScreenProps<'AuditLog'>) {
   const {t} = useTranslation();
@@ -84,7 +105,7 @@ export function AuditLogScreen({route}: ScreenProps<'AuditLog'>) {
         </>
       }>
       {problem && entries.length === 0 ? (
-        <ErrorState message={describeProblem(t, problem)} onRetry={reload} />
+        <LoadFailure problem={problem} onRetry={reload} />
       ) : (
         <RecordList
           items={entries}
