@@ -58,6 +58,8 @@ export async function startJobRunner(
       noHandleSignals: true,
       // Without this, graphile-worker looks for a crontab file.
       parsedCronItems: [],
+      // Only batched job results are awaited on stop and have their errors handled.
+      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
       taskList: buildTaskList(context, tasks),
     });
     const clearRunner = () => {
