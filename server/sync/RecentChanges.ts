@@ -23,32 +23,48 @@ import {listChangedCollections, type SyncState} from './syncState';
 /** A larger change, such as an import, is left to the database. */
 export const MAX_ROWS_PER_ADVANCE = 3000;
 
+/** True when every transaction that is visible in `snapshot` is visible in `state`. */
+function includesSnapshot(
+  state: SyncState | undefined,
+  epoch: string,
+  snapshot: string,
+): boolean {
+  return (
+    state?.epoch === epoch &&
+    getLowestNewXid(state.snapshot, snapshot) >= getNextXid(snapshot)
+  );
+}
+
 export class RecentChanges {
   private readonly mutex = new Mutex();
   private readonly windows = new Map<CollectionName, ChangeWindow>();
   private head?: SyncState;
+  private newestState?: SyncState;
 
   constructor(private readonly records: RecordStore) {}
 
   /** Reads the changes up to `state`, unless those of `neededSnapshot` are already held. */
   async advanceTo(state: SyncState, neededSnapshot: string): Promise<void> {
     const isHeld = () =>
-      this.head?.epoch === state.epoch &&
-      getLowestNewXid(this.head.snapshot, neededSnapshot) >=
-        getNextXid(neededSnapshot);
+      includesSnapshot(this.head, state.epoch, neededSnapshot);
     if (isHeld()) {
       return;
+    }
+    if (!includesSnapshot(this.newestState, state.epoch, state.snapshot)) {
+      this.newestState = state;
     }
     await this.mutex.runExclusive(async () => {
       if (isHeld()) {
         return;
       }
-      if (this.head?.epoch === state.epoch) {
-        await this.loadChanges(this.head.snapshot, state);
+      // One read up to the newest state serves every request that is waiting.
+      const target = this.newestState ?? state;
+      if (this.head?.epoch === target.epoch) {
+        await this.loadChanges(this.head.snapshot, target);
       } else {
-        SYNCED_COLLECTIONS.forEach(name => this.resetWindow(name, state));
+        SYNCED_COLLECTIONS.forEach(name => this.resetWindow(name, target));
       }
-      this.head = state;
+      this.head = target;
     });
   }
 
