@@ -50,13 +50,15 @@ function buildAuditRows(change: RecordChange) {
   if (fields.length === 0) {
     return [];
   }
-  const selectValues = (source: AnyRecord): AuditValues =>
-    Object.fromEntries(
-      fields.map(field => [
-        field,
-        secretFields.includes(field) ? MASKED_VALUE : source[field] ?? null,
-      ]),
-    );
+  function selectValues(source: AnyRecord): AuditValues {
+    const values: AuditValues = {};
+    for (const field of fields) {
+      values[field] = secretFields.includes(field)
+        ? MASKED_VALUE
+        : source[field] ?? null;
+    }
+    return values;
+  }
   return [
     {
       collection,

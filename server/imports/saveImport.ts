@@ -1,5 +1,6 @@
 import {COLLECTION_NAMES} from '../../domain/core/collections';
 import {stampVersion, type RecordChange} from '../../domain/core/recordChanges';
+import {compareText} from '../../domain/core/text';
 import type {ChangeOrigin} from '../database/audit';
 import {saveChanges} from '../database/saveChanges';
 import type {Transaction} from '../database/transaction';
@@ -51,7 +52,10 @@ export async function saveImport(
   for (const collection of COLLECTION_NAMES) {
     const ownChanges = changes.filter(item => item.collection === collection);
     const updates = ownChanges.filter(change => change.previous);
-    const inserts = ownChanges.filter(change => !change.previous);
+    // PostgreSQL fills its indexes faster in id order.
+    const inserts = ownChanges
+      .filter(change => !change.previous)
+      .sort((left, right) => compareText(left.record.id, right.record.id));
     // Updates keep their order, because one may free a unique value for the next.
     for (const batch of splitIntoBatches(updates)) {
       await saveBatch(batch);
