@@ -168,7 +168,7 @@ export function createSyncEngine(environment: SyncEnvironment) {
         return outcome;
       }
       const {token, ...profile} = outcome.value;
-      await saveLastSignIn(serverUrl, profile.operator.email);
+      void saveLastSignIn(serverUrl, profile.operator.email);
       return toOutcome(
         sessionLock.runExclusive(async () => {
           await deleteSession({hasExpired: false});

@@ -67,8 +67,10 @@ export async function saveSession(
   session: Session,
   token: string,
 ): Promise<void> {
-  await removeServerData(environment);
-  await environment.secrets.set(getSessionKeys(session).tokenName, token);
+  await Promise.all([
+    removeServerData(environment),
+    environment.secrets.set(getSessionKeys(session).tokenName, token),
+  ]);
   await environment.storage.setMany({[SESSION_KEY]: JSON.stringify(session)});
 }
 
