@@ -192,6 +192,19 @@ test.describe('at the desk', () => {
   test.use({viewport: DESK_VIEWPORT});
   test.beforeEach(({signIn}) => signIn('office'));
 
+  test('a tab accepts input after the side bar returns to it', async ({
+    page,
+  }) => {
+    for (const name of ['Customers', 'Tickets', 'Home']) {
+      await page.getByRole('tab', {name}).click();
+      await expect(page).toHaveURL(name.toLowerCase());
+    }
+
+    await page.getByRole('button', {name: 'Customers', exact: true}).click();
+
+    await expect(getHeading(page, 'Customers')).toBeVisible();
+  });
+
   test('a record stays beside its list through Back and a reload', async ({
     page,
   }) => {

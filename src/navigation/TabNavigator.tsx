@@ -2,8 +2,16 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {useNavigationState} from '@react-navigation/native';
-import type {ComponentProps} from 'react';
+import {
+  useNavigationState,
+  type NavigationState,
+} from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import {Column} from '../components';
 import {HasBackButtonContext} from './pane';
 import {TAB_NAMES, type TabParams} from './routeParams';
@@ -13,15 +21,30 @@ import {useVisibleTabs} from './useVisibleTabs';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/** `useNavigationState` misses a tab change that the parent stack makes through `screen` params. */
+const ActiveTabContext = createContext<string | undefined>(undefined);
+
+function renderTabLayout({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}) {
+  return (
+    <ActiveTabContext value={state.routes[state.index]?.name}>
+      {children}
+    </ActiveTabContext>
+  );
+}
+
 function renderTabBar(tabBarProps: BottomTabBarProps) {
   return <TabBar {...tabBarProps} />;
 }
 
 /** In a browser an inactive tab stays in the page; `inert` keeps keyboard focus out of it. */
 function TabScreen({route}: ComponentProps<typeof RouteScreen>) {
-  const isActive = useNavigationState(
-    state => state.routes[state.index]?.name === route.name,
-  );
+  const isActive = useContext(ActiveTabContext) === route.name;
   return (
     <Column fill {...{inert: !isActive}}>
       <RouteScreen route={route} />
@@ -46,6 +69,7 @@ export function TabNavigator({route}: {route: {key: string}}) {
       <Tab.Navigator
         initialRouteName={firstTab?.name}
         backBehavior="fullHistory"
+        layout={renderTabLayout}
         tabBar={renderTabBar}
         screenLayout={isLatest ? undefined : renderNothing}
         screenOptions={{headerShown: false}}>
