@@ -4,6 +4,9 @@ import {createContext, useContext} from 'react';
 /** False where a back button would lead nowhere new: on a tab, or directly beside the list. */
 export const HasBackButtonContext = createContext(true);
 
+/** The key of the enclosing route. Unlike the route itself, it does not change with the params. */
+export const RouteKeyContext = createContext<string | undefined>(undefined);
+
 /** The routes open beside the list at the desk, bottom first. Empty on a phone. */
 export const SelectedRoutesContext = createContext<readonly Route<string>[]>(
   [],

@@ -1,13 +1,13 @@
 import {
   CommonActions,
   NavigationContainerRefContext,
-  NavigationRouteContext,
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import {useContext, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {useIsDesk} from './LayoutProvider';
+import {RouteKeyContext} from './pane';
 import {
   isTabName,
   type RouteName,
@@ -41,7 +41,7 @@ export interface AppNavigation {
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);
-  const callerKey = useContext(NavigationRouteContext)?.key;
+  const callerKey = useContext(RouteKeyContext);
   const changedForms = useChangedForms();
   const isDesk = useIsDesk();
 

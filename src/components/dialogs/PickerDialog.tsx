@@ -9,6 +9,7 @@ import {Touchable} from '../basics/Touchable';
 import type {Option} from '../controls/Option';
 import {SearchField} from '../controls/SearchField';
 import {EmptyState} from '../feedback/states';
+import {DRAW_DISTANCE} from '../frames/RecordList';
 import {Dialog} from './Dialog';
 import {useStyles} from './PickerDialog.styles';
 
@@ -97,6 +98,7 @@ function OpenPicker<Value extends string>({
         placeholder={searchPlaceholder ?? t('common.search')}
       />
       <FlashList
+        drawDistance={DRAW_DISTANCE}
         data={matches}
         extraData={value}
         keyExtractor={option => option.value}

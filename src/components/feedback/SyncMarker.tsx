@@ -18,16 +18,19 @@ interface RecordProps {
   id: string;
 }
 
-/** An icon for a list row whose record has an unsynced change. */
-export function SyncMarker({collection, id}: RecordProps) {
+function SyncIcon({status}: {status: keyof typeof MARKERS}) {
   const {t} = useTranslation();
-  const status = useChangeStatus(collection, id);
-
-  return status ? (
+  return (
     <View accessible role="img" aria-label={t(`sync.markers.${status}`)}>
       <Icon name={MARKERS[status].icon} tone={MARKERS[status].tone} />
     </View>
-  ) : null;
+  );
+}
+
+/** An icon for a list row whose record has an unsynced change. */
+export function SyncMarker({collection, id}: RecordProps) {
+  const status = useChangeStatus(collection, id);
+  return status ? <SyncIcon status={status} /> : null;
 }
 
 /** The same state in words, for the top of a detail screen. */

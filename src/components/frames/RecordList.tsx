@@ -21,6 +21,9 @@ import {useToast} from '../feedback/useToast';
 import {useStyles} from './RecordList.styles';
 import {BottomPaddingContext} from './ScreenBody';
 
+/** How far beyond the viewport rows are mounted: FlashList's default on a phone, half of its browser default. */
+export const DRAW_DISTANCE = 250;
+
 interface ListItem {
   id: string | number;
 }
@@ -94,6 +97,7 @@ export function RecordList<Item extends ListItem>({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
       renderItem={({item}) => (
         <View style={styles.row}>{renderItem(item)}</View>

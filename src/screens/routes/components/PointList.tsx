@@ -3,6 +3,7 @@ import {useContext, useMemo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {RoutePoint} from '../../../../domain/routes/records';
 import {Text, Touchable} from '../../../components';
+import {DRAW_DISTANCE} from '../../../components/frames/RecordList';
 import {BottomPaddingContext} from '../../../components/frames/ScreenBody';
 import {useRouteFormatter} from '../hooks/useRouteFormatter';
 import {useStyles} from '../RouteDetailScreen.styles';
@@ -62,6 +63,7 @@ export function PointList({
   return (
     <FlashList
       data={listedPoints}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={() => setLimit(listedPoints.length + PAGE_SIZE)}
       onEndReachedThreshold={3}
       renderItem={renderPoint}

@@ -1,12 +1,14 @@
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RETENTION_DAYS} from '../../../../domain/core/defineCollection';
+import {selectFirst} from '../../../../domain/core/selectFirst';
 import {
   PARENT_COLLECTIONS,
   type ParentType,
 } from '../../../../domain/history/parents';
 import {
-  filterWorkOrders,
+  compareWorkOrders,
+  matchesFilter,
   type StateFilter,
 } from '../../../../domain/workOrders/filterWorkOrders';
 import {
@@ -79,16 +81,24 @@ export function WorkOrderList<Item extends {id: string}>({
   const archive = useLoadOlder(collection, {state: finalState, assigneeId});
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
 
+  async function findPage(reader: LocalReader) {
+    if (query) {
+      const matches = await searchItems(reader, query);
+      return {page: matches.slice(0, itemLimit), matchCount: matches.length};
+    }
+    const summaries = await reader.listSummaries(collection);
+    const matches = summaries.filter(summary => matchesFilter(summary, filter));
+    return {
+      page: selectFirst(matches, itemLimit, compareWorkOrders),
+      matchCount: matches.length,
+    };
+  }
+
   const {data, isLoading} = useRecordQuery(
     async reader => {
-      const matches = query
-        ? await searchItems(reader, query)
-        : filterWorkOrders(await reader.listSummaries(collection), {
-            state,
-            assigneeId,
-          });
-      const ids = matches.slice(0, itemLimit).map(({id}) => id);
-      return {items: await loadItems(reader, ids), matchCount: matches.length};
+      const {page, matchCount} = await findPage(reader);
+      const ids = page.map(({id}) => id);
+      return {items: await loadItems(reader, ids), matchCount};
     },
     [collection, state, assigneeId, query, itemLimit, loadItems, searchItems],
   );
