@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useContext, useEffect, type ReactNode} from 'react';
+import {startTransition, useContext, useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
@@ -44,8 +44,11 @@ export function ScreenHeader({
     isDesk || (!hasBackButton && title.length <= MAX_LARGE_TITLE_LENGTH);
   const {setOptions} = useNavigation();
 
-  // The navigator copies the title to the browser's tab and history.
-  useEffect(() => setOptions({title}), [setOptions, title]);
+  // The navigator copies the title to the browser's tab and history. That
+  // renders every navigator again, so the screen's content goes first.
+  useEffect(() => {
+    startTransition(() => setOptions({title}));
+  }, [setOptions, title]);
 
   const titleRow = (
     <Row gap="sm" style={styles.titleRow}>

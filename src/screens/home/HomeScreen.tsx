@@ -1,5 +1,6 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Deferred, ListScreen, Row} from '../../components';
+import {ListScreen, Row} from '../../components';
 import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
 import {useIsDesk} from '../../navigation/LayoutProvider';
@@ -26,7 +27,8 @@ function getDayPeriod(hour: number) {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function Indicators({today}: {today: string}) {
+/** Memoized, so that a change in the header does not draw the charts again. */
+const Indicators = memo(({today}: {today: string}) => {
   const canViewCustomers = usePermission('customer.view');
   const canViewTickets = usePermission('ticket.view');
   const canViewInvoices = usePermission('invoice.view');
@@ -37,7 +39,7 @@ function Indicators({today}: {today: string}) {
       {canViewInvoices && <InvoicesPanel today={today} />}
     </Row>
   );
-}
+});
 
 export function HomeScreen() {
   const {t} = useTranslation();
@@ -67,16 +69,9 @@ export function HomeScreen() {
       title={t(`home.greetings.${greeting}`, {name: firstName})}
       subtitle={joinFacts(company.name, formatDatePattern(today, 'EEE d MMM'))}>
       {isAdministrator && <SetupCard />}
-      {hasIndicators ? (
-        <>
-          <Indicators today={today} />
-          <Deferred>
-            <MyDaySection />
-          </Deferred>
-        </>
-      ) : (
-        <MyDaySection />
-      )}
+      {hasIndicators && <Indicators today={today} />}
+      {/* The key renews "Today" and "Tomorrow" on the memoized cards at midnight. */}
+      <MyDaySection key={today} />
       {!hasIndicators && !canViewWork && <Shortcuts />}
     </ListScreen>
   );

@@ -15,12 +15,26 @@ import {RouteMenu} from './components/RouteMenu';
 import {SyncMenu} from './components/SyncMenu';
 import {useSignOut} from './hooks/useSignOut';
 
+/** Separate from the screen, because every save changes the unsynced count that it reads. */
+function SignOutButton() {
+  const {t} = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <Button
+      variant="outlined"
+      tone="red"
+      icon="logout"
+      label={t('more.signOut')}
+      onPress={signOut}
+    />
+  );
+}
+
 export function MoreScreen() {
   const {t} = useTranslation();
   const company = useCompany();
   const operator = useOperator();
   const group = usePermissionGroup();
-  const signOut = useSignOut();
 
   return (
     <ListScreen scroll title={t('common.tabs.More')} subtitle={company.name}>
@@ -50,13 +64,7 @@ export function MoreScreen() {
       <SyncMenu />
       <RouteMenu names={['Admin', 'AuditLog']} />
       <PreferencesMenu />
-      <Button
-        variant="outlined"
-        tone="red"
-        icon="logout"
-        label={t('more.signOut')}
-        onPress={signOut}
-      />
+      <SignOutButton />
     </ListScreen>
   );
 }

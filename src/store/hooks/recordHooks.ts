@@ -1,3 +1,4 @@
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {
   createContext,
   useCallback,
@@ -49,13 +50,17 @@ export function useRecordQuery<Value>(
       workspace.observeQuery(query, {
         storageKey,
         waitBeforeRerun,
-        // A rerun with the same value keeps the state, so nothing renders.
-        onResult: data =>
-          setResult(previous =>
-            previous.query === query && previous.data === data
+        onResult: value =>
+          setResult(previous => {
+            // A stored result is small, and usually equal to the live one that follows it.
+            const data = storageKey
+              ? copyWithStructuralSharing(previous.data, value)
+              : value;
+            // A rerun with the same value keeps the state, so nothing renders.
+            return previous.query === query && previous.data === data
               ? previous
-              : {query, data},
-          ),
+              : {query, data};
+          }),
         onError: error => setResult({query, error}),
       }),
     [workspace, query, storageKey, waitBeforeRerun],

@@ -19,10 +19,13 @@ export function useNetwork(): Network | undefined {
   const hasFtthData = usePermission('customer.view');
   return useRecordQuery(
     async (reader): Promise<Network> => {
-      const index = getFeatureIndex(await reader.listSummaries('map-features'));
-      const portsByBox = getUsedPorts(await reader.listSummaries('ftth'));
+      const [features, lines] = await Promise.all([
+        reader.listSummaries('map-features'),
+        reader.listSummaries('ftth'),
+      ]);
+      const portsByBox = getUsedPorts(lines);
       return {
-        index,
+        index: getFeatureIndex(features),
         countUsedPorts: boxId =>
           hasFtthData ? portsByBox.get(boxId)?.length ?? 0 : undefined,
       };
