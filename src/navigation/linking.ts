@@ -22,9 +22,7 @@ function getPaths(routes: RouteTable, names: string[]) {
 }
 
 /** Maps browser URLs to routes. With no prefix, a phone's links never reach the navigator. */
-export function createLinking(
-  routes: RouteTable,
-): LinkingOptions<{
+export function createLinking(routes: RouteTable): LinkingOptions<{
   Tabs: NavigatorScreenParams<ParamListBase>;
   NotFound: undefined;
 }> {

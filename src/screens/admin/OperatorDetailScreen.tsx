@@ -1,7 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {reactivateOperator} from '../../../domain/admin/operatorWrites';
 import type {Operator} from '../../../domain/admin/records';
-import {Button, Card, DetailScreen, FactList, FactRow, ItemHeader, MenuCard, MenuRow, MissingRecordScreen, useToast} from '../../components';
+import {
+  Button,
+  Card,
+  DetailScreen,
+  FactList,
+  FactRow,
+  ItemHeader,
+  MenuCard,
+  MenuRow,
+  MissingRecordScreen,
+  useToast,
+} from '../../components';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord, useSubmitWrite} from '../../store/hooks';

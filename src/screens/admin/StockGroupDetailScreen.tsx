@@ -1,6 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, DetailScreen, ListCard, MenuCard, MenuRow, MissingRecordScreen, RecordList} from '../../components';
+import {
+  Button,
+  DetailScreen,
+  ListCard,
+  MenuCard,
+  MenuRow,
+  MissingRecordScreen,
+  RecordList,
+} from '../../components';
 import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
 import type {ScreenProps} from '../../navigation/routeParams';

@@ -2,7 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../../../domain/admin/records';
 import type {Outcome} from '../../../api/failures';
-import {MenuCard, MenuRow, PickerDialog, useToast, type IconName, type Option} from '../../../components';
+import {
+  MenuCard,
+  MenuRow,
+  PickerDialog,
+  useToast,
+  type IconName,
+  type Option,
+} from '../../../components';
 import {LANGUAGE_NAMES} from '../../../i18n/languages';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';

@@ -1,5 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {MenuCard, MenuRow, StatusPill, useSyncSummary} from '../../../components';
+import {
+  MenuCard,
+  MenuRow,
+  StatusPill,
+  useSyncSummary,
+} from '../../../components';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSyncStatus} from '../../../store/hooks';
