@@ -28,6 +28,7 @@ export {Segments} from './controls/Segments';
 
 export {ConfirmProvider, useConfirm} from './dialogs/confirmation';
 export {Dialog} from './dialogs/Dialog';
+export {useOpenDialog} from './dialogs/DialogHost';
 export {PickerDialog} from './dialogs/PickerDialog';
 
 export {Notice} from './feedback/Notice';

@@ -9,7 +9,11 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {EmptyState} from '../components';
 import {assignPanes, isListRoute} from './assignPanes';
 import {useStyles} from './DeskLayout.styles';
-import {HasBackButtonContext, SelectedRoutesContext} from './pane';
+import {
+  HasBackButtonContext,
+  IsPaneHiddenContext,
+  SelectedRoutesContext,
+} from './pane';
 import {SideBar} from './SideBar';
 import {RouteTableContext} from './useCanOpen';
 import {useVisibleTabs} from './useVisibleTabs';
@@ -63,7 +67,9 @@ export function DeskLayout({
             isHidden && styles.hidden,
           ]}>
           <HasBackButtonContext value={!isOpenedFromList}>
-            {descriptors[route.key]?.render()}
+            <IsPaneHiddenContext value={isHidden}>
+              {descriptors[route.key]?.render()}
+            </IsPaneHiddenContext>
           </HasBackButtonContext>
         </View>
       )

@@ -4,6 +4,9 @@ import {createContext, useContext} from 'react';
 /** False where a back button would lead nowhere new: on a tab, or directly beside the list. */
 export const HasBackButtonContext = createContext(true);
 
+/** True in a desk pane that is mounted but not displayed. */
+export const IsPaneHiddenContext = createContext(false);
+
 /** The key of the enclosing route. Unlike the route itself, it does not change with the params. */
 export const RouteKeyContext = createContext<string | undefined>(undefined);
 

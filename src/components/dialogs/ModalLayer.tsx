@@ -1,6 +1,7 @@
 import {createContext, useContext, type ReactNode} from 'react';
 import {Modal, Platform, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
+import {useIsCovered} from '../../navigation/useIsCovered';
 import {ToastHost} from '../feedback/ToastHost';
 
 const IsInModalContext = createContext(false);
@@ -17,6 +18,7 @@ interface ModalLayerProps {
  */
 export function ModalLayer({label, onDismiss, children}: ModalLayerProps) {
   const isNested = useContext(IsInModalContext);
+  const isCovered = useIsCovered();
 
   if (isNested && Platform.OS === 'ios') {
     return (
@@ -32,6 +34,7 @@ export function ModalLayer({label, onDismiss, children}: ModalLayerProps) {
   }
   return (
     <Modal
+      visible={!isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {ButtonRow} from '../controls/Button';
+import {DialogHost} from '../dialogs/DialogHost';
 import {StatusPill, type Status} from '../feedback/StatusPill';
 import {useStyles} from './DetailScreen.styles';
 import {ScreenBody} from './ScreenBody';
@@ -42,34 +43,36 @@ export function DetailScreen({
   const hasFooter = !useIsDesk() && Boolean(actions);
 
   return (
-    <ScreenFrame
-      header={
-        <ScreenHeader
-          title={title}
-          subtitle={subtitle}
-          deskActions={actions}
-          trailing={
-            <>
-              {status && <StatusPill {...status} />}
-              {headerAction}
-            </>
-          }
-        />
-      }>
-      {banner ? <View style={styles.banner}>{banner}</View> : null}
-      <ScreenBody
-        scroll={scroll}
-        aside={aside}
-        obscuredHeight={hasFooter ? 0 : insets.bottom}>
-        {children}
-      </ScreenBody>
-      {hasFooter && (
-        <View style={[styles.footer, {paddingBottom: insets.bottom}]}>
-          <View style={styles.actions}>
-            <ButtonRow>{actions}</ButtonRow>
+    <DialogHost>
+      <ScreenFrame
+        header={
+          <ScreenHeader
+            title={title}
+            subtitle={subtitle}
+            deskActions={actions}
+            trailing={
+              <>
+                {status && <StatusPill {...status} />}
+                {headerAction}
+              </>
+            }
+          />
+        }>
+        {banner ? <View style={styles.banner}>{banner}</View> : null}
+        <ScreenBody
+          scroll={scroll}
+          aside={aside}
+          obscuredHeight={hasFooter ? 0 : insets.bottom}>
+          {children}
+        </ScreenBody>
+        {hasFooter && (
+          <View style={[styles.footer, {paddingBottom: insets.bottom}]}>
+            <View style={styles.actions}>
+              <ButtonRow>{actions}</ButtonRow>
+            </View>
           </View>
-        </View>
-      )}
-    </ScreenFrame>
+        )}
+      </ScreenFrame>
+    </DialogHost>
   );
 }

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {recordManualProvisioning} from '../../../../domain/ftth/provisioning';
 import {
@@ -6,6 +5,7 @@ import {
   ButtonRow,
   FormDialog,
   TextField,
+  useOpenDialog,
   useToast,
   useWriteForm,
 } from '../../../components';
@@ -49,7 +49,7 @@ export function ManualResultButtons({serviceId}: {serviceId: string}) {
   const toast = useToast();
   const submitWrite = useSubmitWrite();
   const canRecord = usePermission('ftth.provision');
-  const [isFailureOpen, setIsFailureOpen] = useState(false);
+  const openDialog = useOpenDialog();
   if (!canRecord) {
     return null;
   }
@@ -63,27 +63,19 @@ export function ManualResultButtons({serviceId}: {serviceId: string}) {
   }
 
   return (
-    <>
-      <ButtonRow>
-        <Button
-          tone="red"
-          label={t('ftth.provision.manual.fail')}
-          needsConnection
-          onPress={() => setIsFailureOpen(true)}
-        />
-        <Button
-          tone="green"
-          label={t('ftth.provision.manual.confirm')}
-          needsConnection
-          onPress={recordSuccess}
-        />
-      </ButtonRow>
-      {isFailureOpen && (
-        <ManualFailureDialog
-          serviceId={serviceId}
-          onDismiss={() => setIsFailureOpen(false)}
-        />
-      )}
-    </>
+    <ButtonRow>
+      <Button
+        tone="red"
+        label={t('ftth.provision.manual.fail')}
+        needsConnection
+        onPress={() => openDialog(ManualFailureDialog, {serviceId})}
+      />
+      <Button
+        tone="green"
+        label={t('ftth.provision.manual.confirm')}
+        needsConnection
+        onPress={recordSuccess}
+      />
+    </ButtonRow>
   );
 }

@@ -1,10 +1,10 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {recordMeterReading} from '../../../../domain/ftth/readings';
 import {
   Button,
   FormDialog,
   NumberField,
+  useOpenDialog,
   useWriteForm,
 } from '../../../components';
 import {usePermission} from '../../../store/hooks';
@@ -43,21 +43,16 @@ function MeterReadingDialog({
 export function MeterReadingButton(target: ReadingTarget) {
   const {t} = useTranslation();
   const canRecord = usePermission('ftth.edit');
-  const [isOpen, setIsOpen] = useState(false);
+  const openDialog = useOpenDialog();
   if (!canRecord) {
     return null;
   }
   return (
-    <>
-      <Button
-        variant="text"
-        icon="speed"
-        label={t('ftth.meter.add')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MeterReadingDialog {...target} onDismiss={() => setIsOpen(false)} />
-      )}
-    </>
+    <Button
+      variant="text"
+      icon="speed"
+      label={t('ftth.meter.add')}
+      onPress={() => openDialog(MeterReadingDialog, target)}
+    />
   );
 }

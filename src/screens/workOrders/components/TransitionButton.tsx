@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../../domain/feasibility/records';
 import type {Ticket} from '../../../../domain/tickets/records';
@@ -10,6 +9,7 @@ import {
   Button,
   FormDialog,
   TextField,
+  useOpenDialog,
   useWriteForm,
   type ButtonProps,
 } from '../../../components';
@@ -58,19 +58,14 @@ function TransitionDialog({
 /** A state change that the operator confirms in a dialog, with a note for the history. */
 export function TransitionButton(props: TransitionButtonProps) {
   const {label, icon, tone, variant} = props;
-  const [isOpen, setIsOpen] = useState(false);
+  const openDialog = useOpenDialog();
   return (
-    <>
-      <Button
-        label={label}
-        icon={icon}
-        tone={tone}
-        variant={variant}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <TransitionDialog {...props} onDismiss={() => setIsOpen(false)} />
-      )}
-    </>
+    <Button
+      label={label}
+      icon={icon}
+      tone={tone}
+      variant={variant}
+      onPress={() => openDialog(TransitionDialog, props)}
+    />
   );
 }
