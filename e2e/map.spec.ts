@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {offsetCoordinates, TOWN_CENTER} from '../dev/demo/townGrid';
 import type {LocalServer} from '../dev/server/startLocalServer';
 import {clickButton, getButton} from './support/controls';
+import {findDemoCustomer} from './support/customers';
 import {goOffline, setLocation} from './support/device';
 import {expect, test} from './support/test';
 
@@ -130,6 +131,22 @@ test('a supervisor moves a pole', async ({page, server, signIn}) => {
   await expect
     .poll(() => findFeature(server, 'P-001-1'))
     .toMatchObject(TOWN_CENTER);
+});
+
+test('Back from a splitter box returns to the service that links to it', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const {service} = await findDemoCustomer(server, 'Camila Núñez');
+  await signIn('technician');
+  await page.goto(`services/${service.id}`);
+  await clickButton(page, /CTO-001 · Port/);
+  await expect(getButton(page, /^Splitter box CTO-001/)).toBeVisible();
+
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('group', {name: 'PPPoE'})).toBeVisible();
 });
 
 test('a feasibility request takes its coordinates from the map', async ({

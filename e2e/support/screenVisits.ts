@@ -107,7 +107,7 @@ export async function listScreenVisits(
     ['InvoiceForm', 'invoices/form'],
     ['DocumentViewer', `documents/invoice/${unpaidInvoice.id}`],
     ['Map', 'map'],
-    ['Map', `map?featureId=${ftth.ctoId}`],
+    ['SplitterBox', `map/box?featureId=${ftth.ctoId}`],
     ['MapFeatureForm', `map/form?featureId=${ftth.ctoId}`],
     ['More', 'more', 'Theme', 'Language', 'Sign out'],
     ['Stock', 'stock'],

@@ -178,7 +178,7 @@ function LoadedMapScreen({
   );
 }
 
-export function MapScreen({route}: ScreenProps<'Map'>) {
+export function MapScreen({route}: ScreenProps<'Map' | 'SplitterBox'>) {
   const {t} = useTranslation();
   const network = useNetwork();
 

@@ -62,7 +62,9 @@ export function NearestBoxesCard({lat, lng}: Coordinates) {
               ? describePorts(box.ports, usedCount)
               : undefined
           }
-          onPress={() => navigation.navigate('Map', {featureId: box.id})}
+          onPress={() =>
+            navigation.navigate('SplitterBox', {featureId: box.id})
+          }
         />
       ))}
       {boxes.length === 0 && (

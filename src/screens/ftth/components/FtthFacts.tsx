@@ -24,7 +24,9 @@ export function FtthFacts({ftth}: {ftth: FtthData}) {
       <FactRow
         label={t('fields.ftth.ctoId')}
         value={joinFacts(box?.label, portLabel)}
-        onPress={box && (() => navigation.navigate('Map', {featureId: box.id}))}
+        onPress={
+          box && (() => navigation.navigate('SplitterBox', {featureId: box.id}))
+        }
       />
       <FactRow
         label={t('fields.ftth.onuSerial')}
