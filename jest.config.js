@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 /** Dependencies published only as ES modules, which Jest must transform. */
 const ESM_PACKAGES = [
   '@noble',
@@ -47,6 +49,8 @@ function ignoreAllExcept(packageNames) {
 
 module.exports = {
   testTimeout: 30000,
+  // Jest's default leaves a two-core machine with a single worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       // *.test.ts: domain, server, sync and other code without React Native.
