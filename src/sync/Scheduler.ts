@@ -31,6 +31,12 @@ export class Scheduler {
     });
   }
 
+  /** Schedules the first round, also in the background. */
+  start(isForeground: boolean, delayMs: number): void {
+    this.isForeground = isForeground;
+    this.scheduleRound(delayMs);
+  }
+
   /** Resolves with a round that starts after this call, even offline or in a backoff. */
   syncNow(): Promise<Outcome<void>> {
     this.nextRound ??= this.roundLock.runExclusive(async () => {

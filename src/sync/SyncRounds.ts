@@ -5,7 +5,7 @@ import {roundFinished, roundStarted} from '../store/syncSlice';
 import {evictExpiredRecords} from './cache/evictExpiredRecords';
 import {CorruptCacheError} from './cache/ValueStore';
 import {toStorageFailure} from './createClosableStorage';
-import {pullPages} from './pull';
+import {pullPages, type PageRequest} from './pull';
 import {pushQueue} from './push';
 import {Scheduler} from './Scheduler';
 import type {SyncContext} from './SyncContext';
@@ -30,7 +30,11 @@ export class SyncRounds {
   private hasCompletedRound = false;
   private cacheReset?: Promise<void>;
 
-  constructor(private readonly context: SyncContext) {
+  /** `firstPageRequest` is a prefetch for the first round. */
+  constructor(
+    private readonly context: SyncContext,
+    private firstPageRequest?: PageRequest,
+  ) {
     this.scheduler = new Scheduler(context.environment, async () => {
       context.dispatch(roundStarted());
       const outcome = await this.runRound()
@@ -70,6 +74,8 @@ export class SyncRounds {
   }
 
   private async runRound(): Promise<Outcome<void>> {
+    const {firstPageRequest} = this;
+    this.firstPageRequest = undefined;
     const attemptedIds = new Set<string>();
     const push = () => pushQueue(this.context, attemptedIds);
 
@@ -80,7 +86,7 @@ export class SyncRounds {
     for (const task of [...this.tasks]) {
       await task().catch(this.handleStorageError).catch(reportDefect);
     }
-    const lastPage = await pullPages(this.context, push);
+    const lastPage = await pullPages(this.context, push, firstPageRequest);
     if (!lastPage.ok) {
       return lastPage;
     }

@@ -16,23 +16,30 @@ import {
 } from './observeQuery';
 import {openLocalData} from './openLocalData';
 import type {PendingChange} from './outbox/PendingChange';
+import {requestPage} from './pull';
 import {ServerClient} from './ServerClient';
-import {getSessionKeys, type Session} from './session';
+import {getSessionKeys, loadCipher, saveSession, type Session} from './session';
 import type {SyncContext} from './SyncContext';
 import {SyncRounds, type SyncTask} from './SyncRounds';
+
+/** At launch, the first screen reads the cache before a round takes the thread and storage. */
+export const LAUNCH_SYNC_DELAY_MS = 250;
 
 interface WorkspaceOptions {
   environment: SyncEnvironment;
   store: AppStore;
   session: Session;
   token: string;
+  /** True when `session` and `token` are new, and so must be stored first. */
+  isSignIn: boolean;
   onUnauthorized(): void;
 }
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 
 export async function openWorkspace(options: WorkspaceOptions) {
-  const {environment, store, session, token, onUnauthorized} = options;
+  const {environment, store, session, token, isSignIn, onUnauthorized} =
+    options;
   let isClosed = false;
   const keys = getSessionKeys(session);
   const dispatch: SyncContext['dispatch'] = action => {
@@ -42,14 +49,25 @@ export async function openWorkspace(options: WorkspaceOptions) {
   };
   const storage = createClosableStorage(environment.storage, () => isClosed);
   const localContext = {environment, keys, storage, dispatch};
-  const {replica, ...values} = await openLocalData(localContext, session);
   const server = new ServerClient(
     environment.api,
     {serverUrl: session.serverUrl, token},
     {isClosed: () => isClosed, onUnauthorized},
   );
+
+  // The operator's jobs download while the keystore and storage are prepared.
+  const firstPageRequest = isSignIn ? requestPage(server, null, []) : undefined;
+  const cipher = loadCipher(environment, keys);
+  if (isSignIn) {
+    await Promise.all([cipher, saveSession(environment, session, token)]);
+  }
+  const {replica, ...values} = await openLocalData(
+    localContext,
+    session,
+    cipher,
+  );
   const context: SyncContext = {...localContext, replica, server};
-  const rounds = new SyncRounds(context);
+  const rounds = new SyncRounds(context, firstPageRequest);
   const {scheduler} = rounds;
 
   /** An authenticated call with no push before it and no pull after it. */
@@ -62,6 +80,8 @@ export async function openWorkspace(options: WorkspaceOptions) {
     ...createOnlineActions(context, rounds),
     changeActions: createChangeActions(context, rounds),
     request,
+    startSync: (isForeground: boolean) =>
+      scheduler.start(isForeground, isSignIn ? 0 : LAUNCH_SYNC_DELAY_MS),
     syncNow: () => scheduler.syncNow(),
     requestSync: () => scheduler.requestSync(),
     setForeground: (isActive: boolean) => scheduler.setForeground(isActive),

@@ -29,7 +29,6 @@ import {
   lastSignInSchema,
   removeServerData,
   removeSession,
-  saveSession,
   sessionSchema,
   type Session,
 } from './session';
@@ -54,18 +53,22 @@ export function createSyncEngine(environment: SyncEnvironment) {
   let isForeground = true;
   let unsubscribeFromNetwork: Unsubscribe | undefined;
 
-  async function openSession(session: Session, token: string) {
+  async function openSession(
+    session: Session,
+    token: string,
+    {isSignIn = false} = {},
+  ) {
     const workspace = await openWorkspace({
       environment,
       store,
       session,
       token,
+      isSignIn,
       onUnauthorized: () => expireSession(token),
     });
     active = {session, token, workspace};
     store.dispatch(sessionOpened(session.profile));
-    workspace.setForeground(isForeground);
-    workspace.requestSync();
+    workspace.startSync(isForeground);
   }
 
   async function closeSession(closure: SessionClosure) {
@@ -143,6 +146,9 @@ export function createSyncEngine(environment: SyncEnvironment) {
 
   async function saveLastSignIn(serverUrl: string, email: string) {
     const text = JSON.stringify({serverUrl, email});
+    if (text === JSON.stringify(store.getState().session.lastSignIn)) {
+      return;
+    }
     store.dispatch(lastSignInChanged({serverUrl, email}));
     // Sign-in proceeds even if the addresses cannot be stored.
     await toOutcome(storage.setMany({[LAST_SIGN_IN_KEY]: text}));
@@ -172,8 +178,7 @@ export function createSyncEngine(environment: SyncEnvironment) {
       return toOutcome(
         sessionLock.runExclusive(async () => {
           await deleteSession({hasExpired: false});
-          await saveSession(environment, {serverUrl, profile}, token);
-          await openSession({serverUrl, profile}, token);
+          await openSession({serverUrl, profile}, token, {isSignIn: true});
         }),
       );
     },

@@ -1,5 +1,4 @@
 /** Loads one operator's cache, queue, drafts and values from storage. */
-import type {SecretStore} from '../device/Device';
 import {
   draftCountChanged,
   outboxLoaded,
@@ -8,7 +7,7 @@ import {
 } from '../store/outboxSlice';
 import {profileChanged} from '../store/sessionSlice';
 import {cacheOpened} from '../store/syncSlice';
-import {createCipher, generateCipherKey} from './cache/cipher';
+import type {Cipher} from './cache/cipher';
 import {RecordCache} from './cache/RecordCache';
 import {Drafts} from './Drafts';
 import {DurableValues} from './DurableValues';
@@ -19,30 +18,23 @@ import type {Session} from './session';
 import {SESSION_KEY} from './storageKeys';
 import type {SyncContext} from './SyncContext';
 
-async function loadCipher(secrets: SecretStore, keyName: string) {
-  let key = await secrets.get(keyName);
-  if (!key) {
-    key = generateCipherKey();
-    await secrets.set(keyName, key);
-  }
-  return createCipher(key);
-}
-
 export async function openLocalData(
   context: Omit<SyncContext, 'replica' | 'server'>,
   session: Session,
+  cipher: Promise<Cipher>,
 ) {
   const {environment, keys, storage, dispatch} = context;
-  const [cipher, storageKeys, storedValues] = await Promise.all([
-    loadCipher(environment.secrets, keys.cipherKeyName),
+  const [cache, storageKeys, storedValues] = await Promise.all([
+    RecordCache.open({storage, keyPrefix: keys.recordPrefix, cipher}),
     storage.getAllKeys(),
     storage.getMany([keys.lastSyncedAtKey]),
   ]);
-  const queueStorage = new QueueStorage(storage, keys.changePrefix, cipher);
-  const [cache, {changes, unreadableCount}] = await Promise.all([
-    RecordCache.open({storage, keyPrefix: keys.recordPrefix, cipher}),
-    queueStorage.load(storageKeys),
-  ]);
+  const queueStorage = new QueueStorage(
+    storage,
+    keys.changePrefix,
+    await cipher,
+  );
+  const {changes, unreadableCount} = await queueStorage.load(storageKeys);
 
   const openValues = (
     keyPrefix: string,

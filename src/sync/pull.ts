@@ -8,20 +8,24 @@ import {
   listResponseRecords,
   toAcceptedWrite,
 } from './acceptWrites';
+import type {Queue} from './outbox/PendingChange';
+import type {ServerClient} from './ServerClient';
 import type {SyncContext} from './SyncContext';
 
 /** As many ids as the `pending` parameter holds. */
 const MAX_PENDING_IDS = 100;
 
-interface PageRequest {
+export interface PageRequest {
   cursor: string | null;
+  /** The changes that the request asks about. */
+  changeIds: string[];
   sentWriteCount: number;
   response: Promise<Outcome<SyncPage>>;
 }
 
 /** The response's `settled` holds those of `changeIds` that the server has applied. */
 export function fetchPage(
-  {server}: SyncContext,
+  {server}: Pick<SyncContext, 'server'>,
   cursor: string | null,
   changeIds: string[],
 ): Promise<Outcome<SyncPage>> {
@@ -32,22 +36,37 @@ export function fetchPage(
   });
 }
 
-function requestPage(context: SyncContext, cursor: string | null): PageRequest {
-  const changeIds = context.replica.queue
+function listPossiblyAppliedIds(queue: Queue): string[] {
+  return queue
     .filter(change => change.isPossiblyApplied)
     .map(change => change.id);
+}
+
+export function requestPage(
+  server: ServerClient,
+  cursor: string | null,
+  queue: Queue,
+): PageRequest {
+  const changeIds = listPossiblyAppliedIds(queue);
   return {
     cursor,
-    sentWriteCount: context.server.sentWriteCount,
-    response: fetchPage(context, cursor, changeIds),
+    changeIds,
+    sentWriteCount: server.sentWriteCount,
+    response: fetchPage({server}, cursor, changeIds),
   };
 }
 
-/** A page that was requested before a write could undo that write on screen. */
+/**
+ * A page that was requested before a write could undo that write on screen,
+ * and one that does not ask about a possibly applied change could show it twice.
+ */
 function isUsable({replica, server}: SyncContext, request: PageRequest) {
   return (
     request.cursor === replica.cache.cursor &&
-    request.sentWriteCount === server.sentWriteCount
+    request.sentWriteCount === server.sentWriteCount &&
+    listPossiblyAppliedIds(replica.queue).every(id =>
+      request.changeIds.includes(id),
+    )
   );
 }
 
@@ -79,26 +98,31 @@ async function storePage(context: SyncContext, page: SyncPage): Promise<void> {
 export async function pullPages(
   context: SyncContext,
   pushAfterPage: () => Promise<Outcome<void>>,
+  firstPageRequest?: PageRequest,
 ): Promise<Outcome<SyncPage>> {
-  let prefetch: PageRequest | undefined;
+  const {server, replica} = context;
+  let prefetch = firstPageRequest;
 
   async function pullNextPage(): Promise<Outcome<SyncPage>> {
     const request =
       prefetch && isUsable(context, prefetch)
         ? prefetch
-        : requestPage(context, context.replica.cache.cursor);
+        : requestPage(server, replica.cache.cursor, replica.queue);
     const page = await request.response;
     if (page.ok) {
       const {hasMore, reset, cursor} = page.value;
       // Parsing the second page must not delay the operator's jobs in the first.
-      prefetch = hasMore && !reset ? requestPage(context, cursor) : undefined;
+      prefetch =
+        hasMore && !reset
+          ? requestPage(server, cursor, replica.queue)
+          : undefined;
       await storePage(context, page.value);
     }
     return page;
   }
 
   while (true) {
-    const page = await context.server.exchangeLock.runExclusive(pullNextPage);
+    const page = await server.exchangeLock.runExclusive(pullNextPage);
     if (!page.ok) {
       return page;
     }

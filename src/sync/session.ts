@@ -7,8 +7,14 @@ import {
   type PermissionGroup,
 } from '../../domain/admin/records';
 import type {RecordReader} from '../../domain/core/RecordReader';
+import {createCipher, generateCipherKey, type Cipher} from './cache/cipher';
 import type {SyncEnvironment} from './environment';
-import {CACHE_PREFIX, getAccountKeys, SESSION_KEY} from './storageKeys';
+import {
+  CACHE_PREFIX,
+  getAccountKeys,
+  SESSION_KEY,
+  type AccountKeys,
+} from './storageKeys';
 
 /** Not checked field by field, so that a new field does not sign everybody out. */
 function createStoredRecordSchema<Item>() {
@@ -38,6 +44,19 @@ export function getSessionKeys({serverUrl, profile}: Session) {
   return getAccountKeys(serverUrl, profile.operator.id);
 }
 
+/** The account's cipher. Its key is generated on first use. */
+export async function loadCipher(
+  {secrets}: SyncEnvironment,
+  {cipherKeyName}: AccountKeys,
+): Promise<Cipher> {
+  let key = await secrets.get(cipherKeyName);
+  if (!key) {
+    key = generateCipherKey();
+    await secrets.set(cipherKeyName, key);
+  }
+  return createCipher(key);
+}
+
 /** The synced records of `profile`, or `profile` itself if they are the same or not pulled yet. */
 export async function refreshProfile(
   profile: Profile,
@@ -58,7 +77,9 @@ export async function refreshProfile(
 export async function removeServerData({storage, transfer}: SyncEnvironment) {
   const keys = await storage.getAllKeys();
   const cacheKeys = keys.filter(key => key.startsWith(CACHE_PREFIX));
-  await storage.removeMany([SESSION_KEY, ...cacheKeys]);
+  if (cacheKeys.length > 0 || keys.includes(SESSION_KEY)) {
+    await storage.removeMany([SESSION_KEY, ...cacheKeys]);
+  }
   await transfer.clearDownloads();
 }
 

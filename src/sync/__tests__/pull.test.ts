@@ -4,6 +4,8 @@ import {createFeasibility} from '../../../domain/feasibility/createFeasibility';
 import {addNote} from '../../../domain/history/addNote';
 import {createStockMove} from '../../../domain/stock/createStockMove';
 import {selectActor} from '../../store/selectors';
+import {MAX_ATTEMPTS} from '../outbox/queueTransitions';
+import {LAUNCH_SYNC_DELAY_MS} from '../Workspace';
 import {
   createScenario,
   customer,
@@ -33,6 +35,16 @@ function suspendWritesAfterRequests(app, requestCount) {
         : new Promise(() => {}),
     );
 }
+
+test('a launch pulls after the delay in which the first screen reads', async () => {
+  const {app} = await createScenario();
+  await app.restart();
+  await app.device.clock.advance(LAUNCH_SYNC_DELAY_MS - 1);
+  expect(app.requestNames).toEqual([]);
+
+  await app.device.clock.advance(1);
+  expect(app.requestNames).toEqual(['pullChanges']);
+});
 
 describe('a first pull', () => {
   test('resumes after the last stored page', async () => {
@@ -70,24 +82,52 @@ describe('a first pull', () => {
     });
   });
 
+  test('requests the first page while it stores the session', async () => {
+    const {app} = await createScenario();
+    await app.signOut();
+    jest
+      .spyOn(app.device.secrets, 'set')
+      .mockReturnValue(new Promise(() => {}));
+    void app.signIn('technician');
+    await flushPromises();
+
+    expect(app.requestNames.at(-1)).toBe('pullChanges');
+  });
+
+  test('settles an errored change together with the first page', async () => {
+    const {app} = await createScenario();
+    await app.save(updateCustomer, nameEdit);
+    await app.syncWithFault('updateCustomer', 'lost_reply', MAX_ATTEMPTS);
+    await app.signOut();
+    await app.signIn('technician');
+    const queuedChanges = app.queue;
+    const setMany = jest.spyOn(app.device.storage, 'setMany');
+    await app.sync();
+
+    expect(queuedChanges).toMatchObject([{status: 'error'}]);
+    expect(Object.keys(setMany.mock.calls[0][0])).toContainEqual(
+      expect.stringContaining(queuedChanges[0].id),
+    );
+  });
+
   test('stores the first page before it requests the second', async () => {
+    const {openApp} = await createScenario({pageRowCount: 30});
+    const app = await openApp('office');
+    suspendWritesAfterRequests(app, 0);
+    void app.sync();
+    await flushPromises();
+
+    expect(app.requestNames).toEqual([]);
+  });
+
+  test('requests the third page while it stores the second', async () => {
     const {openApp} = await createScenario({pageRowCount: 30});
     const app = await openApp('office');
     suspendWritesAfterRequests(app, 1);
     void app.sync();
     await flushPromises();
 
-    expect(app.requestNames).toHaveLength(1);
-  });
-
-  test('requests the third page while it stores the second', async () => {
-    const {openApp} = await createScenario({pageRowCount: 30});
-    const app = await openApp('office');
-    suspendWritesAfterRequests(app, 2);
-    void app.sync();
-    await flushPromises();
-
-    expect(app.requestNames).toHaveLength(3);
+    expect(app.requestNames).toHaveLength(2);
   });
 
   test('pushes between pages', async () => {
@@ -105,7 +145,8 @@ describe('a first pull', () => {
     resume();
     await round;
 
-    expect(app.requestNames.slice(0, 3)).toEqual([
+    expect(app.requestNames.slice(0, 4)).toEqual([
+      'pullChanges',
       'pullChanges',
       'createFeasibility',
       'pullChanges',

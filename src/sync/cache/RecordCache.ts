@@ -15,6 +15,7 @@ import type {
 import {createId} from '../../../domain/core/ids';
 import type {RemovedIds, Shard} from '../../../domain/sync/endpoints';
 import {SYNCED_COLLECTIONS} from '../../../domain/sync/workingSet';
+import type {Cipher} from './cipher';
 import {CollectionView} from './CollectionView';
 import {createLocalReader} from './createLocalReader';
 import type {JournalEntry} from './JournalSegment';
@@ -89,10 +90,16 @@ export class RecordCache {
     };
   }
 
-  static async open(options: CacheOptions): Promise<RecordCache> {
+  /** Reads the manifest while `options.cipher` loads. */
+  static async open(
+    options: Omit<CacheOptions, 'cipher'> & {cipher: Promise<Cipher>},
+  ): Promise<RecordCache> {
     const key = `${options.keyPrefix}manifest`;
-    const values = await options.storage.getMany([key]);
-    return new RecordCache(options, parseManifest(values[key]));
+    const [values, cipher] = await Promise.all([
+      options.storage.getMany([key]),
+      options.cipher,
+    ]);
+    return new RecordCache({...options, cipher}, parseManifest(values[key]));
   }
 
   get cursor(): string | null {

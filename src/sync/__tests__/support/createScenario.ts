@@ -78,7 +78,7 @@ export async function createScenario({pageRowCount = 5000} = {}) {
   const server = new MemoryServer({records, pageRowCount, getTime});
   const {database} = server;
 
-  /** A new device that has signed in and not pulled yet. */
+  /** A new device that has signed in. Its first page is requested but not stored. */
   async function openApp(role: DemoRole) {
     const newApp = new TestApp(server);
     await newApp.restart();

@@ -26,7 +26,7 @@ function createFixture() {
     removeMany: async keys => keys.forEach(key => values.delete(key)),
     getAllKeys: async () => [...values.keys()],
   };
-  const cipher = createCipher(generateCipherKey());
+  const cipher = Promise.resolve(createCipher(generateCipherKey()));
   return {
     values,
     storage,
