@@ -17,7 +17,7 @@ import type {
   RecordCache,
   RecordOverlay,
 } from './cache/RecordCache';
-import {BaseChain} from './outbox/BaseChain';
+import {BaseChain, type AcceptedWrite} from './outbox/BaseChain';
 import {
   createOverlay,
   EMPTY_OVERLAY,
@@ -41,6 +41,8 @@ interface ReplicaOptions {
 
 interface ReplicaUpdate {
   editQueue?(queue: Queue): Queue;
+  /** Their changes leave the queue, and the bases of the others move. */
+  acceptedWrites?: AcceptedWrite[];
   records?: CacheUpdate;
   /** Further storage entries for the same transaction. */
   extraEntries?: Record<string, string>;
@@ -54,7 +56,7 @@ function hasUnlistedChanges({reset, shards, removed}: CacheUpdate): boolean {
 }
 
 export class Replica {
-  readonly baseChain = new BaseChain();
+  baseChain = new BaseChain();
   private overlay = EMPTY_OVERLAY;
   private readonly lock = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
@@ -111,10 +113,24 @@ export class Replica {
   }
 
   /** Stores `update` atomically, then brings the profile and the overlay up to date. */
-  update({editQueue, records, extraEntries}: ReplicaUpdate): Promise<void> {
+  update({
+    editQueue,
+    acceptedWrites = [],
+    records,
+    extraEntries,
+  }: ReplicaUpdate): Promise<void> {
     return this.lock.runExclusive(async () => {
       const {storage, queueStorage} = this.options;
-      const queue = editQueue?.(this.queue) ?? this.queue;
+      let {baseChain} = this;
+      let queue = editQueue?.(this.queue) ?? this.queue;
+      if (acceptedWrites.length > 0) {
+        baseChain = baseChain.addAcceptedWrites(acceptedWrites);
+        queue = queue
+          .filter(
+            ({id}) => !acceptedWrites.some(write => write.changeId === id),
+          )
+          .map(change => baseChain.advanceChange(change));
+      }
       const entries = {
         ...extraEntries,
         ...queueStorage.encodeDifference(this.queue, queue),
@@ -124,6 +140,7 @@ export class Replica {
       } else if (Object.keys(entries).length > 0) {
         await storage.setMany(entries);
       }
+      this.baseChain = baseChain;
 
       const isEveryLayerStale =
         records && ((await this.syncProfile()) || hasUnlistedChanges(records));

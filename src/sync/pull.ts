@@ -3,11 +3,7 @@ import {buildRecordSet, flattenRecordSet} from '../../domain/core/collections';
 import {pullChanges, type SyncPage} from '../../domain/sync/endpoints';
 import type {Outcome} from '../api/failures';
 import {pullCompleted, pullProgressed} from '../store/syncSlice';
-import {
-  dequeueAcceptedWrites,
-  listResponseRecords,
-  toAcceptedWrite,
-} from './acceptWrites';
+import {listResponseRecords, toAcceptedWrite} from './acceptWrites';
 import type {Queue} from './outbox/PendingChange';
 import type {ServerClient} from './ServerClient';
 import type {SyncContext} from './SyncContext';
@@ -83,7 +79,7 @@ async function storePage(context: SyncContext, page: SyncPage): Promise<void> {
   ]);
   const syncedAt = new Date(environment.clock.now()).toISOString();
   await replica.update({
-    editQueue: queue => dequeueAcceptedWrites(replica, queue, settledWrites),
+    acceptedWrites: settledWrites,
     records: {...page, changed},
     extraEntries: page.hasMore ? {} : {[keys.lastSyncedAtKey]: syncedAt},
   });

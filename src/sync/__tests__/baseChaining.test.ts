@@ -147,3 +147,20 @@ describe("another operator's edit still conflicts", () => {
     expect(app.queue).toMatchObject([{status: 'conflict'}]);
   });
 });
+
+test('a response that cannot be stored moves no base', async () => {
+  const {app} = await createScenario();
+  await app.save(updateCustomer, nameEdit);
+  app.chooseFault = () => {
+    app.device.storage.isFull = true;
+    return undefined;
+  };
+  await app.sync();
+  app.device.storage.isFull = false;
+  await app.save(updateCustomer, addressEdit);
+
+  expect(app.queue.map(change => change.baseUpdatedAt)).toEqual([
+    customer.updatedAt,
+    customer.updatedAt,
+  ]);
+});

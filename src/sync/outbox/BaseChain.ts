@@ -4,32 +4,48 @@
  * else edited the record in between, so every other local base B becomes V.
  * A version from a pull never moves a base.
  */
-import type {RecordKey} from '../../../domain/core/collections';
-import type {RecordVersions} from '../../../domain/core/defineWrite';
+import {
+  toRecordKey,
+  type CollectionName,
+  type RecordKey,
+} from '../../../domain/core/collections';
+import type {WriteResponse} from '../../../domain/core/defineWrite';
 import {
   getTargetKey,
   UNSYNCED_VERSION,
   type PendingChange,
 } from './PendingChange';
 
-export class BaseChain {
-  /** Also serves forms that were opened before the write was accepted. */
-  private readonly successors = new Map<string, string>();
+/** A write of this device that the server has applied. */
+export interface AcceptedWrite {
+  changeId: string;
+  collection: CollectionName;
+  targetId: string;
+  baseUpdatedAt: string | null;
+  response: WriteResponse;
+}
 
-  /** Records that the write sent with `targetBase` produced `versions`. */
-  addAcceptedWrite(
-    targetKey: RecordKey,
-    targetBase: string | null,
-    versions: RecordVersions,
-  ): void {
-    for (const [key, version] of Object.entries(versions)) {
-      // Any other record in `versions` was created by the write.
-      const base =
-        key === targetKey && targetBase ? targetBase : UNSYNCED_VERSION;
-      if (version && version > base) {
-        this.successors.set(`${key}@${base}`, version);
+/** Immutable. It also serves forms that were opened before a write was accepted. */
+export class BaseChain {
+  constructor(
+    private readonly successors: ReadonlyMap<string, string> = new Map(),
+  ) {}
+
+  /** The chain with the versions that `writes` produced. */
+  addAcceptedWrites(writes: readonly AcceptedWrite[]): BaseChain {
+    const successors = new Map(this.successors);
+    for (const {collection, targetId, baseUpdatedAt, response} of writes) {
+      const targetKey = toRecordKey(collection, targetId);
+      for (const [key, version] of Object.entries(response.versions)) {
+        // Any other record in `versions` was created by the write.
+        const base =
+          key === targetKey && baseUpdatedAt ? baseUpdatedAt : UNSYNCED_VERSION;
+        if (version && version > base) {
+          successors.set(`${key}@${base}`, version);
+        }
       }
     }
+    return new BaseChain(successors);
   }
 
   advanceBase(key: RecordKey, base: string): string {
