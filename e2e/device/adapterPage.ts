@@ -21,19 +21,22 @@ export async function bundleScript(
 }
 
 const ADAPTERS_SOURCE = `
+  import {createKeyValueStorage} from '../../src/device/browser/createKeyValueStorage';
   import {createLockedStorage} from '../../src/device/browser/createLockedStorage';
+  import {createSecretStore} from '../../src/device/browser/createSecretStore';
   import {fileStore} from '../../src/device/browser/fileStore';
   import {fileTransfer} from '../../src/device/browser/fileTransfer';
   import {photoPicker} from '../../src/device/browser/pickers';
-  import {secretStore} from '../../src/device/browser/secretStore';
   import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
+  window.createAsyncStorage = createAsyncStorage;
+  window.createKeyValueStorage = createKeyValueStorage;
   window.device = {
-    ...createLockedStorage(createAsyncStorage('test')),
+    ...createLockedStorage(createKeyValueStorage('test')),
     files: fileStore,
     transfer: fileTransfer,
     photos: photoPicker,
-    secrets: secretStore,
+    secrets: createSecretStore(),
   };
 `;
 

@@ -1,9 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Device} from '../Device';
 import {createClipboard} from '../shared/createClipboard';
+import {createKeyValueStorage} from './createKeyValueStorage';
 import {createLockedStorage} from './createLockedStorage';
 import {createMapView} from './createMapView';
 import {createNotifications} from './createNotifications';
+import {createSecretStore} from './createSecretStore';
 import {DatePicker, TimePicker} from './DateTimeInput';
 import {fileStore} from './fileStore';
 import {fileTransfer} from './fileTransfer';
@@ -13,7 +15,6 @@ import {networkMonitor} from './networkMonitor';
 import {declareLanguage, warnBeforeUnload} from './page';
 import {PdfView} from './PdfView';
 import {documentPicker, photoPicker} from './pickers';
-import {secretStore} from './secretStore';
 import {shareFile} from './shareFile';
 import {SignaturePad} from './SignaturePad';
 
@@ -24,12 +25,11 @@ export interface BrowserSettings {
 export function createBrowserDevice({
   googleMapsApiKey,
 }: BrowserSettings): Device {
-  // IndexedDB orders transactions itself, and runs consecutive reads concurrently.
   const {storage, instanceLock} = createLockedStorage(
-    createAsyncStorage('lastspan'),
+    createKeyValueStorage('lastspan'),
   );
   return {
-    secrets: secretStore,
+    secrets: createSecretStore(),
     storage,
     instanceLock,
     serverAddress: {kind: 'fixed', url: window.location.origin},
