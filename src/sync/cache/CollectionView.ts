@@ -1,11 +1,51 @@
 import type {AnyRecord} from '../../../domain/core/collections';
 import {createTimeSlicer} from './createTimeSlicer';
+import type {JournalEntry} from './JournalSegment';
 import type {SearchOptions} from './LocalReader';
 import {memoizeAsync} from './memoizeAsync';
 import {searchCollection} from './searchCollection';
-import type {AnySummary} from './ShardIndex';
+import type {AnySummary, ShardIndex} from './ShardIndex';
 import type {StoredCollection} from './StoredCollection';
 import type {StoredShard} from './StoredShard';
+
+type Overrides = ReadonlyMap<string, AnyRecord | null>;
+
+function listRecords(overrides: Overrides): AnyRecord[] {
+  return [...overrides.values()].filter(record => record !== null);
+}
+
+/** Reads the indexes of `shards` together, then maps one shard at a time, in time slices. */
+async function mapShards<Value>(
+  shards: readonly StoredShard[],
+  mapShard: (shard: StoredShard, index: ShardIndex) => Value | Promise<Value>,
+): Promise<Value[]> {
+  await Promise.all(shards.map(shard => shard.loadIndex()));
+  const yieldIfDue = createTimeSlicer();
+  const values: Value[] = [];
+  for (const shard of shards) {
+    values.push(await mapShard(shard, await shard.loadIndex()));
+    await yieldIfDue();
+  }
+  return values;
+}
+
+/** Locating the few overrides is cheaper than hashing the id of every row. */
+function findOverriddenRows(
+  index: ShardIndex,
+  overrides: JournalEntry[] = [],
+): number[] {
+  return overrides
+    .map(([id]) => index.findRowIndex(id))
+    .filter(rowIndex => rowIndex >= 0);
+}
+
+function omitRows<Row>(rows: Row[], rowIndexes: number[]): Row[] {
+  const remainingRows = rows.slice();
+  for (const rowIndex of rowIndexes.sort((left, right) => right - left)) {
+    remainingRows.splice(rowIndex, 1);
+  }
+  return remainingRows;
+}
 
 /** Queries one state of a stored collection with pending records laid over it. */
 export class CollectionView {
@@ -28,22 +68,32 @@ export class CollectionView {
     if (this.pendingRecords.has(id) || journal.has(id)) {
       return this.pendingRecords.get(id) ?? journal.get(id) ?? undefined;
     }
-    const row = await this.findRow(id);
-    return row && (await row.shard.loadRecords([row.rowIndex]))[0];
+    const shard = this.collection.findShard(id);
+    const rowIndex = shard ? (await shard.loadIndex()).findRowIndex(id) : -1;
+    return rowIndex >= 0
+      ? (await shard?.loadRecords([rowIndex]))?.[0]
+      : undefined;
   }
 
-  find(field: string, value: unknown): Promise<AnyRecord[]> {
-    return this.select(
-      async shard => {
-        const index = await shard.loadIndex();
-        const overrides = await this.loadOverrides();
-        const rowIndexes = index
-          .findRowIndexes(field, value)
-          .filter(rowIndex => !overrides.has(index.ids.get(rowIndex)));
-        return shard.loadRecords(rowIndexes);
-      },
-      record => record[field] === value,
+  async find(field: string, value: unknown): Promise<AnyRecord[]> {
+    const {shards} = this.collection;
+    const [overrides, isCandidate] = await Promise.all([
+      this.loadOverrides(),
+      Promise.all(shards.map(shard => shard.mayContain(field, value))),
+    ]);
+    const storedRecords = await mapShards(
+      shards.filter((_, shardIndex) => isCandidate[shardIndex]),
+      (shard, index) =>
+        shard.loadRecords(
+          index
+            .findRowIndexes(field, value)
+            .filter(rowIndex => !overrides.has(index.ids.get(rowIndex))),
+        ),
     );
+    return [
+      ...storedRecords.flat(),
+      ...listRecords(overrides).filter(record => record[field] === value),
+    ];
   }
 
   readonly list = memoizeAsync(() =>
@@ -55,17 +105,20 @@ export class CollectionView {
   );
 
   readonly count = memoizeAsync(async () => {
-    let count = this.collection.shards.reduce(
+    const {shards} = this.collection;
+    const overrides = await this.loadOverrides();
+    const overridesByShard = this.collection.groupByShard(overrides);
+    const overriddenRows = await mapShards(
+      shards.filter(shard => overridesByShard.get(shard)?.length),
+      (shard, index) => findOverriddenRows(index, overridesByShard.get(shard)),
+    );
+    const storedCount = shards.reduce(
       (sum, shard) => sum + shard.descriptor.rowCount,
       0,
     );
-    await Promise.all(
-      Array.from(await this.loadOverrides(), async ([id, record]) => {
-        const row = await this.findRow(id);
-        count += (record ? 1 : 0) - (row ? 1 : 0);
-      }),
+    return (
+      storedCount - overriddenRows.flat().length + listRecords(overrides).length
     );
-    return count;
   });
 
   async search(options: SearchOptions<AnySummary>): Promise<AnyRecord[]> {
@@ -76,51 +129,23 @@ export class CollectionView {
     );
   }
 
-  private async findRow(id: string) {
-    const shard = this.collection.findShard(id);
-    const rowIndex = shard ? (await shard.loadIndex()).findRowIndex(id) : -1;
-    return shard && rowIndex >= 0 ? {shard, rowIndex} : undefined;
-  }
-
   /** `listRows` yields every row of a shard, in row order. */
   private async selectAll<Row extends AnySummary>(
     listRows: (shard: StoredShard) => Promise<Row[]>,
   ): Promise<(Row | AnyRecord)[]> {
-    const overridesByShard = this.collection.groupByShard(
-      await this.loadOverrides(),
+    const overrides = await this.loadOverrides();
+    const overridesByShard = this.collection.groupByShard(overrides);
+    const storedRows = await mapShards(
+      this.collection.shards,
+      async (shard, index) =>
+        omitRows(
+          await listRows(shard),
+          findOverriddenRows(index, overridesByShard.get(shard)),
+        ),
     );
-    return this.select(async shard => {
-      const index = await shard.loadIndex();
-      // Locating the few overrides is cheaper than hashing the id of every row.
-      const overriddenRows = new Set(
-        overridesByShard.get(shard)?.map(([id]) => index.findRowIndex(id)),
-      );
-      const rows = await listRows(shard);
-      return rows.filter((_, rowIndex) => !overriddenRows.has(rowIndex));
-    });
-  }
-
-  /** Joins the rows of `selectRows`, which omits overridden ones, with the overrides that `isSelected` accepts. */
-  private async select<Row extends AnySummary>(
-    selectRows: (shard: StoredShard) => Promise<Row[]>,
-    isSelected: (record: AnyRecord) => boolean = () => true,
-  ): Promise<(Row | AnyRecord)[]> {
-    const {shards} = this.collection;
-    const [overrides] = await Promise.all([
-      this.loadOverrides(),
-      ...shards.map(shard => shard.loadIndex()),
-    ]);
-    const yieldIfDue = createTimeSlicer();
-    const selected: (Row | AnyRecord)[] = [];
-    for (const shard of shards) {
-      selected.push(...(await selectRows(shard)));
-      await yieldIfDue();
-    }
-    for (const record of overrides.values()) {
-      if (record && isSelected(record)) {
-        selected.push(record);
-      }
-    }
-    return selected;
+    return ([] as (Row | AnyRecord)[]).concat(
+      ...storedRows,
+      listRecords(overrides),
+    );
   }
 }

@@ -19,6 +19,10 @@ export class DelimitedText {
     );
   }
 
+  listItems(): string[] {
+    return this.text.split(this.separator, this.length);
+  }
+
   /** The first index at or after `startIndex` whose item contains `substring`, or -1. */
   findIndex(substring: string, startIndex = 0): number {
     if (startIndex >= this.length) {

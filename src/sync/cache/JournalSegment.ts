@@ -20,6 +20,23 @@ export interface SegmentDescriptor {
 /** A UTF-16 code unit takes up to three bytes, which encryption doubles. */
 const MAX_SEGMENT_LENGTH = MAX_VALUE_BYTES / 6 - 100;
 
+/** Index ranges of `texts` that each fit a segment or hold a single text. */
+function splitByLength(texts: string[]): [start: number, end: number][] {
+  const ranges: [number, number][] = [];
+  let start = 0;
+  let length = 0;
+  texts.forEach((text, index) => {
+    length += text.length + 1;
+    const nextText = texts[index + 1];
+    if (!nextText || length + nextText.length > MAX_SEGMENT_LENGTH) {
+      ranges.push([start, index + 1]);
+      start = index + 1;
+      length = 0;
+    }
+  });
+  return ranges;
+}
+
 /** Changes stored beside the shards, so that a delta rewrites no shard. */
 export class JournalSegment {
   constructor(
@@ -35,28 +52,17 @@ export class JournalSegment {
     collection: CollectionName,
     entries: JournalEntry[],
   ): JournalSegment[] {
-    if (entries.length === 0) {
-      return [];
-    }
-    const text = JSON.stringify(entries);
-    if (text.length > MAX_SEGMENT_LENGTH && entries.length > 1) {
-      const middleIndex = Math.floor(entries.length / 2);
-      return [
-        entries.slice(0, middleIndex),
-        entries.slice(middleIndex),
-      ].flatMap(half =>
-        JournalSegment.createAll(store, batch, collection, half),
-      );
-    }
     const isSecret = getCollection(collection).secretFields !== undefined;
-    const valueId = store.add(batch, text, {isSecret});
-    return [
-      new JournalSegment(
+    const texts = entries.map(entry => JSON.stringify(entry));
+    return splitByLength(texts).map(([start, end]) => {
+      const text = `[${texts.slice(start, end).join(',')}]`;
+      const valueId = store.add(batch, text, {isSecret});
+      return new JournalSegment(
         store,
-        {valueId, entryCount: entries.length, isSecret},
-        entries,
-      ),
-    ];
+        {valueId, entryCount: end - start, isSecret},
+        entries.slice(start, end),
+      );
+    });
   }
 
   readonly loadEntries = memoizeAsync(async (): Promise<JournalEntry[]> => {

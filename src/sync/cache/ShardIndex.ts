@@ -6,6 +6,9 @@ import {DelimitedText} from './DelimitedText';
 
 export type AnySummary = {id: string; [field: string]: unknown};
 
+/** Mapping every id of a shard costs about as much as this many scans of them. */
+const MAX_ID_SCANS = 16;
+
 /** Reads the `index` text of a shard, parsing each column on first use. */
 export class ShardIndex {
   readonly layout: ShardLayout;
@@ -13,10 +16,11 @@ export class ShardIndex {
   readonly ids: DelimitedText;
   private readonly columnTexts: string[];
   private readonly columns: unknown[][] = [];
-  private readonly rowIndexesById = new Map<string, number>();
+  private rowIndexesById: Map<string, number> | undefined;
+  private idScanCount = 0;
   private summaries: AnySummary[] | undefined;
 
-  constructor(text: string, private readonly rowCount: number) {
+  constructor(text: string, rowCount: number) {
     const [layout = '', ids = '', searchKeys = '', ...columnTexts] =
       text.split('\n');
     this.layout = JSON.parse(layout);
@@ -27,20 +31,26 @@ export class ShardIndex {
 
   /** The row that holds `id`, or -1. */
   findRowIndex(id: string): number {
-    let rowIndex = this.rowIndexesById.get(id);
-    if (rowIndex === undefined) {
-      const candidate = this.ids.findIndex(id);
-      rowIndex =
-        candidate >= 0 && this.ids.get(candidate) === id ? candidate : -1;
-      this.rowIndexesById.set(id, rowIndex);
+    if (this.idScanCount < MAX_ID_SCANS) {
+      this.idScanCount++;
+      const rowIndex = this.ids.findIndex(id);
+      return rowIndex >= 0 && this.ids.get(rowIndex) === id ? rowIndex : -1;
     }
-    return rowIndex;
+    this.rowIndexesById ??= new Map(
+      this.ids.listItems().map((rowId, rowIndex) => [rowId, rowIndex]),
+    );
+    return this.rowIndexesById.get(id) ?? -1;
+  }
+
+  /** The value of summary field `field` in each row. */
+  listValues(field: string): unknown[] {
+    return this.getColumn(this.layout.summaryFields.indexOf(field));
   }
 
   /** The rows whose summary field `field` equals `value`. */
   findRowIndexes(field: string, value: unknown): number[] {
     const columnIndex = this.layout.summaryFields.indexOf(field);
-    // Most shards lack the value, and a text scan is cheaper than parsing.
+    // A text scan is cheaper than parsing a column that lacks the value.
     if (!this.columnTexts[columnIndex]?.includes(JSON.stringify(value))) {
       return [];
     }
@@ -71,10 +81,23 @@ export class ShardIndex {
   }
 
   listSummaries(): AnySummary[] {
-    this.summaries ??= Array.from({length: this.rowCount}, (_, rowIndex) =>
-      this.createSummary(rowIndex),
-    );
-    return this.summaries;
+    return (this.summaries ??= this.createSummaries());
+  }
+
+  /** Copying a template and filling it by column takes half the time of `createSummary` per row. */
+  private createSummaries(): AnySummary[] {
+    const {summaryFields} = this.layout;
+    const template = this.createSummary(0);
+    const summaries = this.ids
+      .listItems()
+      .map((id): AnySummary => ({...template, id}));
+    summaryFields.forEach((field, columnIndex) => {
+      const column = this.getColumn(columnIndex);
+      summaries.forEach((summary, rowIndex) => {
+        summary[field] = column[rowIndex];
+      });
+    });
+    return summaries;
   }
 
   private getColumn(columnIndex: number): unknown[] {

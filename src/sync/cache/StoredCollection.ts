@@ -89,20 +89,17 @@ export class StoredCollection {
     return entriesByShard;
   }
 
-  /** The state after `shards` and `entries`, whose values are added to `batch`. */
+  /** The state after `shards` and `entries`. The values of `entries` are added to `batch`. */
   append(
     batch: Record<string, string>,
-    shards: Shard[],
+    shards: StoredShard[],
     entries: JournalEntry[],
   ): StoredCollection {
     const {store, name} = this;
     return new StoredCollection(
       store,
       name,
-      [
-        ...this.shards,
-        ...shards.map(shard => StoredShard.create(store, batch, shard)),
-      ],
+      [...this.shards, ...shards],
       [
         ...this.segments,
         ...JournalSegment.createAll(store, batch, name, entries),
@@ -163,14 +160,9 @@ export class StoredCollection {
         shards.push(shard);
         continue;
       }
+      const mergedShards = await this.mergeEntries(shard, entries);
       await yieldIfDue();
-      const batch = {};
-      shards.push(
-        ...(await this.mergeEntries(shard, entries)).map(encoded =>
-          StoredShard.create(this.store, batch, encoded),
-        ),
-      );
-      await this.store.write(batch);
+      shards.push(...(await StoredShard.writeAll(this.store, mergedShards)));
     }
     return new StoredCollection(this.store, this.name, shards);
   }

@@ -2,6 +2,11 @@ import type {AnyRecord} from '../../../domain/core/collections';
 import type {ShardRow} from '../../../domain/sync/encodeShards';
 import type {Shard} from '../../../domain/sync/endpoints';
 import {DelimitedText} from './DelimitedText';
+import {
+  encodeFingerprints,
+  mayContainValue,
+  type FingerprintsByField,
+} from './fingerprints';
 import {memoizeAsync} from './memoizeAsync';
 import {ShardIndex, type AnySummary} from './ShardIndex';
 import type {ValueStore} from './ValueStore';
@@ -13,6 +18,8 @@ export interface ShardDescriptor {
   indexValueId: number;
   rowsValueId: number;
   secretsValueId: number | null;
+  /** Absent from a shard that version 1.0.0 stored. */
+  fingerprintsValueId?: number;
 }
 
 function assignFields(
@@ -34,13 +41,24 @@ export class StoredShard {
     readonly descriptor: ShardDescriptor,
   ) {}
 
-  /** Adds the values of `shard` to `batch`, which the caller writes. */
-  static create(
+  /** Stores each shard in a transaction of its own, and so in a task of its own. */
+  static async writeAll(
     store: ValueStore,
-    batch: Record<string, string>,
+    shards: Shard[],
+  ): Promise<StoredShard[]> {
+    const storedShards = [];
+    for (const shard of shards) {
+      storedShards.push(await StoredShard.write(store, shard));
+    }
+    return storedShards;
+  }
+
+  private static async write(
+    store: ValueStore,
     shard: Shard,
-  ): StoredShard {
-    return new StoredShard(store, {
+  ): Promise<StoredShard> {
+    const batch = {};
+    const descriptor = {
       lastId: shard.lastId,
       rowCount: shard.rowCount,
       indexValueId: store.add(batch, shard.index),
@@ -49,14 +67,34 @@ export class StoredShard {
         shard.secrets === null
           ? null
           : store.add(batch, shard.secrets, {isSecret: true}),
-    });
+      fingerprintsValueId: store.add(batch, encodeFingerprints(shard)),
+    };
+    await store.write(batch);
+    return new StoredShard(store, descriptor);
   }
 
   listValueIds(): number[] {
-    const {indexValueId, rowsValueId, secretsValueId} = this.descriptor;
-    return [indexValueId, rowsValueId, secretsValueId].filter(
-      id => id !== null,
-    );
+    const {descriptor} = this;
+    return [
+      descriptor.indexValueId,
+      descriptor.rowsValueId,
+      descriptor.secretsValueId,
+      descriptor.fingerprintsValueId,
+    ].filter(id => typeof id === 'number');
+  }
+
+  private readonly loadFingerprints = memoizeAsync(
+    async (): Promise<FingerprintsByField> => {
+      const {fingerprintsValueId} = this.descriptor;
+      return fingerprintsValueId === undefined
+        ? {}
+        : this.store.read(fingerprintsValueId, JSON.parse);
+    },
+  );
+
+  /** False only if no row has `value` in `field`. It does not read the index. */
+  async mayContain(field: string, value: unknown): Promise<boolean> {
+    return mayContainValue(await this.loadFingerprints(), field, value);
   }
 
   readonly loadIndex = memoizeAsync(() => {

@@ -10,9 +10,16 @@ export interface CacheOptions {
 
 export class CorruptCacheError extends Error {}
 
+/** Bounds the text that one storage call returns. */
+const MAX_KEYS_PER_READ = 8;
+
 /** The cache's immutable stored values, each under a sequential id. */
 export class ValueStore {
   private readonly valuePrefix: string;
+  private nextRead?: {
+    keys: string[];
+    texts: Promise<Record<string, string | null>>;
+  };
 
   constructor(
     private readonly options: CacheOptions,
@@ -40,7 +47,7 @@ export class ValueStore {
     {isSecret = false} = {},
   ): Promise<Value> {
     const key = this.valuePrefix + valueId;
-    const {[key]: text} = await this.options.storage.getMany([key]);
+    const text = await this.readText(key);
     if (typeof text !== 'string') {
       throw new CorruptCacheError(`Cache value ${key} is missing`);
     }
@@ -64,5 +71,19 @@ export class ValueStore {
         key => key.startsWith(this.valuePrefix) && !retainedKeys.has(key),
       ),
     );
+  }
+
+  /** Reads that start together share a storage call. */
+  private async readText(key: string) {
+    if (!this.nextRead || this.nextRead.keys.length === MAX_KEYS_PER_READ) {
+      const keys: string[] = [];
+      const texts = Promise.resolve().then(() => {
+        this.nextRead = undefined;
+        return this.options.storage.getMany(keys);
+      });
+      this.nextRead = {keys, texts};
+    }
+    this.nextRead.keys.push(key);
+    return (await this.nextRead.texts)[key];
   }
 }

@@ -32,7 +32,9 @@ class TopHits {
       }
     }
     this.hits.splice(low, 0, hit);
-    this.hits.splice(this.limit);
+    if (this.hits.length > this.limit) {
+      this.hits.pop();
+    }
   }
 }
 
@@ -51,7 +53,7 @@ function getSearchKey(collection: StoredCollection, record: AnyRecord): string {
 export async function searchCollection(
   collection: StoredCollection,
   overrides: ReadonlyMap<string, AnyRecord | null>,
-  {matcher, limit, filter = () => true}: SearchOptions<AnySummary>,
+  {matcher, limit, filter}: SearchOptions<AnySummary>,
 ): Promise<AnyRecord[]> {
   const topHits = new TopHits(limit);
 
@@ -68,8 +70,11 @@ export async function searchCollection(
       if (!topHits.accepts(searchKey)) {
         return;
       }
-      const summary = matcher.matches(searchKey) && index.createSummary(row);
-      if (summary && filter(summary) && !overrides.has(summary.id)) {
+      if (
+        matcher.matches(searchKey) &&
+        (overrides.size === 0 || !overrides.has(index.ids.get(row))) &&
+        (!filter || filter(index.createSummary(row)))
+      ) {
         topHits.insert({
           searchKey,
           loadRecords: () => shard.loadRecords([row]),
@@ -80,7 +85,7 @@ export async function searchCollection(
 
   await Promise.all(collection.shards.map(searchShard));
   for (const record of overrides.values()) {
-    if (record && filter(record)) {
+    if (record && (!filter || filter(record))) {
       const searchKey = getSearchKey(collection, record);
       if (
         topHits.accepts(searchKey) &&

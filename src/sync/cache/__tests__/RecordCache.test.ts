@@ -118,6 +118,9 @@ test('every query agrees with a reference map after commits and restarts', async
         const expected = sortById([...expectedById.values()]);
         const reader = cache.createReader();
         expect(sortById(await reader.list('customers'))).toEqual(expected);
+        expect(sortById(await reader.listSummaries('customers'))).toMatchObject(
+          expected.map(({id, status}) => ({id, status})),
+        );
         expect(await reader.count('customers')).toBe(expected.length);
         expect(
           sortById(
@@ -167,6 +170,57 @@ test('a failed commit changes neither the records nor the cursor', async () => {
   ).rejects.toThrow('Disk full');
   expect(cache.cursor).toBe('first');
   expect(await cache.createReader().count('customers')).toBe(0);
+});
+
+test('a commit that fails after its shards leaves no value behind', async () => {
+  const {openCache, storage, values} = createFixture();
+  const cache = await openCache();
+  storage.setMany
+    .mockImplementationOnce(storage.setMany.getMockImplementation())
+    .mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(
+    cache.commit({shards: createShards('customers', createCustomers(2))}),
+  ).rejects.toThrow('Disk full');
+  expect(values.size).toBe(0);
+});
+
+describe('a lookup by field', () => {
+  const services = [1, 2, 3].map(index => createService(index));
+  const shards = sortById(services).flatMap(service =>
+    createShards('services', [service]),
+  );
+  const findServices = async (openCache, customerId) =>
+    (await openCache())
+      .createReader()
+      .find('services', 'customerId', customerId);
+
+  test('reads no index of a shard that lacks the value', async () => {
+    const {openCache, storage, values} = createFixture();
+    await (await openCache()).commit({shards});
+    await findServices(openCache, services[0].customerId);
+
+    const readTexts = storage.getMany.mock.calls
+      .flat(2)
+      .map(key => values.get(key));
+    expect(shards.filter(({index}) => readTexts.includes(index))).toMatchObject(
+      [{lastId: services[0].id}],
+    );
+  });
+
+  test('finds a row in a shard that was stored without fingerprints', async () => {
+    const {openCache, values} = createFixture();
+    await (await openCache()).commit({shards});
+    const manifest = values.get('cache:manifest');
+    values.set(
+      'cache:manifest',
+      manifest.replace(/,"fingerprintsValueId":\d+/g, ''),
+    );
+
+    expect(await findServices(openCache, services[0].customerId)).toEqual([
+      services[0],
+    ]);
+  });
 });
 
 test('an overlay replaces a record for its own reader only', async () => {
@@ -226,7 +280,7 @@ test('compaction folds a long journal into the shards', async () => {
   });
   await cache.compact();
 
-  expect(values.size).toBe(3);
+  expect(values.size).toBe(4);
   expect(
     sortById(await (await openCache()).createReader().list('customers')),
   ).toEqual(sortById(retained));
