@@ -1,9 +1,9 @@
-import {useLayoutEffect, useState, type ReactNode} from 'react';
-import {I18nextProvider} from 'react-i18next';
+import {useLayoutEffect, type ReactNode} from 'react';
 import type {Language} from '../../domain/admin/records';
 import {useDevice} from '../device/DeviceProvider';
-import {createI18n} from './createI18n';
+import {getTranslation} from './getTranslation';
 import {resolveLanguage} from './languages';
+import {TranslationContext} from './useTranslation';
 
 interface LanguageProviderProps {
   /** Null follows the device. */
@@ -18,12 +18,12 @@ export function LanguageProvider({
   const device = useDevice();
   const language =
     preference ?? resolveLanguage(device.getPreferredLanguages());
-  const [i18n] = useState(() => createI18n(language));
 
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-    device.declareLanguage?.(language);
-  }, [device, i18n, language]);
+  useLayoutEffect(() => device.declareLanguage?.(language), [device, language]);
 
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  return (
+    <TranslationContext value={getTranslation(language)}>
+      {children}
+    </TranslationContext>
+  );
 }

@@ -3,10 +3,10 @@ import {
   type Route,
 } from '@react-navigation/native';
 import {useContext, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {EmptyState} from '../components';
+import {useTranslation} from '../i18n/useTranslation';
 import {assignPanes, isListRoute} from './assignPanes';
 import {useStyles} from './DeskLayout.styles';
 import {

@@ -1,6 +1,6 @@
 import type {FallbackProps} from 'react-error-boundary';
-import {useTranslation} from 'react-i18next';
 import {MessageScreen} from '../components';
+import {useTranslation} from '../i18n/useTranslation';
 
 export function NotFoundScreen() {
   const {t} = useTranslation();

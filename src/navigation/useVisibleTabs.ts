@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import type {IconName} from '../components';
+import {useTranslation} from '../i18n/useTranslation';
 import {TAB_NAMES, type TabName} from './routeParams';
 import {useCanOpen} from './useCanOpen';
 

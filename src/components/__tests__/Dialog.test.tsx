@@ -1,7 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
 import {Modal, Platform} from 'react-native';
-import {createI18n} from '../../i18n/createI18n';
 import {Button} from '../controls/Button';
 import {ConfirmProvider, useConfirm} from '../dialogs/confirmation';
 import {Dialog} from '../dialogs/Dialog';
@@ -29,11 +27,9 @@ function pressButton(name: string) {
 async function openQuestion(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
   render(
-    <I18nextProvider i18n={createI18n('en')}>
-      <ConfirmProvider>
-        <DialogWithQuestion />
-      </ConfirmProvider>
-    </I18nextProvider>,
+    <ConfirmProvider>
+      <DialogWithQuestion />
+    </ConfirmProvider>,
   );
   await pressButton('Delete');
 }

@@ -10,8 +10,6 @@ import {ThemeProvider} from '../../theme/ThemeProvider';
 import {ToastHost} from '../feedback/ToastHost';
 import {useToast} from '../feedback/useToast';
 
-jest.mock('react-i18next', () => ({useTranslation: () => ({})}));
-
 function Hosts({isDialogOpen}: {isDialogOpen: boolean}) {
   return (
     <ThemeProvider preference="light">

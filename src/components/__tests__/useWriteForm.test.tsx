@@ -1,11 +1,9 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
 import {accept, refuse} from '../../../domain/core/result';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
 import {fail} from '../../api/failures';
-import {createI18n} from '../../i18n/createI18n';
 import {
   ConfirmProvider,
   FormError,
@@ -21,7 +19,6 @@ jest.mock('../../store/hooks', () => ({
 }));
 
 const Stack = createStackNavigator();
-const i18n = createI18n('en');
 const onSaved = jest.fn();
 const CUSTOMER = {
   id: '3f1c9a52-7b1e-4c0a-9d55-2a6f0c8e4b17',
@@ -48,17 +45,15 @@ function CustomerForm({customer}) {
 
 function TestApp({customer = CUSTOMER}) {
   return (
-    <I18nextProvider i18n={i18n}>
-      <ConfirmProvider>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{headerShown: false}}>
-            <Stack.Screen name="Form">
-              {() => <CustomerForm customer={customer} />}
-            </Stack.Screen>
-          </Stack.Navigator>
-        </NavigationContainer>
-      </ConfirmProvider>
-    </I18nextProvider>
+    <ConfirmProvider>
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Screen name="Form">
+            {() => <CustomerForm customer={customer} />}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ConfirmProvider>
   );
 }
 

@@ -1,6 +1,6 @@
 import {useContext, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useTheme} from '../../theme/useTheme';
 import {Icon} from '../basics/Icon';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -8,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {ButtonRow} from '../controls/Button';

@@ -8,7 +8,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Tone} from '../../theme/colors';
 import {Text} from '../basics/Text';
 import {Button} from '../controls/Button';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {Failure} from '../../api/failures';
 import {describeProblem} from '../../i18n/describe';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Button} from '../controls/Button';
 import {Notice} from './Notice';
 

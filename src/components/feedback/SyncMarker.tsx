@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CollectionName} from '../../../domain/core/collections';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useChangeStatus, useIsOnline} from '../../store/hooks';
 import {Icon} from '../basics/Icon';

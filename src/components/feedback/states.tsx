@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Tone} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../basics/Icon';

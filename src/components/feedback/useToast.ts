@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import Toast, {type ToastShowParams} from 'react-native-toast-message';
 import type {Failure, Outcome} from '../../api/failures';
 import {describeProblem} from '../../i18n/describe';
+import {useTranslation} from '../../i18n/useTranslation';
 
 const VISIBILITY_MS = {success: 3000, info: 4000, error: 6000};
 

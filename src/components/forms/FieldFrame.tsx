@@ -1,6 +1,6 @@
 import {useContext, useEffect, useRef, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Icon} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Option} from '../controls/Option';
 import {PickerDialog} from '../dialogs/PickerDialog';
 import type {FieldFrameProps} from './FieldFrame';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';

@@ -1,6 +1,6 @@
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {listSuggestions} from '../../../domain/core/suggestions';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Column} from '../basics/layout';
 import {FilterChips} from '../controls/FilterChips';
 import {Input, type InputProps} from './Input';

@@ -1,11 +1,11 @@
 import {fromZonedTime} from 'date-fns-tz';
 import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {dateSchema} from '../../../domain/core/fields';
 import {useDevice} from '../../device/DeviceProvider';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useCompany} from '../../store/hooks';
 import {useTheme} from '../../theme/useTheme';
 import {Row} from '../basics/layout';
@@ -17,10 +17,10 @@ import {useFormField, type FieldProps} from './useFormField';
 const DEFAULT_TIME = '09:00';
 
 function usePickerAppearance() {
-  const {i18n} = useTranslation();
+  const {language} = useTranslation();
   const {colors, isDark, textInput} = useTheme();
   return {
-    locale: i18n.language,
+    locale: language,
     colorScheme: isDark ? 'dark' : 'light',
     textStyle: {
       color: colors.text,

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Button, type ButtonProps} from '../controls/Button';
 import {Dialog} from '../dialogs/Dialog';
 import {Notice} from '../feedback/Notice';

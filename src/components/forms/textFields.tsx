@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Platform, type TextInputProps} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Input, type InputProps} from './Input';
 import {parseNumberText} from './parseNumberText';
 import {useFormField, type FieldProps} from './useFormField';

@@ -6,9 +6,9 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {Failure, Outcome} from '../../api/failures';
 import {describeProblem} from '../../i18n/describe';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useLeaveGuard} from './useLeaveGuard';
 
 export interface AppFormOptions<Values extends FieldValues, Saved> {

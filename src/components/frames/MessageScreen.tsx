@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {displayName} from '../../../app.json';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useIsOnline, useSyncStatus} from '../../store/hooks';
 import {Deferred} from '../basics/Deferred';
 import {

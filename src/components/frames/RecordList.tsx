@@ -7,8 +7,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useIsOnline, useSyncNow, useSyncProgress} from '../../store/hooks';
 import {Column} from '../basics/layout';
 import {Button} from '../controls/Button';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {startTransition, useContext, useEffect, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {HasBackButtonContext} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useIsOnline, useSyncStatus} from '../../store/hooks';
 import {lightTones} from '../../theme/colors';

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {useIsOnline, useSyncProgress} from '../../store/hooks';
 import {Column} from '../basics/layout';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useIsOnline, useSyncStatus} from '../../store/hooks';
 
 /** The sync state in one line, such as "Offline · 2 pending changes · Last synced 09:12". */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Column, ListScreen, MenuCard, MenuRow, Text} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSelectedRouteName} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCompany} from '../../store/hooks';

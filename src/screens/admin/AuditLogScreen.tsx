@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   COLLECTION_NAMES,
   getCollection,
@@ -17,6 +16,7 @@ import {
 } from '../../components';
 import {describeProblem} from '../../i18n/describe';
 import {joinFacts} from '../../i18n/joinFacts';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useActor, useRecordQuery, useRecordsByName} from '../../store/hooks';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {updateCompany} from '../../../domain/admin/companyWrites';
 import {LANGUAGES} from '../../../domain/admin/records';
 import {
@@ -11,6 +10,7 @@ import {
   useWriteForm,
 } from '../../components';
 import {LANGUAGE_NAMES} from '../../i18n/languages';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCompany, useRecordQuery} from '../../store/hooks';
 import {LogoCard} from './components/LogoCard';

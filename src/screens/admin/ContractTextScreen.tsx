@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {updateCompany} from '../../../domain/admin/companyWrites';
 import {
   Card,
@@ -8,6 +7,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCompany} from '../../store/hooks';
 

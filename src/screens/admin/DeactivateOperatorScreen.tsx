@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {deactivateOperator} from '../../../domain/admin/deactivateOperator';
 import {loadHoldings, type Holdings} from '../../../domain/admin/holdings';
 import type {Operator} from '../../../domain/admin/records';
@@ -13,6 +12,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {reactivateOperator} from '../../../domain/admin/operatorWrites';
 import type {Operator} from '../../../domain/admin/records';
 import {
@@ -13,6 +12,7 @@ import {
   MissingRecordScreen,
   useToast,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord, useSubmitWrite} from '../../store/hooks';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   createOperator,
   updateOperator,
@@ -13,6 +12,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useActor, useRecord, useRecordsByName} from '../../store/hooks';

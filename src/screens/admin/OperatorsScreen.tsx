@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {foldText, splitWords} from '../../../domain/core/text';
 import {ListCard, ListScreen, RecordList, SearchField} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecordsByName} from '../../store/hooks';

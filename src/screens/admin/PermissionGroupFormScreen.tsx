@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   createPermissionGroup,
   updatePermissionGroup,
@@ -26,6 +25,7 @@ import {
   useWriteForm,
   type IconName,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermissionGroup, useRecord} from '../../store/hooks';

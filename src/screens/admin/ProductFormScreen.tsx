@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {splitSerials} from '../../../domain/stock/fields';
 import {
   createProduct,
@@ -15,6 +14,7 @@ import {
   TextField,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord} from '../../store/hooks';

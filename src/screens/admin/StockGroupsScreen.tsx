@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListCard, ListScreen, RecordList} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecordQuery, useRecordsByName} from '../../store/hooks';

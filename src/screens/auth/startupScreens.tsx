@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Logo} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSessionActions} from '../../store/hooks';
 import {AuthBackdrop} from './components/AuthBackdrop';
 import {AuthButton, AuthMessage} from './components/authControls';

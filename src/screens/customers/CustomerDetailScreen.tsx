@@ -1,6 +1,6 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
 import {AuditLink} from '../admin/components/AuditLink';

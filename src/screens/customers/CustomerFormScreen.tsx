@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {createCustomer} from '../../../domain/customers/createCustomer';
 import type {Customer} from '../../../domain/customers/records';
 import {updateCustomer} from '../../../domain/customers/updateCustomer';
@@ -11,6 +10,7 @@ import {
   useConfirm,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord, useWorkspace} from '../../store/hooks';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {CUSTOMER_STATUSES} from '../../../domain/customers/records';
 import {ListScreen} from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecordQuery} from '../../store/hooks';

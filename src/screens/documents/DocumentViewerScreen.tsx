@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DOCUMENT_SEND_PERMISSIONS} from '../../../domain/documents/records';
 import {Button, DetailScreen, MissingRecordScreen} from '../../components';
 import {formatRecordNumber} from '../../i18n/describe';
 import {joinFacts} from '../../i18n/joinFacts';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {usePermission} from '../../store/hooks';
 import {EmailDialog} from './components/EmailDialog';

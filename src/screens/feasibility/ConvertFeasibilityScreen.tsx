@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {convertFeasibility} from '../../../domain/feasibility/convertFeasibility';
 import type {Feasibility} from '../../../domain/feasibility/records';
 import {
@@ -11,6 +10,7 @@ import {
   TextField,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord} from '../../store/hooks';

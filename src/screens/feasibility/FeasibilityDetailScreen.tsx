@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../domain/feasibility/records';
 import {toWorkOrder} from '../../../domain/workOrders/workOrder';
 import {DetailScreen, MissingRecordScreen, SyncNotice} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecordOrFetch} from '../../store/hooks';

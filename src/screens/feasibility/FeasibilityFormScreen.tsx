@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../domain/feasibility/records';
 import {
   FormScreen,
@@ -6,6 +5,7 @@ import {
   SectionCard,
   TextField,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
 import {AssigneeField} from '../workOrders/components/AssigneeField';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {toWorkOrder} from '../../../domain/workOrders/workOrder';
 import {MissingRecordScreen} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord, useSubmitWrites} from '../../store/hooks';
 import {prepareSignatureWrite} from '../attachments/capturedSignature';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {getCoordinates, type Coordinates} from '../../../domain/core/geo';
 import {compareText} from '../../../domain/core/text';
 import type {FtthData, Olt} from '../../../domain/ftth/records';
@@ -13,6 +12,7 @@ import {
   TextField,
 } from '../../components';
 import {joinFacts} from '../../i18n/joinFacts';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../store/hooks';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {OLT_VENDORS, type Olt} from '../../../domain/ftth/records';
 import {
   FormScreen,
@@ -7,6 +6,7 @@ import {
   SelectField,
   TextField,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord} from '../../store/hooks';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ListCard, ListScreen, RecordList} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecordsByName} from '../../store/hooks';

@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListScreen, Row} from '../../components';
 import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {
   useCompany,

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   exportCustomers,
   exportInvoices,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import {useDevice} from '../../device/DeviceProvider';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useDownloadFile} from '../../store/hooks';
 
 const EXPORTS = {

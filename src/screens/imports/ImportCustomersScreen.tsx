@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {importCustomers} from '../../../domain/imports/endpoints';
 import {Button} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCanOpen} from '../../navigation/useCanOpen';
 import {useCallEndpoint} from '../../store/hooks';

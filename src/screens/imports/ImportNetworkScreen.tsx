@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {DEFAULT_PORT_COUNT, importMap} from '../../../domain/imports/endpoints';
 import {MAP_FEATURE_KINDS} from '../../../domain/map/records';
 import {Button} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCanOpen} from '../../navigation/useCanOpen';
 import {useCallEndpoint} from '../../store/hooks';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Invoice} from '../../../domain/invoices/records';
 import {isOwed} from '../../../domain/invoices/status';
 import {
@@ -10,6 +9,7 @@ import {
   MissingRecordScreen,
   SyncNotice,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {shiftDate} from '../../../domain/core/dates';
 import {formatMoneyInput} from '../../../domain/invoices/money';
 import {parseMoney} from '../../../domain/invoices/parseMoney';
@@ -16,6 +15,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCompany, useRecord, useToday} from '../../store/hooks';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {RETENTION_DAYS} from '../../../domain/core/defineCollection';
 import {
   getSegment,
@@ -17,6 +16,7 @@ import {
   useToast,
 } from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSelectedId} from '../../navigation/pane';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {createLoan} from '../../../domain/loans/createLoan';
 import {
   FormScreen,
@@ -8,6 +7,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord} from '../../store/hooks';

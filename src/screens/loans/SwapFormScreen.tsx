@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {swapEquipment} from '../../../domain/loans/swapEquipment';
 import {
   FactList,
@@ -16,6 +15,7 @@ import {
   useWriteForm,
 } from '../../components';
 import {joinFacts} from '../../i18n/joinFacts';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../store/hooks';

@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {AnyWrite} from '../../../domain/core/defineWrite';
 import type {MapFeature} from '../../../domain/map/records';
 import {createMapFeature, updateMapFeature} from '../../../domain/map/writes';
@@ -13,6 +12,7 @@ import {
   TextField,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord, useRecordsByName} from '../../store/hooks';

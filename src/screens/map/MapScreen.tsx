@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Coordinates} from '../../../domain/core/geo';
 import {
@@ -10,6 +9,7 @@ import {
   SearchField,
 } from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';

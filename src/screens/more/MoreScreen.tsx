@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
@@ -9,6 +8,7 @@ import {
   StatusPill,
   Text,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useCompany, useOperator, usePermissionGroup} from '../../store/hooks';
 import {PreferencesMenu} from './components/PreferencesMenu';
 import {RouteMenu} from './components/RouteMenu';

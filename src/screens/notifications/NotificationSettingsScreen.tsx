@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   NOTIFICATION_KINDS,
   type NotificationKind,
@@ -11,6 +10,7 @@ import {
   Text,
   useToast,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSettings, useUpdateSettings} from '../../store/hooks';
 import {PermissionNotice} from './components/PermissionNotice';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {markNotificationRead} from '../../../domain/notifications/markNotificationRead';
 import {IconButton, ListScreen, RecordList, useToast} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSubmitWrite} from '../../store/hooks';
 import {NotificationCard} from './components/NotificationCard';
 import {useNotifications} from './hooks/useNotifications';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Route, RoutePoint} from '../../../domain/routes/records';
 import {
   Column,
@@ -14,6 +13,7 @@ import {
 import {describeProblem} from '../../i18n/describe';
 import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useOperatorNames, useRecord} from '../../store/hooks';
 import {PointList} from './components/PointList';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {compareText, foldText} from '../../../domain/core/text';
 import type {Route} from '../../../domain/routes/records';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import {joinFacts} from '../../i18n/joinFacts';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSelectedId} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {

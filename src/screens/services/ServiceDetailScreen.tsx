@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {
   DetailScreen,
   IconButton,
   MissingRecordScreen,
   SyncNotice,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord} from '../../store/hooks';

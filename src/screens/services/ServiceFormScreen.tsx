@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../domain/customers/records';
 import {createService} from '../../../domain/services/createService';
 import {SERVICE_STATUSES, type Service} from '../../../domain/services/records';
@@ -13,6 +12,7 @@ import {
   TextField,
   useWriteForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord} from '../../store/hooks';

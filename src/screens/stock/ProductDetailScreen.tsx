@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   DetailScreen,
@@ -8,6 +7,7 @@ import {
   Text,
 } from '../../components';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission, useRecord} from '../../store/hooks';

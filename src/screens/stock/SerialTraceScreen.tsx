@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {toSerialKey} from '../../../domain/stock/serialKey';
 import {EmptyState, ListScreen, SearchField} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {SerialLocationCard} from './components/SerialLocationCard';
 import {StockMoveList} from './components/StockMoveList';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {createStockMove} from '../../../domain/stock/createStockMove';
 import {
   FormScreen,
@@ -11,6 +10,7 @@ import {
   useWriteForm,
   type AppForm,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useActor, usePermission, useRecord} from '../../store/hooks';

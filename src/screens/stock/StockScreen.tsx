@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {foldIdentifier, splitWords} from '../../../domain/core/text';
 import type {Product} from '../../../domain/stock/records';
 import {
@@ -10,6 +9,7 @@ import {
   RecordList,
   SearchField,
 } from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useActor, usePermission} from '../../store/hooks';

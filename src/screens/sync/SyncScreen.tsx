@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   DetailScreen,
@@ -9,6 +8,7 @@ import {
 } from '../../components';
 import {describeProblem} from '../../i18n/describe';
 import {useFormatter} from '../../i18n/useFormatter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useIsOnline,
   usePendingChanges,

@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import type {Ticket} from '../../../domain/tickets/records';
 import {
   Button,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import {describeProblem, formatRecordNumber} from '../../i18n/describe';
 import {joinFacts} from '../../i18n/joinFacts';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRecord} from '../../store/hooks';

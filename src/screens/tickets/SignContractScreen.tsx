@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {loadContractTerms} from '../../../domain/attachments/loadContractTerms';
 import type {ContractTerms} from '../../../domain/documents/records';
 import {Button, DetailScreen, MissingRecordScreen} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useCompany, useRecordQuery} from '../../store/hooks';
 import {SignatureCapture} from '../attachments/components/SignatureCapture';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {MissingRecordScreen} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
 import {SignatureCapture} from '../attachments/components/SignatureCapture';

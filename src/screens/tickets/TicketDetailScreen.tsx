@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Ticket} from '../../../domain/tickets/records';
 import {isFinished, toWorkOrder} from '../../../domain/workOrders/workOrder';
 import {
@@ -10,6 +9,7 @@ import {
   Text,
 } from '../../components';
 import {joinFacts} from '../../i18n/joinFacts';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecordOrFetch} from '../../store/hooks';
 import {AuditLink} from '../admin/components/AuditLink';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {TICKET_PRIORITIES} from '../../../domain/tickets/records';
 import {
   Card,
@@ -10,6 +9,7 @@ import {
   TextField,
 } from '../../components';
 import {formatRecordNumber} from '../../i18n/describe';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useRecord} from '../../store/hooks';
 import {AssigneeField} from '../workOrders/components/AssigneeField';

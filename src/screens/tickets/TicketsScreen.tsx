@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {TICKET_STATES} from '../../../domain/tickets/records';
 import {Segments} from '../../components';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {ScreenProps} from '../../navigation/routeParams';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {usePermission} from '../../store/hooks';

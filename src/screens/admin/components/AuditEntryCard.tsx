@@ -1,5 +1,4 @@
 import type {TFunction} from 'i18next';
-import {useTranslation} from 'react-i18next';
 import type {AuditEntry} from '../../../../domain/admin/endpoints';
 import type {CollectionName} from '../../../../domain/core/collections';
 import {
@@ -13,6 +12,7 @@ import {
 import {describeField, describeWrite} from '../../../i18n/describe';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecord, useRecordQuery} from '../../../store/hooks';
 import {readRecordLabel} from '../../sync/readRecordLabel';
 import {AuditFieldChange, AuditPermissionChanges} from './AuditFieldChange';

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {AuditEntry} from '../../../../domain/admin/endpoints';
 import type {Language} from '../../../../domain/admin/records';
 import type {CollectionName} from '../../../../domain/core/collections';
 import {PERMISSIONS} from '../../../../domain/core/permissions';
 import {Column, Row, Text} from '../../../components';
 import {LANGUAGE_NAMES} from '../../../i18n/languages';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany} from '../../../store/hooks';
 import {useFieldValueText} from '../../sync/hooks/useFieldValueText';
 import {describeNumberFormat} from '../hooks/useRegionalOptions';

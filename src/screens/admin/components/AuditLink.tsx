@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {CollectionName} from '../../../../domain/core/collections';
 import {MenuCard, MenuRow} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission} from '../../../store/hooks';
 

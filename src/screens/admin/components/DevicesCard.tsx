@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   listDevices,
   revokeDevice,
@@ -18,6 +17,7 @@ import {
   useToast,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCallEndpoint, useEndpointQuery} from '../../../store/hooks';
 import {useStyles} from './DevicesCard.styles';
 

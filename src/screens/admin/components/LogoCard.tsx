@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {
   MAX_LOGO_BYTES,
@@ -16,6 +15,7 @@ import {
 } from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {TemporaryFile} from '../../../device/FileStore';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany, useSubmitWrite} from '../../../store/hooks';
 import {useLogoUri} from '../hooks/useLogoUri';
 import {useStyles} from './LogoCard.styles';

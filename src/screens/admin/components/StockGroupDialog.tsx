@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {StockGroup} from '../../../../domain/stock/records';
 import {
   createStockGroup,
   updateStockGroup,
 } from '../../../../domain/stock/stockGroupWrites';
 import {FormDialog, TextField, useWriteForm} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface StockGroupDialogProps {
   /** The group to rename. Without it, the dialog creates one. */

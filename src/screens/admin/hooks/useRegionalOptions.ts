@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {listRegionalOptions} from '../../../../domain/admin/endpoints';
 import {formatMoney, type MoneyFormat} from '../../../../domain/invoices/money';
 import type {Option} from '../../../components';
-import {resolveLanguage} from '../../../i18n/languages';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany, useEndpointQuery} from '../../../store/hooks';
 
 const SAMPLE_AMOUNT = 123456789;
@@ -41,10 +40,10 @@ function listNumberFormats({currency, numberLocale}: MoneyFormat): Option[] {
 
 /** The choices of the company form. Offline, the lists hold only the saved values. */
 export function useRegionalOptions(selectedFormat: MoneyFormat) {
-  const {i18n} = useTranslation();
+  const {language} = useTranslation();
   const company = useCompany();
   const {data, problem, reload} = useEndpointQuery(listRegionalOptions, {
-    language: resolveLanguage([i18n.language]),
+    language,
   });
   const timeZones = new Set([company.timeZone, ...(data?.timeZones ?? [])]);
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import type {Attachment} from '../../../../domain/attachments/records';
 import {Button, Icon, Spinner, Text} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAttachmentUri} from '../../../store/hooks';
 import {useStyles} from './attachments.styles';
 

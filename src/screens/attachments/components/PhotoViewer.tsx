@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Attachment} from '../../../../domain/attachments/records';
 import {Column, Dialog, IconButton, Row, Text} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useOperatorNames} from '../../../store/hooks';
 import {AttachmentImage} from './AttachmentImage';
 import {ZoomView} from './ZoomView';

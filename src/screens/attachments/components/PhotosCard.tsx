@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {MAX_PHOTO_COUNT} from '../../../../domain/attachments/records';
 import {selectAttachments} from '../../../../domain/attachments/selectAttachments';
 import {canAnnotateParent} from '../../../../domain/history/parents';
@@ -11,6 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useActor, useRecordsBy} from '../../../store/hooks';
 import {useAddPhotos} from '../hooks/useAddPhotos';
 import {AttachmentImage} from './AttachmentImage';

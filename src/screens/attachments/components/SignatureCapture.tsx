@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {createId} from '../../../../domain/core/ids';
 import {refuse} from '../../../../domain/core/result';
@@ -17,6 +16,7 @@ import {
 } from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {SignaturePadHandle} from '../../../device/views';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {CapturedSignature} from '../capturedSignature';
 import {useCurrentLocation} from '../hooks/useCurrentLocation';

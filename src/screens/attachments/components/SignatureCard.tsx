@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {findLatestAttachment} from '../../../../domain/attachments/selectAttachments';
 import {getCoordinates} from '../../../../domain/core/geo';
 import {FactList, FactRow, SectionCard} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordsBy} from '../../../store/hooks';
 import type {SignatureKind} from '../capturedSignature';
 import {AttachmentImage} from './AttachmentImage';

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useStyles} from './attachments.styles';
 
 /** An empty pad that opens the signature screen. */

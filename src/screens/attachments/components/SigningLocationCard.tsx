@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   Inset,
@@ -10,6 +9,7 @@ import {
 } from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {LocationFailure} from '../../../device/LocationService';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {LocationFixSummary} from '../../location/components/LocationFixSummary';
 import type {CapturedSignature} from '../capturedSignature';
 

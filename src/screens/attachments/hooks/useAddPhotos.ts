@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {addAttachment} from '../../../../domain/attachments/addAttachment';
 import {
   getParentFields,
@@ -8,6 +7,7 @@ import {
 import {useConfirm, useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {PhotoSource} from '../../../device/PhotoPicker';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSubmitWrite} from '../../../store/hooks';
 
 /** Picks photos and queues each as an attachment of `workOrder`. */

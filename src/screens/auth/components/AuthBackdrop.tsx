@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
 import {displayName} from '../../../../app.json';
 import {Gradient, Logo, Text} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useTheme} from '../../../theme/useTheme';
 import {useStyles} from '../SignInScreen.styles';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SIGN_IN_CODE_LENGTH} from '../../../../domain/auth/endpoints';
 import {ProblemNotice, Row, useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {isRetryable} from '../isRetryable';
 import {useStyles} from '../SignInScreen.styles';

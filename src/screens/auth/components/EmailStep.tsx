@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {INPUT_KINDS, Notice, ProblemNotice} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSession} from '../../../store/hooks';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {isRetryable} from '../isRetryable';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ProblemNotice, Spinner, Text} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useTheme} from '../../../theme/useTheme';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {isRetryable} from '../isRetryable';

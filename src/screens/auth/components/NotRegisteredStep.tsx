@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {AuthButton, AuthMessage} from './authControls';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {INPUT_KINDS, Notice} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {SignInFlow} from '../hooks/useSignInFlow';
 import {parseServerAddress} from '../parseServerAddress';
 import {AuthButton, AuthField, AuthMessage} from './authControls';

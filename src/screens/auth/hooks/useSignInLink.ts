@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useProfile, useSession, useSessionActions} from '../../../store/hooks';
 
 export interface SignInLink {

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ActionTile, useToast} from '../../../components';
 import type {Destination} from '../../../device/Device';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useOpenDirections} from '../../location/hooks/useOpenDirections';
 
 interface ContactTilesProps {

@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../../domain/customers/records';
 import {EMPTY_VALUE, ListCard, SyncMarker, Text} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSelectedId} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {CustomerBalance} from '../../invoices/components/CustomerBalance';

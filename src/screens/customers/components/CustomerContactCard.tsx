@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '../../../../domain/core/geo';
 import {
   CUSTOMER_STATUSES,
@@ -7,6 +6,7 @@ import {
 import {updateCustomer} from '../../../../domain/customers/updateCustomer';
 import {FactList, FactRow, SectionCard} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useSubmitWrite} from '../../../store/hooks';
 import {StatusSelector} from './StatusSelector';

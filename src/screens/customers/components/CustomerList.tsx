@@ -1,11 +1,11 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   CUSTOMER_STATUSES,
   type Customer,
   type CustomerStatus,
 } from '../../../../domain/customers/records';
 import {FilterChips, RecordList} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {CustomerCard} from './CustomerCard';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../../domain/customers/records';
 import {PickerDialog, SelectButton, type Option} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecord, useRecordQuery} from '../../../store/hooks';
 import {searchCustomers} from '../../../sync/cache/searchCustomers';
 

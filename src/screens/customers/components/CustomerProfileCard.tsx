@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../../domain/customers/records';
 import {
   ActionTile,
@@ -8,6 +7,7 @@ import {
   Row,
   Text,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {getDestination} from '../../location/hooks/useOpenDirections';
 import {useSetCustomerLocation} from '../hooks/useSetCustomerLocation';
 import {ContactTiles} from './ContactTiles';

@@ -3,9 +3,9 @@
  * the results but not the screen frame between them.
  */
 import {createContext, useContext, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {CustomerStatus} from '../../../../domain/customers/records';
 import {SearchField} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCustomerSearch} from '../hooks/useCustomerSearch';
 import {CustomerList} from './CustomerList';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
 import {findDocumentHolder} from '../findDocumentHolder';

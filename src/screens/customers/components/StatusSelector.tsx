@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {Outcome} from '../../../api/failures';
 import {Select, useToast, type Option} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface StatusSelectorProps<Status extends string> {
   status: Status;

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '../../../../domain/core/geo';
 import type {Customer} from '../../../../domain/customers/records';
 import {updateCustomer} from '../../../../domain/customers/updateCustomer';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {usePermission, useSubmitWrite} from '../../../store/hooks';
 import {useSetLocation} from '../../location/hooks/useSetLocation';
 

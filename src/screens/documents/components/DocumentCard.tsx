@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   DOCUMENT_SEND_PERMISSIONS,
   type DocumentReference,
 } from '../../../../domain/documents/records';
 import {ActionTile, Row, SectionCard} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission} from '../../../store/hooks';
 import {useDocument, type CustomerDocument} from '../hooks/useDocument';

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {
   emailContract,
   emailInvoice,
   emailVisitReport,
 } from '../../../../domain/documents/writes';
 import {FormDialog, TextField, useAppForm, useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSubmitWrite} from '../../../store/hooks';
 import type {CustomerDocument} from '../hooks/useDocument';
 

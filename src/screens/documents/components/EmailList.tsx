@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {compareText} from '../../../../domain/core/text';
 import type {EmailRecord} from '../../../../domain/documents/records';
 import {
@@ -11,6 +10,7 @@ import {
   type Tone,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordsBy, useWorkspace} from '../../../store/hooks';
 
 const MAX_ROW_COUNT = 5;

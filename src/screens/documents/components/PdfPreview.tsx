@@ -1,11 +1,11 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Outcome} from '../../../api/failures';
 import {EmptyState, ErrorState, LoadingState} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {TemporaryFile} from '../../../device/FileStore';
 import {describeProblem} from '../../../i18n/describe';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useIsOnline} from '../../../store/hooks';
 import type {CustomerDocument} from '../hooks/useDocument';
 import {usePdfFile} from '../hooks/usePdfFile';

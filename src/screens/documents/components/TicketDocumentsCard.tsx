@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {findLatestAttachment} from '../../../../domain/attachments/selectAttachments';
 import type {Ticket} from '../../../../domain/tickets/records';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordsBy} from '../../../store/hooks';
 import {DocumentCard} from './DocumentCard';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   getContractPdf,
   getInvoicePdf,
@@ -7,6 +6,7 @@ import {
 import {getDocumentFileName} from '../../../../domain/documents/fileName';
 import {useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany, useDownloadFile} from '../../../store/hooks';
 import type {CustomerDocument} from './useDocument';
 

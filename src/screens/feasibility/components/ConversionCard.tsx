@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {getConversionIds} from '../../../../domain/feasibility/convertFeasibility';
 import type {Feasibility} from '../../../../domain/feasibility/records';
 import {DividedList, MenuRow, SectionCard} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../../domain/feasibility/records';
 import {ListCard, SyncMarker} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSelectedId} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {describeState} from '../../workOrders/describeState';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../../domain/feasibility/records';
 import {Card, ItemHeader, Row} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {ContactTiles} from '../../customers/components/ContactTiles';
 import {getDestination} from '../../location/hooks/useOpenDirections';
 

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   buildCustomerSearchKey,
   createSearchMatcher,
 } from '../../../../domain/customers/search';
 import {FEASIBILITY_STATES} from '../../../../domain/feasibility/records';
 import {compareWorkOrders} from '../../../../domain/workOrders/filterWorkOrders';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
 import {WorkOrderList} from '../../workOrders/components/WorkOrderList';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '../../../../domain/core/geo';
 import {findNearestBoxes} from '../../../../domain/feasibility/findNearestBoxes';
 import {listUsedPorts} from '../../../../domain/map/ports';
 import {ItemHeader, SectionCard, Text, type Status} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {
   usePermission,

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../../domain/feasibility/records';
 import {toWorkOrder} from '../../../../domain/workOrders/workOrder';
 import {Button} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission} from '../../../store/hooks';
 import {AssignButton} from '../../workOrders/components/AssignButton';

@@ -1,9 +1,9 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {useTranslation} from 'react-i18next';
 import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
 import {compareText} from '../../../../domain/core/text';
 import {SelectField} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordQuery, useWorkspace} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
 import type {FtthForm} from '../hooks/useFtthForm';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {findOpenTicketsOnBox} from '../../../../domain/ftth/splitterBox';
 import {Column, DividedList, MenuRow, Text} from '../../../components';
 import {formatRecordNumber} from '../../../i18n/describe';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
 

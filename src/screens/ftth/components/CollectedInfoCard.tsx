@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   isReadingOfTicket,
   sortNewestFirst,
@@ -12,6 +11,7 @@ import {
   Text,
 } from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecord, useRecordsBy} from '../../../store/hooks';
 import {useCollectInfo} from '../hooks/useCollectInfo';
 import {BoxTickets} from './BoxTickets';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import type {Diagnosis} from '../../../../domain/ftth/diagnosis';
 import {Notice, type Tone} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecord} from '../../../store/hooks';
 
 const VERDICT_TONES: Record<Diagnosis['verdict'], Tone> = {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {sortNewestFirst} from '../../../../domain/ftth/readings';
 import type {FtthData} from '../../../../domain/ftth/records';
 import {
@@ -8,6 +7,7 @@ import {
   SectionCard,
   SyncNotice,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useRecord, useRecordsBy} from '../../../store/hooks';
 import {useCollectInfo} from '../hooks/useCollectInfo';

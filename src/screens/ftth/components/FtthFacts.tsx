@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {isOltId, type FtthData} from '../../../../domain/ftth/records';
 import {FactList, FactRow, StatusPill} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
 import {PROVISION_STATE_TONES} from '../tones';

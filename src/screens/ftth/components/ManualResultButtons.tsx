@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {recordManualProvisioning} from '../../../../domain/ftth/provisioning';
 import {
   Button,
@@ -9,6 +8,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {usePermission, useSubmitWrite} from '../../../store/hooks';
 
 interface ManualFailureDialogProps {

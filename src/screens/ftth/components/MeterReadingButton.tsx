@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {recordMeterReading} from '../../../../domain/ftth/readings';
 import {
   Button,
@@ -7,6 +6,7 @@ import {
   useOpenDialog,
   useWriteForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {usePermission} from '../../../store/hooks';
 
 interface ReadingTarget {

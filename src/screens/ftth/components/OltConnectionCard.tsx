@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {EndpointOutput} from '../../../../domain/core/defineEndpoint';
 import {testOltConnection} from '../../../../domain/ftth/endpoints';
 import type {Olt} from '../../../../domain/ftth/records';
@@ -12,6 +11,7 @@ import {
   ProblemNotice,
   SectionCard,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCallEndpoint} from '../../../store/hooks';
 import {formatOltAddress} from '../oltLabels';
 

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {
   NumberField,
   SectionCard,
   SwitchField,
   TextField,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {OltForm} from '../hooks/useOltForm';
 
 interface ConnectionSectionProps {

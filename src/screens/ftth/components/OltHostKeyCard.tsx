@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {resetOltHostKey} from '../../../../domain/ftth/oltWrites';
 import type {Olt} from '../../../../domain/ftth/records';
 import {
@@ -9,6 +8,7 @@ import {
   useConfirm,
   useToast,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSubmitWrite} from '../../../store/hooks';
 
 export function OltHostKeyCard({olt}: {olt: Olt}) {

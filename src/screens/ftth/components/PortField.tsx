@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {findCustomerName} from '../../../../domain/ftth/splitterBox';
 import {updateFtth} from '../../../../domain/ftth/updateFtth';
 import {
@@ -8,6 +7,7 @@ import {
   useFormField,
   useToast,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {
   useRecord,
   useRecordsBy,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, Touchable} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {CELL_GAP, useStyles} from './PortGrid.styles';
 
 const MIN_CELL_WIDTH = 48;

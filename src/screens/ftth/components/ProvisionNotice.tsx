@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   findReplacedOnu,
   isManualRequest,
@@ -6,6 +5,7 @@ import {
 import type {FtthData} from '../../../../domain/ftth/records';
 import {Notice} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {ManualResultButtons} from './ManualResultButtons';
 
 export function ProvisionFailureNotice({ftth}: {ftth: FtthData}) {

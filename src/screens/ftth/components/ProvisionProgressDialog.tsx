@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {
   FtthData,
   ProvisionJob,
@@ -15,6 +14,7 @@ import {
   Spinner,
   Text,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useIsOnline} from '../../../store/hooks';
 import {useTheme} from '../../../theme/useTheme';
 import {PROVISION_STATE_TONES} from '../tones';

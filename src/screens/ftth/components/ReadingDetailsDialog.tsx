@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {sortNewestFirst} from '../../../../domain/ftth/readings';
 import type {Reading} from '../../../../domain/ftth/records';
 import type {SignalSample} from '../../../../domain/ftth/signalGrade';
@@ -12,6 +11,7 @@ import {
   Text,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordQuery, useRecordsBy} from '../../../store/hooks';
 import {useStyles} from './ReadingDetailsDialog.styles';
 import {GradePill} from './SignalGauge';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Reading} from '../../../../domain/ftth/records';
 import {Button, Column, Row, SyncMarker, Text} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {DiagnosisNotice} from './DiagnosisNotice';
 import {ReadingDetailsDialog} from './ReadingDetailsDialog';
 import {SignalGauge} from './SignalGauge';

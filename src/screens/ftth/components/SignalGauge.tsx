@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   gradeSignal,
@@ -10,6 +9,7 @@ import {
 } from '../../../../domain/ftth/signalScale';
 import {Column, EMPTY_VALUE, Row, StatusPill, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useTheme} from '../../../theme/useTheme';
 import {GRADE_TONES} from '../tones';
 import {useStyles} from './SignalGauge.styles';

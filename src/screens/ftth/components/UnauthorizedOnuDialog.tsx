@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {listUnauthorizedOnus} from '../../../../domain/ftth/endpoints';
 import {
   Dialog,
@@ -10,6 +9,7 @@ import {
 } from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useEndpointQuery} from '../../../store/hooks';
 
 interface UnauthorizedOnuDialogProps {

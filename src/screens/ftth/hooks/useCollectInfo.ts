@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {toRecordKey} from '../../../../domain/core/collections';
 import {
   collectFtthInfo,
@@ -7,6 +6,7 @@ import {
 } from '../../../../domain/ftth/endpoints';
 import type {Failure} from '../../../api/failures';
 import type {ButtonProps} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCallEndpoint, usePermission} from '../../../store/hooks';
 
 /** Returns the props of the "Collect info" button (false without permission) and its last failure. */

@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {getFtth} from '../../../../domain/ftth/endpoints';
 import {
   findReplacedOnu,
@@ -10,6 +9,7 @@ import {
 import type {FtthData} from '../../../../domain/ftth/records';
 import type {Failure} from '../../../api/failures';
 import {useConfirm, type ButtonProps} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {
   useIsOnline,
   usePermission,

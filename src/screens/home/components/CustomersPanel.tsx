@@ -1,5 +1,4 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CUSTOMER_STATUSES} from '../../../../domain/customers/records';
 import {countCustomers} from '../../../../domain/home/figures';
@@ -11,6 +10,7 @@ import {
   Text,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';
 import {STATUS_TONES} from '../../customers/describeStatus';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {InvoiceFilter} from '../../../../domain/invoices/filters';
 import {formatShortMoney} from '../../../../domain/invoices/money';
@@ -11,6 +10,7 @@ import {
 } from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCompany, useRecordQuery} from '../../../store/hooks';
 import {queryInvoiceTotals} from '../../invoices/queries';

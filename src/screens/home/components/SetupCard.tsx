@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   DividedList,
   MenuRow,
@@ -6,6 +5,7 @@ import {
   StatusPill,
   Text,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCompany, useRecordQuery, useSyncStatus} from '../../../store/hooks';
 

@@ -1,5 +1,4 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   countOpenTickets,
@@ -13,6 +12,7 @@ import {
   Touchable,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useIsDesk} from '../../../navigation/LayoutProvider';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecordQuery} from '../../../store/hooks';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   IMPORT_FIELDS,
   isIdentifyingField,
@@ -14,6 +13,7 @@ import {
   Text,
   type Option,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 export type ColumnSettings = Pick<
   CustomerImportInput,

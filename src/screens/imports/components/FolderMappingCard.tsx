@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {MapImportInput} from '../../../../domain/imports/endpoints';
 import type {FolderTarget, MapReport} from '../../../../domain/imports/reports';
 import {MAP_FEATURE_KINDS} from '../../../../domain/map/records';
 import {SectionCard, Select, Text, type Option} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 const PORT_COUNT_OPTIONS = ['4', '8', '12', '16', '24', '32', '48', '64'].map(
   value => ({value, label: value}),

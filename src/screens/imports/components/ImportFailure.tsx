@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {MAX_IMPORT_MEGABYTES} from '../../../../domain/imports/limits';
 import {Button, Notice} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {ImportFlow} from '../hooks/useImportFlow';
 
 /** Failures that the file did not cause. The server may have finished the import. */

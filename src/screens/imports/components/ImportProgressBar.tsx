@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Card, ProgressBar, Text} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {ImportRequest} from '../hooks/useImportFlow';
 import {useImportProgress} from '../hooks/useImportProgress';
 

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROWS,
@@ -16,6 +15,7 @@ import {
   type IconName,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {ImportFlow} from '../hooks/useImportFlow';
 import {ImportFailure} from './ImportFailure';
 import {ImportProgressBar} from './ImportProgressBar';

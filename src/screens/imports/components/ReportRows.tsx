@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isProblemCode} from '../../../../domain/core/problems';
 import type {
   ImportReport,
@@ -19,6 +18,7 @@ import {
 } from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useStyles} from './ReportRows.styles';
 
 const FIRST_PAGE_SIZE = 5;

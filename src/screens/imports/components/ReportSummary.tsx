@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {
   ImportReport,
   RecordCounts,
 } from '../../../../domain/imports/reports';
 import {FactList, FactRow, Notice, SectionCard} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 export interface RecordTotal extends RecordCounts {
   label: string;

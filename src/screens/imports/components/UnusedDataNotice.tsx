@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {CustomerReport} from '../../../../domain/imports/reports';
 import {Notice} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** Names the filled columns and the sheets that an import leaves out. */
 export function UnusedDataNotice({report}: {report: CustomerReport}) {

@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {createId} from '../../../../domain/core/ids';
 import {refuse} from '../../../../domain/core/result';
 import type {ImportOptions} from '../../../../domain/imports/endpoints';
@@ -10,6 +9,7 @@ import type {Failure, Outcome} from '../../../api/failures';
 import {useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {TemporaryFile} from '../../../device/FileStore';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 const RESPONSE_TIMEOUT_MS = 5 * 60 * 1000;
 

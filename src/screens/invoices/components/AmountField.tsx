@@ -1,9 +1,9 @@
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {formatMoney, getDecimalCount} from '../../../../domain/invoices/money';
 import {parseMoney} from '../../../../domain/invoices/parseMoney';
 import {Input, useFormField, type FieldProps} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany} from '../../../store/hooks';
 
 /** The field's value is the typed text. Its hint shows how that text is read. */

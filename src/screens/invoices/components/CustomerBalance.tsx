@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {formatMoney} from '../../../../domain/invoices/money';
 import {Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {
   useCompany,
   usePermission,

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   filterInvoices,
   type InvoiceSummary,
@@ -11,6 +10,7 @@ import {
   StatusPill,
   Text,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useRecordsBy, useToday} from '../../../store/hooks';
 import {useInvoiceLabels} from '../hooks/useInvoiceLabels';

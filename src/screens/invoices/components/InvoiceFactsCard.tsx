@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {formatMoney} from '../../../../domain/invoices/money';
 import type {Invoice} from '../../../../domain/invoices/records';
 import {
@@ -10,6 +9,7 @@ import {
   Text,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany} from '../../../store/hooks';
 
 export function InvoiceFactsCard({invoice}: {invoice: Invoice}) {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {
   InvoiceFilter,
   InvoiceTotal,
@@ -6,6 +5,7 @@ import type {
 import {formatMoney} from '../../../../domain/invoices/money';
 import {GradientPanel, Row, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany} from '../../../store/hooks';
 
 interface InvoiceListSummaryProps {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {formatMoney} from '../../../../domain/invoices/money';
 import {recordPayment} from '../../../../domain/invoices/recordPayment';
 import {
@@ -15,6 +14,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany, useToday} from '../../../store/hooks';
 
 interface PaymentDialogProps {

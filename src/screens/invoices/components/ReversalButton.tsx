@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Invoice} from '../../../../domain/invoices/records';
 import {undoPayment, voidInvoice} from '../../../../domain/invoices/reversals';
 import {
@@ -10,6 +9,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {usePermission} from '../../../store/hooks';
 
 type Reversal = typeof undoPayment | typeof voidInvoice;

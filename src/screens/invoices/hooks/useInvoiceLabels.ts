@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {InvoiceSummary} from '../../../../domain/invoices/filters';
 import {formatMoney} from '../../../../domain/invoices/money';
 import {
@@ -7,6 +6,7 @@ import {
 } from '../../../../domain/invoices/status';
 import type {Tone} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany} from '../../../store/hooks';
 
 const STATUS_TONES: Record<InvoiceStatus, Tone> = {

@@ -1,7 +1,7 @@
 import {useWatch, type FieldPath, type FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {getAvailableQuantity} from '../../../../domain/stock/selectItems';
 import {SelectField, type AppForm} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useActor} from '../../../store/hooks';
 import {SerialPickerField} from '../../stock/components/SerialPickerField';
 import {

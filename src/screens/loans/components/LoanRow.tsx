@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Loan} from '../../../../domain/loans/records';
 import {
   Button,
@@ -10,6 +9,7 @@ import {
   Text,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface LoanRowProps {
   loan: Loan;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {compareText} from '../../../../domain/core/text';
 import type {Loan} from '../../../../domain/loans/records';
 import {Button, SectionCard, Text} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useRecordsBy} from '../../../store/hooks';
 import {LoanRow} from './LoanRow';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Loan} from '../../../../domain/loans/records';
 import {returnLoan} from '../../../../domain/loans/returnLoan';
 import {
@@ -10,6 +9,7 @@ import {
   useToast,
   useWriteForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface ReturnLoanDialogProps {
   loan: Loan;

@@ -1,23 +1,16 @@
 import {renderHook} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
 import {DeviceProvider} from '../../../device/DeviceProvider';
-import {createI18n} from '../../../i18n/createI18n';
 import {useDevicePosition} from '../hooks/useDevicePosition';
 
 const mockConfirm = jest.fn();
 jest.mock('../../../components', () => ({useConfirm: () => mockConfirm}));
 
 const FIX = {lat: -23.55, lng: -46.63, accuracyMeters: 8};
-const i18n = createI18n('en');
 const getCurrentFix = jest.fn();
 const phone = {location: {getCurrentFix}, openSettings: jest.fn()};
 
 function Providers({children}) {
-  return (
-    <I18nextProvider i18n={i18n}>
-      <DeviceProvider device={phone}>{children}</DeviceProvider>
-    </I18nextProvider>
-  );
+  return <DeviceProvider device={phone}>{children}</DeviceProvider>;
 }
 
 function getPosition() {

@@ -1,9 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
 import {SUCCESS} from '../../../api/failures';
 import {Button, ConfirmProvider} from '../../../components';
 import {DeviceProvider} from '../../../device/DeviceProvider';
-import {createI18n} from '../../../i18n/createI18n';
 import {useSetLocation} from '../hooks/useSetLocation';
 
 jest.mock('../../../store/hooks', () => ({useIsOnline: () => true}));
@@ -42,13 +40,11 @@ beforeEach(async () => {
   const getCurrentFix = () =>
     new Promise(resolve => (resolveLocation = resolve));
   render(
-    <I18nextProvider i18n={createI18n('en')}>
-      <DeviceProvider device={{location: {getCurrentFix}}}>
-        <ConfirmProvider>
-          <SetLocationButton />
-        </ConfirmProvider>
-      </DeviceProvider>
-    </I18nextProvider>,
+    <DeviceProvider device={{location: {getCurrentFix}}}>
+      <ConfirmProvider>
+        <SetLocationButton />
+      </ConfirmProvider>
+    </DeviceProvider>,
   );
   await pressButton('Locate');
 });

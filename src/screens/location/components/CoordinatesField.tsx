@@ -1,8 +1,8 @@
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {parseCoordinates} from '../../../../domain/core/parseCoordinates';
 import {Input, useFormField, type FieldProps} from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** A text field for a latitude and a longitude, typed together or pasted as a map link. */
 export function CoordinatesField<Values extends FieldValues>({

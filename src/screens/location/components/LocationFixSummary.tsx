@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ACCURACY_WARNING_METERS} from '../../../../domain/core/geo';
 import {
   Column,
@@ -10,6 +9,7 @@ import {
 } from '../../../components';
 import type {LocationFix} from '../../../device/LocationService';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface LocationFixSummaryProps {
   fix: Pick<LocationFix, 'lat' | 'lng' | 'accuracyMeters'>;

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useWatch, type FieldValues, type PathValue} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {getCoordinates, type Coordinates} from '../../../../domain/core/geo';
 import {
   ActionTile,
@@ -10,6 +9,7 @@ import {
 } from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {LocationFix} from '../../../device/LocationService';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PositionPickerDialog} from '../../map/components/PositionPickerDialog';
 import {toCoordinateFields, toCoordinatesText} from '../coordinatesText';
 import {useDevicePosition} from '../hooks/useDevicePosition';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
 import {Button, Dialog, LoadingState, Notice} from '../../../components';
 import type {LocationFix} from '../../../device/LocationService';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {LocationFixSummary} from './LocationFixSummary';
 
 interface SetLocationDialogProps {

@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {LocationFix} from '../../../device/LocationService';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 const RETRY_TEXTS = {
   denied: {title: 'deniedTitle', message: 'deniedInBrowser'},

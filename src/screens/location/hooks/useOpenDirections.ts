@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '../../../../domain/core/geo';
 import {useToast} from '../../../components';
 import type {Destination} from '../../../device/Device';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** The coordinates of `site`, else its address text, else null. */
 export function getDestination(site: {

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '../../../../domain/core/geo';
 import type {Outcome} from '../../../api/failures';
 import {useToast} from '../../../components';
 import type {LocationFix} from '../../../device/LocationService';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {SetLocationDialog} from '../components/SetLocationDialog';
 import {useDevicePosition} from './useDevicePosition';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   FactList,
@@ -8,6 +7,7 @@ import {
 } from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSyncStatus} from '../../../store/hooks';
 import {PortGrid} from '../../ftth/components/PortGrid';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '../../../../domain/core/geo';
 import type {MapFeature} from '../../../../domain/map/records';
 import {canEditFeature} from '../../../../domain/map/rules';
@@ -9,6 +8,7 @@ import {
 } from '../../../../domain/map/writes';
 import {ActionTile, Row, useConfirm, useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useActor, useSubmitWrite} from '../../../store/hooks';
 import {useOpenDirections} from '../../location/hooks/useOpenDirections';

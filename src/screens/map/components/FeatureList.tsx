@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
 import {foldText} from '../../../../domain/core/text';
 import type {MapFeatureKind} from '../../../../domain/map/records';
@@ -12,6 +11,7 @@ import {
 } from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {describeOccupancy, FEATURE_TILES} from '../describeFeature';
 import type {FeatureSummary} from '../FeatureIndex';
 import type {LivePosition} from '../hooks/useLivePosition';

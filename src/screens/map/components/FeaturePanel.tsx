@@ -1,11 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
 import type {MapFeature} from '../../../../domain/map/records';
 import {IconButton, ItemHeader, SyncNotice, Text} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useIsDesk} from '../../../navigation/LayoutProvider';
 import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import {useRecord} from '../../../store/hooks';

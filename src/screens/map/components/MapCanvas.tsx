@@ -1,5 +1,4 @@
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   clampZoom,
@@ -9,6 +8,7 @@ import {
 import {IconButton} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {MapViewProps} from '../../../device/MapView';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {MapViewport} from '../hooks/useMapViewport';
 import {useStyles} from './MapCanvas.styles';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {MapViewport} from '../hooks/useMapViewport';
 
 /** Says why no map is shown, if the map is absent or has failed. */

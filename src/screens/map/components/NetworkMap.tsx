@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {clampZoom, fitCamera} from '../../../../domain/map/viewport';
 import {IconButton} from '../../../components';
 import type {MapMarker} from '../../../device/MapView';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {toClusterMarker, toFeatureMarker} from '../describeFeature';
 import type {FeatureSummary} from '../FeatureIndex';
 import type {LivePosition} from '../hooks/useLivePosition';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Coordinates} from '../../../../domain/core/geo';
 import {Button, Column, Dialog, Icon, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useLivePosition} from '../hooks/useLivePosition';
 import {useNetwork, type Network} from '../hooks/useNetwork';
 import {useNetworkViewport} from '../hooks/useNetworkViewport';

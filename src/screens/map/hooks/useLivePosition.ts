@@ -1,6 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   ACCURACY_WARNING_METERS,
   getDistanceMeters,
@@ -9,6 +8,7 @@ import {
 import {useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useDevicePosition} from '../../location/hooks/useDevicePosition';
 
 /** Smaller moves are not worth a render. */

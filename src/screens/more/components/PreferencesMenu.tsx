@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../../../domain/admin/records';
 import type {Outcome} from '../../../api/failures';
 import {
@@ -11,6 +10,7 @@ import {
   type Option,
 } from '../../../components';
 import {LANGUAGE_NAMES} from '../../../i18n/languages';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';

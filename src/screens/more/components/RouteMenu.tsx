@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {MenuCard, MenuRow, StatusPill} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useCanOpen} from '../../../navigation/useCanOpen';

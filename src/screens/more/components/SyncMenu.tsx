@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {
   MenuCard,
   MenuRow,
   StatusPill,
   useSyncSummary,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSelectedRouteName} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSyncStatus} from '../../../store/hooks';

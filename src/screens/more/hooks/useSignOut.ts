@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm, useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useChangedForms} from '../../../navigation/unsavedChanges';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSessionActions, useUnsyncedCounts} from '../../../store/hooks';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton, Text} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useNotifications} from '../hooks/useNotifications';
 import {useStyles} from './NotificationBell.styles';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {
   Notification,
   NotificationKind,
@@ -6,6 +5,7 @@ import type {
 import {ListCard, type IconName} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordQuery} from '../../../store/hooks';
 import {FEASIBILITY_ICON} from '../../feasibility/components/FeasibilityCard';
 import {

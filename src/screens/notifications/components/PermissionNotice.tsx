@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {Button, Notice, useToast} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** Appears while the system does not allow notifications. */
 export function PermissionNotice() {

@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Notification} from '../../../../domain/notifications/records';
 import {useDevice} from '../../../device/DeviceProvider';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useWorkspace} from '../../../store/hooks';
 import {
   describeNotification,

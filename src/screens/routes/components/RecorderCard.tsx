@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   GradientPanel,
@@ -8,6 +7,7 @@ import {
   useToast,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useBackgroundPermission} from '../hooks/useBackgroundPermission';
 import {useRouteRecorder} from '../hooks/useRouteRecorder';
 import type {Recording} from '../recording/Recording';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StatusPill} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRouteRecorder} from '../hooks/useRouteRecorder';
 
 export function RecordingPill() {

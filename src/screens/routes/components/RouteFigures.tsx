@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Route} from '../../../../domain/routes/records';
 import {Row, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRouteFormatter} from '../hooks/useRouteFormatter';
 import {useStyles} from './RouteFigures.styles';
 

@@ -1,10 +1,10 @@
 import {useCallback, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {fitCamera, type MapSize} from '../../../../domain/map/viewport';
 import type {RoutePoint} from '../../../../domain/routes/records';
 import {IconButton} from '../../../components';
 import type {MapMarker} from '../../../device/MapView';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {MapCanvas} from '../../map/components/MapCanvas';
 import {MapUnavailableNotice} from '../../map/components/MapUnavailableNotice';
 import {useMapViewport} from '../../map/hooks/useMapViewport';

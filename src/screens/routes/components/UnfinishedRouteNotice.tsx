@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {getLatestInstant} from '../../../../domain/routes/points';
 import type {Route} from '../../../../domain/routes/records';
 import {endRoute} from '../../../../domain/routes/writes';
 import {Button, Notice, useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useActor, usePermission, useSubmitWrite} from '../../../store/hooks';
 
 /** Lets an operator end their own route that another device left open. */

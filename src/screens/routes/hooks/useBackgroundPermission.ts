@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../../components';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** Returns a function that explains and requests background location, and resolves to whether it is granted. */
 export function useBackgroundPermission(): () => Promise<boolean> {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {getLatestInstant} from '../../../../domain/routes/points';
 import type {Route} from '../../../../domain/routes/records';
 import {EMPTY_VALUE, type Status} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 export function useRouteFormatter() {
   const {t} = useTranslation();

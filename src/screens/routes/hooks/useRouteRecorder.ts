@@ -1,8 +1,8 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useCallback, useSyncExternalStore} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../../device/DeviceProvider';
 import type {LocationService} from '../../../device/LocationService';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useWorkspace} from '../../../store/hooks';
 import type {Workspace} from '../../../sync/Workspace';
 import {findActiveRecording} from '../recording/Recording';
@@ -15,7 +15,7 @@ const getRecorder = weakMapMemoize(
 
 /** The signed-in operator's one recorder, and its state. */
 export function useRouteRecorder() {
-  const {i18n} = useTranslation();
+  const {t} = useTranslation();
   const recorder = getRecorder(useWorkspace(), useDevice().location);
   const state = useSyncExternalStore(recorder.subscribe, recorder.getState);
   const recordings = state.recordings ?? [];
@@ -23,11 +23,11 @@ export function useRouteRecorder() {
   const startWatch = useCallback(
     () =>
       recorder.startWatch({
-        title: i18n.t('routes.notification.title'),
-        body: i18n.t('routes.notification.body'),
-        channelName: i18n.t('routes.notification.channel'),
+        title: t('routes.notification.title'),
+        body: t('routes.notification.body'),
+        channelName: t('routes.notification.channel'),
       }),
-    [recorder, i18n],
+    [recorder, t],
   );
 
   return {

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {compareText} from '../../../../domain/core/text';
 import {
   SERVICE_STATUSES,
   type Service,
 } from '../../../../domain/services/records';
 import {ItemHeader, SectionCard, SyncMarker, Text} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useRecordsBy} from '../../../store/hooks';
 import {describeServiceStatus} from '../../customers/describeStatus';

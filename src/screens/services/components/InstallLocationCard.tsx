@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '../../../../domain/core/geo';
 import type {Customer} from '../../../../domain/customers/records';
 import type {Service} from '../../../../domain/services/records';
@@ -11,6 +10,7 @@ import {
   Text,
 } from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {usePermission, useSubmitWrite} from '../../../store/hooks';
 import {
   getDestination,

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Service} from '../../../../domain/services/records';
 import {
   FactList,
@@ -10,6 +9,7 @@ import {
 } from '../../../components';
 import {SECRET_CLIPBOARD_TTL_MS} from '../../../device/Device';
 import {useDevice} from '../../../device/DeviceProvider';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {usePermission} from '../../../store/hooks';
 import {RevealButton} from './RevealButton';
 

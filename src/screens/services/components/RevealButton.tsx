@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface RevealButtonProps {
   isRevealed: boolean;

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {
   SERVICE_STATUSES,
   type Service,
 } from '../../../../domain/services/records';
 import {updateService} from '../../../../domain/services/updateService';
 import {FactList, FactRow, SectionCard} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useSubmitWrite} from '../../../store/hooks';
 import {StatusSelector} from '../../customers/components/StatusSelector';

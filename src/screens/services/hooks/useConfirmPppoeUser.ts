@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {foldIdentifier, foldText} from '../../../../domain/core/text';
 import type {Service} from '../../../../domain/services/records';
 import {useConfirm} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useWorkspace} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
 

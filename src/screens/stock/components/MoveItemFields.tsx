@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Product} from '../../../../domain/stock/records';
 import {
   NumberField,
@@ -6,6 +5,7 @@ import {
   TextField,
   type AppForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {StockMoveValues} from '../stockMoveValues';
 import {SerialPickerField} from './SerialPickerField';
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {Product} from '../../../../domain/stock/records';
 import {getSignedQuantity} from '../../../../domain/stock/StockLedger';
 import {FactList, FactRow} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {toStockMoveInput, type StockMoveValues} from '../stockMoveValues';
 
 interface MovePreviewProps {

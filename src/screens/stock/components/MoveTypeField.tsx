@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   STOCK_MOVE_TYPES,
   type StockMoveType,
@@ -9,6 +8,7 @@ import {
   useFormField,
   type AppForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {StockMoveValues} from '../stockMoveValues';
 
 interface MoveTypeFieldProps {

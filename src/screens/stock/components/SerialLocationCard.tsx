@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {compareText} from '../../../../domain/core/text';
 import type {Loan} from '../../../../domain/loans/records';
 import type {StockUnit} from '../../../../domain/stock/records';
 import {ItemHeader, SectionCard, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord, useRecordsBy} from '../../../store/hooks';
 

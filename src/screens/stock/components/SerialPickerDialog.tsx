@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {StockUnit} from '../../../../domain/stock/records';
 import {toSerialKey} from '../../../../domain/stock/serialKey';
 import {PickerDialog} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** A longer list gets a search field. */
 const MAX_UNSEARCHED_UNITS = 8;

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {splitSerials} from '../../../../domain/stock/fields';
 import {
   FactList,
@@ -10,6 +9,7 @@ import {
   useFormField,
   type FieldProps,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useUnitsOnHand} from '../hooks/useUnitsOnHand';
 import {SerialPickerDialog} from './SerialPickerDialog';
 

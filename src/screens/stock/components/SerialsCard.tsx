@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   FactList,
   Icon,
@@ -9,6 +8,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useUnitsOnHand} from '../hooks/useUnitsOnHand';
 import {SerialPickerDialog} from './SerialPickerDialog';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {StockMove} from '../../../../domain/stock/records';
 import {ListCard, SyncMarker, Text} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecord} from '../../../store/hooks';
 
 const MOVE_TILES = {

@@ -1,8 +1,8 @@
 import {useMemo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {RETENTION_DAYS} from '../../../../domain/core/defineCollection';
 import {compareText} from '../../../../domain/core/text';
 import {Column, RecordList, Text, useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useLoadOlder, useRecordsBy} from '../../../store/hooks';
 import {StockMoveCard} from './StockMoveCard';
 import {useStyles} from './StockMoveList.styles';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {compareText} from '../../../../domain/core/text';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {FactList, FactRow, SectionCard, Text} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {usePermission, useRecordsBy} from '../../../store/hooks';
 

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {compareNames} from '../../../../domain/core/text';
 import type {Product} from '../../../../domain/stock/records';
 import type {Option} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordQuery} from '../../../store/hooks';
 
 /** The products of a stock group, by name. */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, useConfirm, useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useChangeActions} from '../../../store/hooks';
 import type {PendingChange} from '../../../sync/outbox/PendingChange';
 

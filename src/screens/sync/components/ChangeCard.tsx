@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Card, ItemHeader, Notice, Text} from '../../../components';
 import {describeProblem, describeWrite} from '../../../i18n/describe';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordQuery} from '../../../store/hooks';
 import type {PendingChange} from '../../../sync/outbox/PendingChange';
 import {readRecordLabel} from '../readRecordLabel';

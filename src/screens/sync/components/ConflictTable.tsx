@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CollectionName} from '../../../../domain/core/collections';
 import {DividedList, Inset, Text} from '../../../components';
 import {describeField} from '../../../i18n/describe';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useConflictFields} from '../../../store/hooks';
 import type {PendingChange} from '../../../sync/outbox/PendingChange';
 import {useFieldValueText} from '../hooks/useFieldValueText';

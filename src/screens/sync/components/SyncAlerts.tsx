@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useDroppedChangeListener, useSyncStatus} from '../../../store/hooks';
 
 /** Tells the operator, on whatever screen they are, that the server refused a change of theirs. */

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {CollectionName} from '../../../../domain/core/collections';
 import {dateSchema, instantSchema} from '../../../../domain/core/fields';
 import {formatMoney} from '../../../../domain/invoices/money';
 import {EMPTY_VALUE} from '../../../components';
 import {describeEnumValue} from '../../../i18n/describe';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany, useRecordQuery} from '../../../store/hooks';
 import {readRecordLabel, REFERENCE_FIELDS} from '../readRecordLabel';
 

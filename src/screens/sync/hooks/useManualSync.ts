@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSyncNow} from '../../../store/hooks';
 
 /** "Sync now": runs a round and reports how it ended. */

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {rankCategories} from '../../../../domain/tickets/categories';
 import {SuggestionField} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany, useRecordQuery} from '../../../store/hooks';
 import type {TicketForm} from '../hooks/useTicketForm';
 

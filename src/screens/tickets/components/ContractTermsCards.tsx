@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {ContractTerms} from '../../../../domain/documents/records';
 import {
   FactList,
@@ -7,6 +6,7 @@ import {
   SectionCard,
   Text,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** Shows every part of `terms` that the contract PDF prints. */
 export function ContractTermsCards({terms}: {terms: ContractTerms}) {

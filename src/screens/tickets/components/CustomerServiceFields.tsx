@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SelectField, useFormField} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordQuery} from '../../../store/hooks';
 import {CustomerPickerField} from '../../customers/components/CustomerPickerField';
 import type {TicketForm} from '../hooks/useTicketForm';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {compareWorkOrders} from '../../../../domain/workOrders/filterWorkOrders';
 import {
   Button,
@@ -10,6 +9,7 @@ import {
 import {formatRecordNumber} from '../../../i18n/describe';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useLoadOlder, usePermission, useRecordsBy} from '../../../store/hooks';
 import {describeState} from '../../workOrders/describeState';

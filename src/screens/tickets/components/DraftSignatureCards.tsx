@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Outcome} from '../../../api/failures';
 import {
   Button,
@@ -8,6 +7,7 @@ import {
   useConfirm,
   useToast,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {CapturedSignature} from '../../attachments/capturedSignature';
 import {
   EmptySignature,

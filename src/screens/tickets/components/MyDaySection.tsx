@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {filterWorkOrders} from '../../../../domain/workOrders/filterWorkOrders';
 import {Button, Card, Column, EmptyState, Text} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useActor, usePermission, useRecordQuery} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';

@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListCard, SyncMarker} from '../../../components';
 import {formatRecordNumber} from '../../../i18n/describe';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useSelectedId} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useActor} from '../../../store/hooks';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '../../../../domain/core/geo';
 import type {Customer} from '../../../../domain/customers/records';
 import type {Service} from '../../../../domain/services/records';
@@ -12,6 +11,7 @@ import {
   Text,
 } from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
 import {ContactTiles} from '../../customers/components/ContactTiles';

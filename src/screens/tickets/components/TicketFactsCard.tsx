@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {toWorkOrder} from '../../../../domain/workOrders/workOrder';
 import {FactList, FactRow, SectionCard} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRecord} from '../../../store/hooks';
 import {AssigneeRow} from '../../workOrders/components/AssignButton';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {addNote} from '../../../../domain/history/addNote';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {
@@ -12,6 +11,7 @@ import {
   useConfirm,
   useToast,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {prepareWrite, useSubmitWrites} from '../../../store/hooks';
 import {prepareSignatureWrite} from '../../attachments/capturedSignature';
 import {listSignatures, useFinishDraft} from '../hooks/useFinishDraft';

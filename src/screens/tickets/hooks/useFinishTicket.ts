@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {changeTicketState} from '../../../../domain/tickets/changeTicketState';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {toWorkOrder} from '../../../../domain/workOrders/workOrder';
 import type {Failure} from '../../../api/failures';
 import {useConfirm, useToast} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {prepareWrite, useSubmitWrites} from '../../../store/hooks';
 import {prepareSignatureWrite} from '../../attachments/capturedSignature';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {WorkOrder} from '../../../../domain/workOrders/workOrder';
 import {
   Button,
@@ -7,6 +6,7 @@ import {
   PickerDialog,
   type ButtonProps,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useOperatorNames} from '../../../store/hooks';
 import {useAssigneeOptions} from '../hooks/useAssigneeOptions';
 import {useWorkOrderActions} from '../hooks/useWorkOrderActions';

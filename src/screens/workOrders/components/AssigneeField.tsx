@@ -1,7 +1,7 @@
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {ParentType} from '../../../../domain/history/parents';
 import {SelectField, type FieldProps} from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useActor, usePermission} from '../../../store/hooks';
 import {useAssigneeOptions} from '../hooks/useAssigneeOptions';
 

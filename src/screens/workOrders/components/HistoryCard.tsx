@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {addNote} from '../../../../domain/history/addNote';
 import {canAnnotateParent} from '../../../../domain/history/parents';
 import {sortHistory} from '../../../../domain/history/sortHistory';
@@ -15,6 +14,7 @@ import {
   TextField,
   useWriteForm,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useActor, useOperatorNames, useRecordsBy} from '../../../store/hooks';
 import {HistoryRow} from './HistoryRow';
 

@@ -1,10 +1,10 @@
 import type {TFunction} from 'i18next';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {HistoryEntry} from '../../../../domain/history/records';
 import {Text, type Status} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useTheme} from '../../../theme/useTheme';
 import {describeState, STATE_TONES} from '../describeState';
 import {useStyles} from './HistoryRow.styles';

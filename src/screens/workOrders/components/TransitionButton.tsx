@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Feasibility} from '../../../../domain/feasibility/records';
 import type {Ticket} from '../../../../domain/tickets/records';
 import {
@@ -13,6 +12,7 @@ import {
   useWriteForm,
   type ButtonProps,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TRANSITION_WRITES} from '../hooks/useWorkOrderActions';
 
 interface TransitionButtonProps

@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import type {ParentType} from '../../../../domain/history/parents';
 import type {
   StateFilter,
@@ -14,6 +13,7 @@ import {
   Row,
   SearchField,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import {describeState} from '../describeState';
 

@@ -1,5 +1,4 @@
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {RETENTION_DAYS} from '../../../../domain/core/defineCollection';
 import {selectFirst} from '../../../../domain/core/selectFirst';
 import {
@@ -21,6 +20,7 @@ import {
   useToast,
   type IconName,
 } from '../../../components';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {
   useLoadOlder,

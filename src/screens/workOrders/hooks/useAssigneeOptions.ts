@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {compareNames} from '../../../../domain/core/text';
 import type {ParentType} from '../../../../domain/history/parents';
 import {listAssignableOperators} from '../../../../domain/workOrders/assignment';
 import {matchesFilter} from '../../../../domain/workOrders/filterWorkOrders';
 import type {Option} from '../../../components';
 import {joinFacts} from '../../../i18n/joinFacts';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecordQuery} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
 
