@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import type {Coordinates} from '../../../domain/core/geo';
 import {
+  Deferred,
   IconButton,
   ListScreen,
   LoadingState,
@@ -185,11 +186,14 @@ export function MapScreen({route}: ScreenProps<'Map' | 'SplitterBox'>) {
   return network ? (
     <LoadedMapScreen network={network} params={route.params} />
   ) : (
-    <ListScreen
-      isFullWidth
-      title={t('map.title')}
-      subtitle={t('common.loading')}>
-      <LoadingState />
-    </ListScreen>
+    // A network that is in memory arrives before this frame would be painted.
+    <Deferred>
+      <ListScreen
+        isFullWidth
+        title={t('map.title')}
+        subtitle={t('common.loading')}>
+        <LoadingState />
+      </ListScreen>
+    </Deferred>
   );
 }

@@ -80,10 +80,11 @@ export function toFeatureMarker(
 
 export function toClusterMarker(
   t: TFunction,
-  {clusterId, featureCount: count, lat, lng}: Cluster,
+  {features, lat, lng}: Cluster,
 ): MapMarker {
+  const count = features.length;
   return {
-    id: `cluster-${clusterId}`,
+    id: `cluster-${features[0]?.id}`,
     lat,
     lng,
     shape: 'cluster',

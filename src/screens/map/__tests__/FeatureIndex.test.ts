@@ -30,7 +30,7 @@ function listItems(zoom: number, size = {width: 1280, height: 800}) {
 
 test('clusters account for every feature when zoomed out', () => {
   const counts = listItems(13).items.map(item =>
-    'clusterId' in item ? item.featureCount : 1,
+    'features' in item ? item.features.length : 1,
   );
   expect(counts.reduce((sum, count) => sum + count)).toBe(2500);
 });

@@ -35,7 +35,7 @@ export function NetworkMap({
   const itemMarkers = useMemo(
     () =>
       items.map(item =>
-        'clusterId' in item
+        'features' in item
           ? toClusterMarker(t, item)
           : {
               ...toFeatureMarker(t, item, countUsedPorts(item.id)),
@@ -59,12 +59,9 @@ export function NetworkMap({
 
   function handleMarkerPress(markerId: string) {
     const item = items[itemMarkers.findIndex(({id}) => id === markerId)];
-    if (item && 'clusterId' in item) {
-      const zoom = Math.max(index.getExpansionZoom(item), camera.zoom + 1);
-      setCamera({
-        center: {lat: item.lat, lng: item.lng},
-        zoom: clampZoom(zoom),
-      });
+    if (item && 'features' in item) {
+      const {center, zoom} = fitCamera(item.features, size);
+      setCamera({center, zoom: clampZoom(Math.max(zoom, camera.zoom + 1))});
     } else if (item) {
       onFeaturePress(item);
     }

@@ -1,7 +1,6 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
-import {groupUsedPorts} from '../../../../domain/map/ports';
 import {usePermission, useRecordQuery} from '../../../store/hooks';
-import {FeatureIndex, type FeatureSummary} from '../FeatureIndex';
+import type {FeatureIndex} from '../FeatureIndex';
+import {queryNetwork} from '../queryNetwork';
 
 export interface Network {
   index: FeatureIndex;
@@ -9,25 +8,16 @@ export interface Network {
   countUsedPorts(boxId: string): number | undefined;
 }
 
-const getFeatureIndex = weakMapMemoize(
-  (summaries: readonly FeatureSummary[]) => new FeatureIndex(summaries),
-);
-const getUsedPorts = weakMapMemoize(groupUsedPorts);
-
 /** The map features and their occupancy as last synced. Undefined while loading. */
 export function useNetwork(): Network | undefined {
   const hasFtthData = usePermission('customer.view');
   return useRecordQuery(
     async (reader): Promise<Network> => {
-      const [features, lines] = await Promise.all([
-        reader.listSummaries('map-features'),
-        reader.listSummaries('ftth'),
-      ]);
-      const portsByBox = getUsedPorts(lines);
+      const {index, usedPortCounts} = await queryNetwork(reader);
       return {
-        index: getFeatureIndex(features),
+        index,
         countUsedPorts: boxId =>
-          hasFtthData ? portsByBox.get(boxId)?.length ?? 0 : undefined,
+          hasFtthData ? usedPortCounts.get(boxId) ?? 0 : undefined,
       };
     },
     [hasFtthData],

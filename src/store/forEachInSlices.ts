@@ -1,0 +1,16 @@
+import {createTimeSlicer} from '../sync/cache/createTimeSlicer';
+
+/** Reading the clock for every item would cost more than most visits. */
+const ITEMS_PER_CLOCK_CHECK = 2000;
+
+/** Visits a whole collection without blocking input. */
+export async function forEachInSlices<Item>(
+  items: readonly Item[],
+  visit: (item: Item) => void,
+): Promise<void> {
+  const yieldIfDue = createTimeSlicer();
+  for (let start = 0; start < items.length; start += ITEMS_PER_CLOCK_CHECK) {
+    items.slice(start, start + ITEMS_PER_CLOCK_CHECK).forEach(visit);
+    await yieldIfDue();
+  }
+}
