@@ -1,4 +1,4 @@
-/** The customer and ticket figures of Home. `sumInvoices` gives the invoice figures. */
+/** The customer and ticket figures of Home. `InvoiceBuckets` gives the invoice figures. */
 import type {Customer, CustomerStatus} from '../customers/records';
 import type {Ticket} from '../tickets/records';
 

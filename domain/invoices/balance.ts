@@ -7,21 +7,6 @@ export type Balance =
   | {kind: 'overdue'; amount: number}
   | {kind: 'due'; amount: number; dueDate: string};
 
-export function groupDebtsByCustomer(
-  invoices: readonly InvoiceSummary[],
-): Map<string, InvoiceSummary[]> {
-  const debtsByCustomer = new Map<string, InvoiceSummary[]>();
-  for (const invoice of invoices.filter(isOwed)) {
-    const group = debtsByCustomer.get(invoice.customerId);
-    if (group) {
-      group.push(invoice);
-    } else {
-      debtsByCustomer.set(invoice.customerId, [invoice]);
-    }
-  }
-  return debtsByCustomer;
-}
-
 function sumAmounts(invoices: readonly InvoiceSummary[]): number {
   return invoices.reduce((sum, {amount}) => sum + amount, 0);
 }

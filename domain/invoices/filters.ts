@@ -42,6 +42,11 @@ export interface InvoiceTotal {
 
 export type InvoiceTotals = Record<InvoiceFilter, InvoiceTotal>;
 
+interface BucketContent {
+  invoices: InvoiceSummary[];
+  amount: number;
+}
+
 export function getSegment(filter: InvoiceFilter): InvoiceSegment {
   if (filter === 'void') {
     return 'void';
@@ -66,32 +71,6 @@ function createClassifier(today: string) {
   };
 }
 
-/** The count and the sum for every filter, in one pass over `invoices`. */
-export function sumInvoices(
-  invoices: readonly InvoiceSummary[],
-  today: string,
-): InvoiceTotals {
-  const getBucket = createClassifier(today);
-  const bucketTotals: Partial<Record<Bucket, InvoiceTotal>> = {};
-  for (const invoice of invoices) {
-    const total = (bucketTotals[getBucket(invoice)] ??= {count: 0, amount: 0});
-    total.count += 1;
-    total.amount += invoice.amount;
-  }
-
-  function sumBuckets(buckets: Bucket[]): InvoiceTotal {
-    const total = {count: 0, amount: 0};
-    for (const bucket of buckets) {
-      total.count += bucketTotals[bucket]?.count ?? 0;
-      total.amount += bucketTotals[bucket]?.amount ?? 0;
-    }
-    return total;
-  }
-  return Object.fromEntries(
-    INVOICE_FILTERS.map(filter => [filter, sumBuckets(FILTER_BUCKETS[filter])]),
-  ) as InvoiceTotals;
-}
-
 /** Oldest due date first. Invoices that await a number come last in their day. */
 function compareInvoices(left: InvoiceSummary, right: InvoiceSummary): number {
   return (
@@ -101,19 +80,51 @@ function compareInvoices(left: InvoiceSummary, right: InvoiceSummary): number {
   );
 }
 
-/** The invoices that match `filter`: debts oldest first, the rest newest first. */
-export function filterInvoices(
-  invoices: readonly InvoiceSummary[],
-  filter: InvoiceFilter,
-  today: string,
-  limit = Infinity,
-): InvoiceSummary[] {
-  const getBucket = createClassifier(today);
-  const buckets: Bucket[] = FILTER_BUCKETS[filter];
-  const direction = getSegment(filter) === 'unpaid' ? 1 : -1;
-  return selectFirst(
-    invoices.filter(invoice => buckets.includes(getBucket(invoice))),
-    limit,
-    (left, right) => direction * compareInvoices(left, right),
-  );
+/** Classifies each invoice once, for any number of totals and lists. */
+export class InvoiceBuckets {
+  private readonly getBucket: (invoice: InvoiceSummary) => Bucket;
+  private readonly contents: Partial<Record<Bucket, BucketContent>> = {};
+
+  constructor(today: string, invoices: readonly InvoiceSummary[] = []) {
+    this.getBucket = createClassifier(today);
+    invoices.forEach(invoice => this.add(invoice));
+  }
+
+  add(invoice: InvoiceSummary): void {
+    const bucket = this.getBucket(invoice);
+    const content = (this.contents[bucket] ??= {invoices: [], amount: 0});
+    content.invoices.push(invoice);
+    content.amount += invoice.amount;
+  }
+
+  /** The count and the sum for every filter. */
+  getTotals(): InvoiceTotals {
+    const entries = INVOICE_FILTERS.map(filter => {
+      const total = {count: 0, amount: 0};
+      for (const {invoices, amount} of this.listContents(filter)) {
+        total.count += invoices.length;
+        total.amount += amount;
+      }
+      return [filter, total];
+    });
+    return Object.fromEntries(entries);
+  }
+
+  /** The invoices that match `filter`: debts oldest first, the rest newest first. */
+  listInvoices(filter: InvoiceFilter, limit = Infinity): InvoiceSummary[] {
+    const direction = getSegment(filter) === 'unpaid' ? 1 : -1;
+    const selectPage = (invoices: InvoiceSummary[]) =>
+      selectFirst(
+        invoices,
+        limit,
+        (left, right) => direction * compareInvoices(left, right),
+      );
+    return selectPage(
+      this.listContents(filter).flatMap(({invoices}) => selectPage(invoices)),
+    );
+  }
+
+  private listContents(filter: InvoiceFilter): BucketContent[] {
+    return FILTER_BUCKETS[filter].flatMap(name => this.contents[name] ?? []);
+  }
 }

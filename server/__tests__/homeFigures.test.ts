@@ -1,7 +1,7 @@
 import {generateProvider} from '../../dev/demo/generateProvider';
 import {getDateInZone, shiftDate} from '../../domain/core/dates';
 import {countCustomers, countOpenTickets} from '../../domain/home/figures';
-import {filterInvoices, sumInvoices} from '../../domain/invoices/filters';
+import {InvoiceBuckets} from '../../domain/invoices/filters';
 import {buildInvoice} from './support/buildRecords';
 import {setUpTestServer} from './support/setUpTestServer';
 
@@ -95,7 +95,8 @@ test.each([
   'invoice figures and lists equal those of SQL at %s in %s',
   async (instant, timeZone) => {
     const today = getDateInZone(instant, timeZone);
-    const totals = sumInvoices(pulled.invoices, today);
+    const buckets = new InvoiceBuckets(today, pulled.invoices);
+    const totals = buckets.getTotals();
 
     for (const [filter, condition] of Object.entries(INVOICE_CONDITIONS)) {
       const {
@@ -107,9 +108,7 @@ test.each([
         [instant, timeZone],
       );
       expect({filter, ...totals[filter]}).toEqual({filter, ...expected});
-      expect(filterInvoices(pulled.invoices, filter, today)).toHaveLength(
-        expected.count,
-      );
+      expect(buckets.listInvoices(filter)).toHaveLength(expected.count);
     }
   },
 );

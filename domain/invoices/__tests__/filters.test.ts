@@ -1,5 +1,5 @@
 import {getBalance} from '../balance';
-import {filterInvoices, INVOICE_FILTERS, sumInvoices} from '../filters';
+import {INVOICE_FILTERS, InvoiceBuckets} from '../filters';
 
 const TODAY = '2027-01-15';
 
@@ -35,6 +35,8 @@ const INVOICES = [
 ];
 
 describe('invoice filters', () => {
+  const buckets = new InvoiceBuckets(TODAY, INVOICES);
+
   test.each([
     ['unpaid', ['december', 'yesterday', 'today', 'monthEnd', 'february']],
     ['month', ['yesterday', 'today', 'monthEnd']],
@@ -45,13 +47,17 @@ describe('invoice filters', () => {
     ['paid_month', ['paid']],
     ['void', ['voided']],
   ])('%s lists %j', (filter, expectedIds) => {
-    const matches = filterInvoices(INVOICES, filter, TODAY);
+    const matches = buckets.listInvoices(filter);
     expect(matches.map(({id}) => id)).toEqual(expectedIds);
   });
 
+  test('a limit keeps the first invoices across buckets', () => {
+    expect(buckets.listInvoices('unpaid', 2)).toEqual([december, yesterday]);
+  });
+
   test.each(INVOICE_FILTERS)('the total of %s equals its list', filter => {
-    const matches = filterInvoices(INVOICES, filter, TODAY);
-    expect(sumInvoices(INVOICES, TODAY)[filter]).toEqual({
+    const matches = buckets.listInvoices(filter);
+    expect(buckets.getTotals()[filter]).toEqual({
       count: matches.length,
       amount: matches.reduce((sum, {amount}) => sum + amount, 0),
     });

@@ -1,9 +1,13 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 /** Fills its parent with a diagonal gradient through evenly spaced `colors`. */
-export function Gradient({colors}: {colors: readonly string[]}) {
+export const Gradient = memo(function GradientView({
+  colors,
+}: {
+  colors: readonly string[];
+}) {
   const gradientId = useId();
 
   return (
@@ -24,4 +28,4 @@ export function Gradient({colors}: {colors: readonly string[]}) {
       </Svg>
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import {
   MaterialIcons,
   type MaterialIconsIconName,
 } from '@react-native-vector-icons/material-icons/static';
+import {memo} from 'react';
 import type {Tone} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
 
@@ -16,7 +17,12 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the control around it carries the label. */
-export function Icon({name, size = 20, tone = 'slate', color}: IconProps) {
+export const Icon = memo(function IconView({
+  name,
+  size = 20,
+  tone = 'slate',
+  color,
+}: IconProps) {
   const {tones} = useTheme();
   return (
     <MaterialIcons
@@ -26,4 +32,4 @@ export function Icon({name, size = 20, tone = 'slate', color}: IconProps) {
       color={color ?? tones[tone].foreground}
     />
   );
-}
+});

@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
 import {getInitials} from './getInitials';
 import {Icon, type IconName} from './Icon';
-import {useStyles} from './IconTile.styles';
+import {sizeStyles, useToneStyles} from './IconTile.styles';
 import {Text} from './Text';
 
 export interface IconTileProps {
@@ -11,26 +12,20 @@ export interface IconTileProps {
   /** A person's or company's name, shown as initials when there is no `icon`. */
   initialsOf?: string;
   tone?: Tone;
-  size?: number;
+  size?: keyof typeof sizeStyles;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTileView({
   icon,
   initialsOf = '',
   tone = 'blue',
   size = 48,
 }: IconTileProps) {
-  const styles = useStyles();
-  const {tones, colors} = useTheme();
-  const tileStyle = {
-    width: size,
-    height: size,
-    borderRadius: size / 4,
-    backgroundColor: tones[tone].solid,
-  };
+  const toneStyles = useToneStyles();
+  const {colors} = useTheme();
 
   return (
-    <View aria-hidden style={[styles.tile, tileStyle]}>
+    <View aria-hidden style={[sizeStyles[size], toneStyles[tone]]}>
       {icon ? (
         <Icon
           name={icon}
@@ -47,4 +42,4 @@ export function IconTile({
       )}
     </View>
   );
-}
+});

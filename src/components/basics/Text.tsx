@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -19,7 +20,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function TextView({
   variant = 'body',
   color,
   tone,
@@ -44,4 +45,4 @@ export function Text({
       ]}
     />
   );
-}
+});

@@ -10,40 +10,36 @@ interface ColumnProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({
+function useFlexProps({
   gap = 'md',
   align,
   justify,
   fill,
   style,
   ...viewProps
-}: ColumnProps) {
+}: ColumnProps): ViewProps {
   const gapStyles = useGapStyles();
-  return (
-    <View
-      {...viewProps}
-      style={[
-        gap !== 'none' && gapStyles[gap],
-        align && alignStyles[align],
-        justify && {justifyContent: justify},
-        fill && styles.fill,
-        style,
-      ]}
-    />
-  );
+  return {
+    ...viewProps,
+    style: [
+      gap !== 'none' && gapStyles[gap],
+      align && alignStyles[align],
+      justify && {justifyContent: justify},
+      fill && styles.fill,
+      style,
+    ],
+  };
+}
+
+export function Column(props: ColumnProps) {
+  return <View {...useFlexProps(props)} />;
 }
 
 export function Row({
   align = 'center',
   wrap,
-  style,
-  ...columnProps
+  ...props
 }: ColumnProps & {wrap?: boolean}) {
-  return (
-    <Column
-      {...columnProps}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
-    />
-  );
+  const style = [styles.row, wrap && styles.wrap, props.style];
+  return <View {...useFlexProps({...props, align, style})} />;
 }

@@ -1,53 +1,58 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {Column} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
-import {Card, Inset} from './Card';
+import {useStyles as useCardStyles} from './Card.styles';
 import {ItemHeader, type ItemHeaderProps} from './ItemHeader';
 import {useStyles} from './ListCard.styles';
 
 interface ListCardProps extends ItemHeaderProps {
-  /** The start of the inset row. It lies inside the card's button, so it holds no controls. */
-  fact?: ReactNode;
-  /** The end of the inset row. */
+  /** The start of the inset row. */
+  fact?: string;
+  /** Sets `fact` like `value`, on one line. */
+  factTone?: Tone;
+  /** The end of the inset row. It lies inside the card's button, so it holds no controls. */
   value?: ReactNode;
   valueTone?: Tone;
   /** Follows `value`; meant for a `SyncMarker`. */
   marker?: ReactNode;
   isSelected?: boolean;
   testID?: string;
-  /** Controls below the pressable part. */
-  children?: ReactNode;
 }
 
+/** A search or filter renders a screenful of these, so it nests as few views as it can. */
 export function ListCard({
   fact,
+  factTone,
   value,
   valueTone,
   marker,
   isSelected,
   onPress,
   testID,
-  children,
   ...headerProps
 }: ListCardProps) {
   const styles = useStyles();
-  const content = (
-    <>
+  const cardStyles = useCardStyles();
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container
+      testID={testID}
+      aria-current={isSelected || undefined}
+      onPress={onPress}
+      style={[cardStyles.card, styles.card, isSelected && styles.selected]}>
       <ItemHeader {...headerProps} />
       {fact || value ? (
-        <Inset style={styles.facts}>
-          <View style={styles.fact}>
-            {typeof fact === 'string' ? (
-              <Text variant="secondary" numberOfLines={2}>
-                {fact}
-              </Text>
-            ) : (
-              fact
-            )}
-          </View>
+        <View style={[cardStyles.inset, styles.facts]}>
+          <Text
+            variant={factTone ? 'value' : 'secondary'}
+            tone={factTone}
+            numberOfLines={factTone ? 1 : 2}
+            style={styles.fact}>
+            {fact}
+          </Text>
           {typeof value === 'string' ? (
             <Text variant="value" tone={valueTone} style={styles.value}>
               {value}
@@ -56,24 +61,8 @@ export function ListCard({
             value
           )}
           {marker}
-        </Inset>
+        </View>
       ) : null}
-    </>
-  );
-
-  return (
-    <Card testID={testID} style={[styles.card, isSelected && styles.selected]}>
-      {onPress ? (
-        <Touchable
-          aria-current={isSelected || undefined}
-          onPress={onPress}
-          style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {children ? <Column style={styles.controls}>{children}</Column> : null}
-    </Card>
+    </Container>
   );
 }

@@ -1,4 +1,4 @@
-import {useContext, useState} from 'react';
+import {memo, useContext, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useTheme} from '../../theme/useTheme';
@@ -16,7 +16,7 @@ interface SearchFieldProps {
   onSubmit?: () => void;
 }
 
-export function SearchField({
+export const SearchField = memo(function SearchFieldView({
   value,
   onChange,
   placeholder,
@@ -65,4 +65,4 @@ export function SearchField({
       )}
     </View>
   );
-}
+});

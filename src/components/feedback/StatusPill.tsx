@@ -1,8 +1,6 @@
-import {useContext} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {memo, useContext} from 'react';
+import {Text} from 'react-native';
 import type {Tone} from '../../theme/colors';
-import {useTheme} from '../../theme/useTheme';
-import {Text} from '../basics/Text';
 import {IsOnHeaderContext} from '../frames/IsOnHeaderContext';
 import {useStyles} from './StatusPill.styles';
 
@@ -11,24 +9,13 @@ export interface Status {
   tone: Tone;
 }
 
-export function StatusPill({
-  label,
-  tone,
-  style,
-}: Status & {style?: StyleProp<ViewStyle>}) {
+export const StatusPill = memo(function StatusPillView({label, tone}: Status) {
   const styles = useStyles();
-  const {colors, tones} = useTheme();
   const isOnHeader = useContext(IsOnHeaderContext);
-  const backgroundColor = isOnHeader
-    ? colors.onPrimary
-    : tones[tone].background;
-  const color = isOnHeader ? colors.headerSelected : tones[tone].text;
 
   return (
-    <View style={[styles.pill, {backgroundColor}, style]}>
-      <Text variant="pill" align="center" style={{color}}>
-        {label}
-      </Text>
-    </View>
+    <Text style={[styles.pill, isOnHeader ? styles.onHeader : styles[tone]]}>
+      {label}
+    </Text>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {memo, useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '../../theme/useTheme';
 import {Text} from '../basics/Text';
@@ -34,7 +34,7 @@ export interface InputProps
 }
 
 /** A labelled text input that belongs to no form. In a form, use `TextField`. */
-export function Input({
+export const Input = memo(function InputView({
   label,
   isLabelHidden,
   hint,
@@ -91,4 +91,4 @@ export function Input({
       </View>
     </FieldFrame>
   );
-}
+});

@@ -6,6 +6,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import type {Failure, Outcome} from '../../api/failures';
 import {describeProblem} from '../../i18n/describe';
 import {useTranslation} from '../../i18n/useTranslation';
@@ -106,7 +107,8 @@ export function useAppForm<Values extends FieldValues, Saved>({
 
   return {
     ...form,
-    submit,
+    // A constant identity lets the memoized inputs skip the form's renders.
+    submit: useLatestCallback(submit),
     errorMessage: errors.root?.message,
     confirmLeave,
     mountedFields,

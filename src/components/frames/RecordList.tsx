@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useIsOnline, useSyncNow, useSyncProgress} from '../../store/hooks';
 import {Column} from '../basics/layout';
@@ -23,6 +23,9 @@ import {BottomPaddingContext} from './ScreenBody';
 
 /** How far beyond the viewport rows are mounted: FlashList's default on a phone, half of its browser default. */
 export const DRAW_DISTANCE = 250;
+
+/** A phone's screenful of cards, so that one layout pass measures them all. */
+const FIRST_RENDER_OPTIONS = {initialDrawBatchSize: 5};
 
 interface ListItem {
   id: string | number;
@@ -46,6 +49,12 @@ interface RecordListProps<Item extends ListItem> {
 
 function getItemKey(item: ListItem): string {
   return String(item.id);
+}
+
+/** Pads FlashList's own container, which saves a view in each row. */
+function RowCell({style, ...viewProps}: ViewProps) {
+  const styles = useStyles();
+  return <View {...viewProps} style={[style, styles.row]} />;
 }
 
 function EmptyList({
@@ -98,10 +107,10 @@ export function RecordList<Item extends ListItem>({
       ref={listRef}
       data={items}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_RENDER_OPTIONS}
       keyExtractor={getItemKey}
-      renderItem={({item}) => (
-        <View style={styles.row}>{renderItem(item)}</View>
-      )}
+      renderItem={({item}) => renderItem(item)}
+      CellRendererComponent={RowCell}
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
           {header}

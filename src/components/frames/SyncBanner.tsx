@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {useIsOnline, useSyncProgress} from '../../store/hooks';
@@ -9,7 +10,7 @@ import {ProgressBar} from '../feedback/ProgressBar';
 import {useStyles} from './SyncBanner.styles';
 
 /** The offline notice or the first sync's progress, shown once where two panes are visible. */
-export function SyncBanner() {
+export const SyncBanner = memo(function SyncBannerView() {
   const {t} = useTranslation();
   const styles = useStyles();
   const isFocused = useIsFocused();
@@ -36,4 +37,4 @@ export function SyncBanner() {
       )}
     </Column>
   );
-}
+});

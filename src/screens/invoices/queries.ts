@@ -4,23 +4,43 @@
  */
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
-  getBalance,
-  groupDebtsByCustomer,
-} from '../../../domain/invoices/balance';
-import {
-  filterInvoices,
-  sumInvoices,
+  InvoiceBuckets,
   type InvoiceFilter,
   type InvoiceSummary,
 } from '../../../domain/invoices/filters';
+import {isOwed} from '../../../domain/invoices/status';
+import {forEachInSlices} from '../../store/forEachInSlices';
 import type {LocalReader} from '../../sync/cache/LocalReader';
 import {searchCustomers} from '../../sync/cache/searchCustomers';
 
 const MAX_CUSTOMER_MATCHES = 200;
 
-const selectTotals = weakMapMemoize(sumInvoices);
-const selectMatches = weakMapMemoize(filterInvoices);
-const selectDebtsByCustomer = weakMapMemoize(groupDebtsByCustomer);
+const classifyInvoices = weakMapMemoize(
+  async (invoices: readonly InvoiceSummary[], today: string) => {
+    const buckets = new InvoiceBuckets(today);
+    await forEachInSlices(invoices, invoice => buckets.add(invoice));
+    return buckets;
+  },
+);
+
+const groupDebtsByCustomer = weakMapMemoize(
+  async (invoices: readonly InvoiceSummary[]) => {
+    const debtsByCustomer = new Map<string, InvoiceSummary[]>();
+    await forEachInSlices(invoices, invoice => {
+      if (isOwed(invoice)) {
+        const debts = debtsByCustomer.get(invoice.customerId) ?? [];
+        debts.push(invoice);
+        debtsByCustomer.set(invoice.customerId, debts);
+      }
+    });
+    return debtsByCustomer;
+  },
+);
+
+const selectPage = weakMapMemoize(
+  (buckets: InvoiceBuckets, filter: InvoiceFilter, limit: number) =>
+    buckets.listInvoices(filter, limit),
+);
 
 export interface InvoiceListQuery {
   customerId: string | undefined;
@@ -37,18 +57,12 @@ export interface InvoiceListItem extends InvoiceSummary {
 }
 
 export async function queryInvoiceTotals(reader: LocalReader, today: string) {
-  return selectTotals(await reader.listSummaries('invoices'), today);
+  const invoices = await reader.listSummaries('invoices');
+  return (await classifyInvoices(invoices, today)).getTotals();
 }
 
-export async function queryBalance(
-  reader: LocalReader,
-  customerId: string,
-  today: string,
-) {
-  const debtsByCustomer = selectDebtsByCustomer(
-    await reader.listSummaries('invoices'),
-  );
-  return getBalance(debtsByCustomer.get(customerId) ?? [], today);
+export async function queryDebtsByCustomer(reader: LocalReader) {
+  return groupDebtsByCustomer(await reader.listSummaries('invoices'));
 }
 
 async function searchInvoices(reader: LocalReader, text: string) {
@@ -95,9 +109,10 @@ export async function queryInvoiceList(
         isTruncated: false,
       }
     : await searchInvoices(reader, searchText.trim());
-  const page = selectMatches(invoices, filter, today, limit);
+  const buckets = await classifyInvoices(invoices, today);
+  const page = selectPage(buckets, filter, limit);
   const items: InvoiceListItem[] = customerId
     ? page
     : await addCustomerNames(reader, page);
-  return {items, totals: selectTotals(invoices, today), isTruncated};
+  return {items, totals: buckets.getTotals(), isTruncated};
 }

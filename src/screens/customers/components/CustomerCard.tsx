@@ -1,13 +1,20 @@
 import {memo} from 'react';
 import type {Customer} from '../../../../domain/customers/records';
-import {EMPTY_VALUE, ListCard, SyncMarker, Text} from '../../../components';
+import type {InvoiceSummary} from '../../../../domain/invoices/filters';
+import {EMPTY_VALUE, ListCard, SyncMarker} from '../../../components';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useSelectedId} from '../../../navigation/pane';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {CustomerBalance} from '../../invoices/components/CustomerBalance';
 import {describeCustomerStatus} from '../describeStatus';
 
-export const CustomerCard = memo(({customer}: {customer: Customer}) => {
+interface CustomerCardProps {
+  customer: Customer;
+  /** Undefined hides the balance. */
+  debts: readonly InvoiceSummary[] | undefined;
+}
+
+export const CustomerCard = memo(({customer, debts}: CustomerCardProps) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const selectedId = useSelectedId('customerId');
@@ -20,12 +27,9 @@ export const CustomerCard = memo(({customer}: {customer: Customer}) => {
       title={name}
       subtitle={address}
       status={describeCustomerStatus(t, status)}
-      fact={
-        <Text variant="value" tone="blue" numberOfLines={1}>
-          {phone || EMPTY_VALUE}
-        </Text>
-      }
-      value={<CustomerBalance customerId={id} />}
+      fact={phone || EMPTY_VALUE}
+      factTone="blue"
+      value={debts && <CustomerBalance debts={debts} />}
       marker={<SyncMarker collection="customers" id={id} />}
       isSelected={id === selectedId}
       onPress={() => navigation.navigate('CustomerDetail', {customerId: id})}

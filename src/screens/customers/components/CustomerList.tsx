@@ -7,6 +7,7 @@ import {
 import {FilterChips, RecordList} from '../../../components';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useCustomerDebts} from '../../invoices/hooks/useCustomerDebts';
 import {CustomerCard} from './CustomerCard';
 
 const ALL_STATUSES = 'all';
@@ -54,6 +55,7 @@ export const CustomerList = memo(
     loadNextPage,
   }: CustomerListProps) => {
     const {t} = useTranslation();
+    const getDebts = useCustomerDebts();
 
     return (
       <RecordList
@@ -71,7 +73,9 @@ export const CustomerList = memo(
           ),
         }}
         onEndReached={loadNextPage}
-        renderItem={customer => <CustomerCard customer={customer} />}
+        renderItem={customer => (
+          <CustomerCard customer={customer} debts={getDebts(customer.id)} />
+        )}
       />
     );
   },

@@ -1,5 +1,5 @@
 import {
-  filterInvoices,
+  InvoiceBuckets,
   type InvoiceSummary,
 } from '../../../../domain/invoices/filters';
 import {
@@ -50,8 +50,9 @@ export function CustomerInvoicesCard({customerId}: {customerId: string}) {
     return null;
   }
 
-  const debts = filterInvoices(invoices, 'unpaid', today);
-  const rows = [...debts, ...filterInvoices(invoices, 'paid', today)].slice(
+  const buckets = new InvoiceBuckets(today, invoices);
+  const debts = buckets.listInvoices('unpaid');
+  const rows = [...debts, ...buckets.listInvoices('paid')].slice(
     0,
     MAX_ROW_COUNT,
   );
