@@ -16,6 +16,7 @@ import {
 } from '../selectors';
 import {useAppSelector, useWorkspace} from './engineHooks';
 import {useRecordQuery} from './recordHooks';
+import {useVisibleSelector} from './useVisibleSelector';
 
 function useLatest<Value>(value: Value) {
   const ref = useRef(value);
@@ -30,11 +31,11 @@ export function useIsOnline(): boolean {
 }
 
 export function useSyncStatus() {
-  return useAppSelector(selectSyncStatus);
+  return useVisibleSelector(selectSyncStatus);
 }
 
 export function useUnsyncedCounts() {
-  return useAppSelector(selectUnsyncedCounts);
+  return useVisibleSelector(selectUnsyncedCounts);
 }
 
 /** From 0 to 1 during a full pull, else null. Unlike the whole status, a save does not change it. */
