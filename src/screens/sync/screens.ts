@@ -1,4 +1,5 @@
 import type {AreaScreens} from '../../navigation/AreaScreens';
+import {CachePreloader} from './components/CachePreloader';
 import {SyncAlerts} from './components/SyncAlerts';
 import {SyncScreen} from './SyncScreen';
 
@@ -8,5 +9,5 @@ export type SyncParams = {
 
 export const syncScreens: AreaScreens<SyncParams> = {
   routes: {Sync: {component: SyncScreen, path: 'sync', besideList: 'More'}},
-  background: [SyncAlerts],
+  background: [SyncAlerts, CachePreloader],
 };
