@@ -44,6 +44,8 @@ export interface Device {
   getPreferredLanguages(): readonly string[];
   /** Sets the page's language for screen readers. Absent on a phone. */
   declareLanguage?(languageTag: string): void;
+  /** Names the browser's tab. Absent on a phone. */
+  setPageTitle?(title: string): void;
   /** Asks for confirmation before the tab closes or reloads. Absent on a phone. */
   warnBeforeUnload?(): Unsubscribe;
 }

@@ -1,7 +1,6 @@
 import {
   NavigationContainer,
   useNavigationContainerRef,
-  type DocumentTitleOptions,
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
@@ -13,7 +12,7 @@ import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {screensEnabled} from 'react-native-screens';
 import {displayName} from '../../app.json';
-import {joinFacts} from '../i18n/joinFacts';
+import {useDevice} from '../device/DeviceProvider';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {useTheme} from '../theme/useTheme';
 import {DeskLayout, type DeskLayoutProps} from './DeskLayout';
@@ -29,10 +28,8 @@ import {RouteTableContext} from './useCanOpen';
 const Stack = createStackNavigator();
 const LINKING = createLinking(ROUTES);
 const STACK_ROUTE_NAMES = Object.keys(ROUTES).filter(name => !isTabName(name));
-const DOCUMENT_TITLE: DocumentTitleOptions = {
-  formatter: ({title = displayName} = {}) =>
-    title === displayName ? displayName : joinFacts(title, displayName),
-};
+/** `usePageTitle` sets it instead. */
+const DOCUMENT_TITLE = {enabled: false};
 
 // Without `flex: 1` a card grows with its content in a browser, and the page scrolls instead of the list.
 const SCREEN_OPTIONS: StackNavigationOptions = {
@@ -47,10 +44,14 @@ function renderDeskLayout({state, descriptors}: DeskLayoutProps) {
 export function RootNavigator() {
   const theme = useTheme();
   const isDesk = useIsDesk();
+  const {setPageTitle} = useDevice();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
   const containerRef = useNavigationContainerRef<ParamListBase>();
   const stateBeforeSwitch = useRef<NavigationState>(undefined);
+
+  // The last title may name a customer, so it ends with the session.
+  useEffect(() => () => setPageTitle?.(displayName), [setPageTitle]);
 
   // Switching layouts remounts the tab navigator, whose passive cleanup discards its state.
   useLayoutEffect(() => {

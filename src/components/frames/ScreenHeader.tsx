@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
-import {startTransition, useContext, useEffect, type ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {HasBackButtonContext} from '../../navigation/pane';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {usePageTitle} from '../../navigation/usePageTitle';
 import {Column, Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {IconButton} from '../controls/IconButton';
@@ -42,13 +42,8 @@ export function ScreenHeader({
   const hasBackButton = useContext(HasBackButtonContext);
   const hasLargeTitle =
     isDesk || (!hasBackButton && title.length <= MAX_LARGE_TITLE_LENGTH);
-  const {setOptions} = useNavigation();
 
-  // The navigator copies the title to the browser's tab and history. That
-  // renders every navigator again, so the screen's content goes first.
-  useEffect(() => {
-    startTransition(() => setOptions({title}));
-  }, [setOptions, title]);
+  usePageTitle(title);
 
   const titleRow = (
     <Row gap="sm" style={styles.titleRow}>

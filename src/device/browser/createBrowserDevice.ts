@@ -12,7 +12,7 @@ import {fileTransfer} from './fileTransfer';
 import {createSignInLinks, dialNumber, openDirections} from './links';
 import {locationService} from './locationService';
 import {networkMonitor} from './networkMonitor';
-import {declareLanguage, warnBeforeUnload} from './page';
+import {declareLanguage, setPageTitle, warnBeforeUnload} from './page';
 import {PdfView} from './PdfView';
 import {documentPicker, photoPicker} from './pickers';
 import {shareFile} from './shareFile';
@@ -58,6 +58,7 @@ export function createBrowserDevice({
     openDirections,
     getPreferredLanguages: () => navigator.languages,
     declareLanguage,
+    setPageTitle,
     warnBeforeUnload,
   };
 }

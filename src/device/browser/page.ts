@@ -4,6 +4,10 @@ export function declareLanguage(languageTag: string) {
   document.documentElement.lang = languageTag;
 }
 
+export function setPageTitle(title: string) {
+  document.title = title;
+}
+
 export function warnBeforeUnload(): Unsubscribe {
   const listener = (event: BeforeUnloadEvent) => event.preventDefault();
   window.addEventListener('beforeunload', listener);
