@@ -8,7 +8,6 @@ import {
   type InvoiceFilter,
   type InvoiceSummary,
 } from '../../../domain/invoices/filters';
-import {isOwed} from '../../../domain/invoices/status';
 import {forEachInSlices} from '../../store/forEachInSlices';
 import type {LocalReader} from '../../sync/cache/LocalReader';
 import {searchCustomers} from '../../sync/cache/searchCustomers';
@@ -23,17 +22,18 @@ const classifyInvoices = weakMapMemoize(
   },
 );
 
-const groupDebtsByCustomer = weakMapMemoize(
+const groupByCustomer = weakMapMemoize(
   async (invoices: readonly InvoiceSummary[]) => {
-    const debtsByCustomer = new Map<string, InvoiceSummary[]>();
+    const invoicesByCustomer = new Map<string, InvoiceSummary[]>();
     await forEachInSlices(invoices, invoice => {
-      if (isOwed(invoice)) {
-        const debts = debtsByCustomer.get(invoice.customerId) ?? [];
-        debts.push(invoice);
-        debtsByCustomer.set(invoice.customerId, debts);
+      const group = invoicesByCustomer.get(invoice.customerId);
+      if (group) {
+        group.push(invoice);
+      } else {
+        invoicesByCustomer.set(invoice.customerId, [invoice]);
       }
     });
-    return debtsByCustomer;
+    return invoicesByCustomer;
   },
 );
 
@@ -61,8 +61,8 @@ export async function queryInvoiceTotals(reader: LocalReader, today: string) {
   return (await classifyInvoices(invoices, today)).getTotals();
 }
 
-export async function queryDebtsByCustomer(reader: LocalReader) {
-  return groupDebtsByCustomer(await reader.listSummaries('invoices'));
+export async function queryInvoicesByCustomer(reader: LocalReader) {
+  return groupByCustomer(await reader.listSummaries('invoices'));
 }
 
 async function searchInvoices(reader: LocalReader, text: string) {
@@ -73,13 +73,16 @@ async function searchInvoices(reader: LocalReader, text: string) {
   const customers = text.startsWith('#')
     ? []
     : await searchCustomers(reader, {text, limit: MAX_CUSTOMER_MATCHES});
-  const customerIds = new Set(customers.map(({id}) => id));
+  const invoicesByCustomer = await groupByCustomer(summaries);
+  const customerMatches = customers.flatMap(
+    ({id}) => invoicesByCustomer.get(id) ?? [],
+  );
   const number = Number(text.replace('#', ''));
+  const numberMatches = Number.isInteger(number)
+    ? summaries.filter(invoice => invoice.number === number)
+    : [];
   return {
-    invoices: summaries.filter(
-      invoice =>
-        invoice.number === number || customerIds.has(invoice.customerId),
-    ),
+    invoices: [...new Set([...numberMatches, ...customerMatches])],
     isTruncated: customers.length === MAX_CUSTOMER_MATCHES,
   };
 }

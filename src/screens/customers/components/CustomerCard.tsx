@@ -11,10 +11,10 @@ import {describeCustomerStatus} from '../describeStatus';
 interface CustomerCardProps {
   customer: Customer;
   /** Undefined hides the balance. */
-  debts: readonly InvoiceSummary[] | undefined;
+  invoices: readonly InvoiceSummary[] | undefined;
 }
 
-export const CustomerCard = memo(({customer, debts}: CustomerCardProps) => {
+export const CustomerCard = memo(({customer, invoices}: CustomerCardProps) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const selectedId = useSelectedId('customerId');
@@ -29,7 +29,7 @@ export const CustomerCard = memo(({customer, debts}: CustomerCardProps) => {
       status={describeCustomerStatus(t, status)}
       fact={phone || EMPTY_VALUE}
       factTone="blue"
-      value={debts && <CustomerBalance debts={debts} />}
+      value={invoices && <CustomerBalance invoices={invoices} />}
       marker={<SyncMarker collection="customers" id={id} />}
       isSelected={id === selectedId}
       onPress={() => navigation.navigate('CustomerDetail', {customerId: id})}

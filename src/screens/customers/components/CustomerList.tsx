@@ -7,7 +7,7 @@ import {
 import {FilterChips, RecordList} from '../../../components';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useCustomerDebts} from '../../invoices/hooks/useCustomerDebts';
+import {useCustomerInvoices} from '../../invoices/hooks/useCustomerInvoices';
 import {CustomerCard} from './CustomerCard';
 
 const ALL_STATUSES = 'all';
@@ -55,7 +55,7 @@ export const CustomerList = memo(
     loadNextPage,
   }: CustomerListProps) => {
     const {t} = useTranslation();
-    const getDebts = useCustomerDebts();
+    const getInvoices = useCustomerInvoices();
 
     return (
       <RecordList
@@ -74,7 +74,10 @@ export const CustomerList = memo(
         }}
         onEndReached={loadNextPage}
         renderItem={customer => (
-          <CustomerCard customer={customer} debts={getDebts(customer.id)} />
+          <CustomerCard
+            customer={customer}
+            invoices={getInvoices(customer.id)}
+          />
         )}
       />
     );

@@ -7,11 +7,15 @@ import {useTranslation} from '../../../i18n/useTranslation';
 import {useCompany} from '../../../store/hooks';
 
 /** What one customer owes, in one line. */
-export function CustomerBalance({debts}: {debts: readonly InvoiceSummary[]}) {
+export function CustomerBalance({
+  invoices,
+}: {
+  invoices: readonly InvoiceSummary[];
+}) {
   const {t} = useTranslation();
   const {formatDate, getToday} = useFormatter();
   const company = useCompany();
-  const balance = getBalance(debts, getToday());
+  const balance = getBalance(invoices, getToday());
 
   if (balance.kind === 'settled') {
     return (

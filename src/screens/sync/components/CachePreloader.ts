@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useSyncProgress, useWorkspace} from '../../../store/hooks';
 import type {RecordQuery} from '../../../sync/observeQuery';
-import {queryDebtsByCustomer} from '../../invoices/queries';
+import {queryInvoicesByCustomer} from '../../invoices/queries';
 import {queryNetwork} from '../../map/queryNetwork';
 
 /** Lets the first screen's own queries run first. */
@@ -11,7 +11,7 @@ const PRELOAD_DELAY_MS = 500;
 const PRELOAD_QUERIES: RecordQuery<unknown>[] = [
   reader => reader.find('services', 'customerId', ''),
   reader => reader.find('loans', 'customerId', ''),
-  queryDebtsByCustomer,
+  queryInvoicesByCustomer,
   queryNetwork,
 ];
 
