@@ -13,12 +13,12 @@ export const tickets = {
     mine: 'Mine',
     unfinished: 'Unfinished',
     counts: {
-      mine_one: '{{count}} assigned to you',
-      mine_other: '{{count}} assigned to you',
-      ticket_one: '{{count}} ticket',
-      ticket_other: '{{count}} tickets',
-      feasibility_one: '{{count}} request',
-      feasibility_other: '{{count}} requests',
+      mine_one: '{{total}} assigned to you',
+      mine_other: '{{total}} assigned to you',
+      ticket_one: '{{total}} ticket',
+      ticket_other: '{{total}} tickets',
+      feasibility_one: '{{total}} request',
+      feasibility_other: '{{total}} requests',
     },
     search: {
       ticket: 'No., customer or category',

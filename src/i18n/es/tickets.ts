@@ -15,12 +15,12 @@ export const tickets: typeof english = {
     mine: 'A mi cargo',
     unfinished: 'Sin terminar',
     counts: {
-      mine_one: '{{count}} a tu cargo',
-      mine_other: '{{count}} a tu cargo',
-      ticket_one: '{{count}} ticket',
-      ticket_other: '{{count}} tickets',
-      feasibility_one: '{{count}} solicitud',
-      feasibility_other: '{{count}} solicitudes',
+      mine_one: '{{total}} a tu cargo',
+      mine_other: '{{total}} a tu cargo',
+      ticket_one: '{{total}} ticket',
+      ticket_other: '{{total}} tickets',
+      feasibility_one: '{{total}} solicitud',
+      feasibility_other: '{{total}} solicitudes',
     },
     search: {
       ticket: 'N.º, cliente o categoría',

@@ -15,12 +15,12 @@ export const tickets: typeof english = {
     mine: 'Comigo',
     unfinished: 'Pendentes',
     counts: {
-      mine_one: '{{count}} com você',
-      mine_other: '{{count}} com você',
-      ticket_one: '{{count}} chamado',
-      ticket_other: '{{count}} chamados',
-      feasibility_one: '{{count}} pedido',
-      feasibility_other: '{{count}} pedidos',
+      mine_one: '{{total}} com você',
+      mine_other: '{{total}} com você',
+      ticket_one: '{{total}} chamado',
+      ticket_other: '{{total}} chamados',
+      feasibility_one: '{{total}} pedido',
+      feasibility_other: '{{total}} pedidos',
     },
     search: {
       ticket: 'Nº, cliente ou categoria',

@@ -20,6 +20,7 @@ import {
   useToast,
   type IconName,
 } from '../../../components';
+import {useFormatter} from '../../../i18n/useFormatter';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {
@@ -67,6 +68,7 @@ export function WorkOrderList<Item extends {id: string}>({
   renderItem,
 }: WorkOrderListProps<Item>) {
   const {t} = useTranslation();
+  const {formatNumber} = useFormatter();
   const navigation = useAppNavigation();
   const toast = useToast();
   const canCreate = usePermission(`${type}.create`);
@@ -147,7 +149,11 @@ export function WorkOrderList<Item extends {id: string}>({
     <ListScreen
       title={title}
       subtitle={
-        data && t(`tickets.list.counts.${countKey}`, {count: data.matchCount})
+        data &&
+        t(`tickets.list.counts.${countKey}`, {
+          count: data.matchCount,
+          total: formatNumber(data.matchCount),
+        })
       }
       headerContent={headerContent}
       addAction={canCreate && addAction}>
