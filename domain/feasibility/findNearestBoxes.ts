@@ -1,5 +1,6 @@
 import type {SummaryOf} from '../core/collections';
 import {getDistanceMeters, type Coordinates} from '../core/geo';
+import {selectFirst} from '../core/selectFirst';
 
 export interface NearbyBox {
   box: SummaryOf<'map-features'>;
@@ -12,9 +13,12 @@ export function findNearestBoxes(
   position: Coordinates,
   maxCount: number,
 ): NearbyBox[] {
-  return features
+  const boxes = features
     .filter(feature => feature.kind === 'cto' && !feature.removedAt)
-    .map(box => ({box, distanceMeters: getDistanceMeters(position, box)}))
-    .sort((left, right) => left.distanceMeters - right.distanceMeters)
-    .slice(0, maxCount);
+    .map(box => ({box, distanceMeters: getDistanceMeters(position, box)}));
+  return selectFirst(
+    boxes,
+    maxCount,
+    (left, right) => left.distanceMeters - right.distanceMeters,
+  );
 }

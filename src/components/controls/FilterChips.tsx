@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useRef, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useIsDesk} from '../../navigation/LayoutProvider';
 import {Chip} from './Chip';
@@ -26,17 +26,20 @@ export function FilterChips<Value extends string>({
   const styles = useStyles();
   const shouldWrap = useIsDesk() || wrap;
   const scrollRef = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [chipEnds, setChipEnds] = useState<Record<string, number>>({});
-  const selectedEnd = chipEnds[value ?? ''];
+  // Refs, because a layout only scrolls the row and changes nothing that is rendered.
+  const viewportWidth = useRef(0);
+  const chipEnds = useRef(new Map<unknown, number>());
 
-  useEffect(() => {
-    if (selectedEnd && viewportWidth > 0) {
+  const revealSelectedChip = useCallback(() => {
+    const selectedEnd = chipEnds.current.get(value);
+    if (selectedEnd && viewportWidth.current > 0) {
       scrollRef.current?.scrollTo({
-        x: Math.max(0, selectedEnd + NEXT_CHIP_MARGIN - viewportWidth),
+        x: Math.max(0, selectedEnd + NEXT_CHIP_MARGIN - viewportWidth.current),
       });
     }
-  }, [selectedEnd, viewportWidth]);
+  }, [value]);
+
+  useEffect(revealSelectedChip, [revealSelectedChip]);
 
   const chips = (
     <View
@@ -52,12 +55,12 @@ export function FilterChips<Value extends string>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={({nativeEvent: {layout}}) =>
-            setChipEnds(ends => ({
-              ...ends,
-              [option.value]: layout.x + layout.width,
-            }))
-          }
+          onLayout={({nativeEvent: {layout}}) => {
+            chipEnds.current.set(option.value, layout.x + layout.width);
+            if (option.value === value) {
+              revealSelectedChip();
+            }
+          }}
         />
       ))}
     </View>
@@ -69,7 +72,10 @@ export function FilterChips<Value extends string>({
     <ScrollView
       ref={scrollRef}
       horizontal
-      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+      onLayout={({nativeEvent: {layout}}) => {
+        viewportWidth.current = layout.width;
+        revealSelectedChip();
+      }}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}

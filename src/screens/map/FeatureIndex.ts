@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import type {SummaryOf} from '../../../domain/core/collections';
 import {getDistanceMeters, type Coordinates} from '../../../domain/core/geo';
 import {getCentroid, groupNearbyItems} from '../../../domain/map/clusters';
@@ -56,7 +57,7 @@ export class FeatureIndex {
   }
 
   /** The feature nearest to the mean position, which itself may lie between two towns. */
-  findCentralFeature(): FeatureSummary | undefined {
+  readonly findCentralFeature = lruMemoize(() => {
     const {features} = this;
     const mean = getCentroid(features);
     let nearestFeature: FeatureSummary | undefined;
@@ -69,7 +70,7 @@ export class FeatureIndex {
       }
     }
     return nearestFeature;
-  }
+  });
 
   sortByDistance(origin: Coordinates): FeatureSummary[] {
     return this.features
@@ -78,7 +79,8 @@ export class FeatureIndex {
       .map(({feature}) => feature);
   }
 
-  private listFeaturesIn(bounds: MapBounds): FeatureSummary[] {
+  /** Memoized, because the markers and the header's counts ask for the same `bounds`. */
+  private readonly listFeaturesIn = lruMemoize((bounds: MapBounds) => {
     const {features, latitudes} = this;
     const {south, north} = bounds;
     const matches: FeatureSummary[] = [];
@@ -93,5 +95,5 @@ export class FeatureIndex {
       }
     }
     return matches;
-  }
+  });
 }

@@ -11,6 +11,7 @@ import {
 } from '../../sync/__tests__/support/createScenario';
 import type {TestApp} from '../../sync/__tests__/support/TestApp';
 import {
+  RerunDelayContext,
   useChangeStatus,
   useDraft,
   useDroppedChangeListener,
@@ -18,6 +19,7 @@ import {
   useLoadOlder,
   useRecord,
   useRecordsBy,
+  useSyncStatus,
 } from '../hooks';
 import {EngineContext} from '../hooks/engineHooks';
 
@@ -31,11 +33,19 @@ function actAndSettle(action: () => unknown = () => {}) {
   });
 }
 
-async function renderInApp<Result>(app: TestApp, useHook: () => Result) {
+async function renderInApp<Result>(
+  app: TestApp,
+  useHook: () => Result,
+  waitUntilVisible = async () => {},
+) {
   const view = renderHook(useHook, {
     wrapper: ({children}) => (
       <EngineContext value={app.engine}>
-        <Provider store={app.engine.store}>{children}</Provider>
+        <Provider store={app.engine.store}>
+          <RerunDelayContext value={waitUntilVisible}>
+            {children}
+          </RerunDelayContext>
+        </Provider>
       </EngineContext>
     ),
   });
@@ -54,6 +64,18 @@ test('useRecord and useChangeStatus follow a save', async () => {
 
   await actAndSettle(() => app.sync());
   expect(result.current).toEqual(['Ana Silva', undefined]);
+});
+
+test('useSyncStatus on a covered screen changes once the screen is visible', async () => {
+  const {app} = await createScenario();
+  let showScreen = () => {};
+  const visibility = new Promise<void>(resolve => (showScreen = resolve));
+  const {result} = await renderInApp(app, useSyncStatus, () => visibility);
+  await actAndSettle(() => app.save(updateCustomer, nameEdit));
+  expect(result.current.pendingCount).toBe(0);
+
+  await actAndSettle(showScreen);
+  expect(result.current.pendingCount).toBe(1);
 });
 
 test('useRecord does not return the previous record while another id loads', async () => {

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {addNote} from '../../../../domain/history/addNote';
 import {canAnnotateParent} from '../../../../domain/history/parents';
 import {sortHistory} from '../../../../domain/history/sortHistory';
@@ -12,6 +11,7 @@ import {
   SectionCard,
   Text,
   TextField,
+  useOpenDialog,
   useWriteForm,
 } from '../../../components';
 import {useTranslation} from '../../../i18n/useTranslation';
@@ -49,7 +49,7 @@ export function HistoryCard({workOrder}: HistoryCardProps) {
   const canAddNote = canAnnotateParent(useActor(), workOrder.type);
   const getOperatorName = useOperatorNames();
   const {data: entries} = useRecordsBy('history', 'parentId', workOrder.id);
-  const [isAddingNote, setIsAddingNote] = useState(false);
+  const openDialog = useOpenDialog();
 
   return (
     <SectionCard
@@ -58,7 +58,7 @@ export function HistoryCard({workOrder}: HistoryCardProps) {
       action={
         canAddNote && {
           label: t('history.addNote'),
-          onPress: () => setIsAddingNote(true),
+          onPress: () => openDialog(NoteDialog, {workOrder}),
         }
       }>
       {entries?.length === 0 ? (
@@ -74,12 +74,6 @@ export function HistoryCard({workOrder}: HistoryCardProps) {
             />
           ))}
         </Column>
-      )}
-      {isAddingNote && (
-        <NoteDialog
-          workOrder={workOrder}
-          onDismiss={() => setIsAddingNote(false)}
-        />
       )}
     </SectionCard>
   );

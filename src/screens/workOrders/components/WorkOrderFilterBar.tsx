@@ -27,6 +27,34 @@ interface WorkOrderFilterBarProps {
   onSearchTextChange: (searchText: string | null) => void;
 }
 
+interface SearchBarProps {
+  type: ParentType;
+  text: string;
+  /** Null closes the search. */
+  onChange: (text: string | null) => void;
+}
+
+function SearchBar({type, text, onChange}: SearchBarProps) {
+  const {t} = useTranslation();
+  const closeSearch = () => onChange(null);
+
+  useAndroidBack(useIsFocused(), closeSearch);
+
+  return (
+    <Row gap="xs">
+      <Column fill>
+        <SearchField
+          autoFocus
+          value={text}
+          onChange={onChange}
+          placeholder={t(`tickets.list.search.${type}`)}
+        />
+      </Column>
+      <Button variant="text" label={t('common.cancel')} onPress={closeSearch} />
+    </Row>
+  );
+}
+
 /** The filter chips. An open search replaces them, because it covers every state and assignee. */
 export function WorkOrderFilterBar({
   type,
@@ -38,9 +66,6 @@ export function WorkOrderFilterBar({
 }: WorkOrderFilterBarProps) {
   const {t} = useTranslation();
   const isMine = filter.assigneeId !== undefined;
-  const closeSearch = () => onSearchTextChange(null);
-
-  useAndroidBack(useIsFocused() && searchText !== null, closeSearch);
 
   /** An open ticket has no assignee, so "Open" and "Mine" replace each other. */
   function canBeAssigned(state: StateFilter): boolean {
@@ -56,21 +81,7 @@ export function WorkOrderFilterBar({
 
   if (searchText !== null) {
     return (
-      <Row gap="xs">
-        <Column fill>
-          <SearchField
-            autoFocus
-            value={searchText}
-            onChange={onSearchTextChange}
-            placeholder={t(`tickets.list.search.${type}`)}
-          />
-        </Column>
-        <Button
-          variant="text"
-          label={t('common.cancel')}
-          onPress={closeSearch}
-        />
-      </Row>
+      <SearchBar type={type} text={searchText} onChange={onSearchTextChange} />
     );
   }
   return (
