@@ -4,6 +4,7 @@ import {
   type AnyRecord,
   type RecordSet,
 } from '../../domain/core/collections';
+import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
 import {RECORD_TABLES} from '../../server/database/recordTables';
 import {
   runTransaction,
@@ -12,7 +13,7 @@ import {
 import {
   hasNumberColumn,
   insertRows,
-  splitIntoBatches,
+  BATCH_SIZE,
 } from '../../server/database/writeRows';
 
 /** A load of this many rows is worth fresh planner statistics. */
@@ -27,7 +28,7 @@ export async function loadRecords(
     for (const collection of COLLECTION_NAMES) {
       const records: AnyRecord[] = recordSet[collection] ?? [];
       const table = RECORD_TABLES[collection];
-      for (const batch of splitIntoBatches(records)) {
+      for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
         await insertRows(transaction, collection, batch);
       }
       if (records.length > 0 && hasNumberColumn(table)) {

@@ -7,9 +7,10 @@ import {
   listChangedFields,
   type RecordChange,
 } from '../../domain/core/recordChanges';
+import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
 import {runStatement} from './runStatement';
 import type {AuditValues, Database} from './tables';
-import {splitIntoBatches} from './writeRows';
+import {BATCH_SIZE} from './writeRows';
 
 export const MASKED_VALUE = '********';
 
@@ -75,7 +76,7 @@ export async function insertAuditEntries(
   changes: readonly RecordChange[],
   {action, operatorId}: ChangeOrigin,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(changes)) {
+  for (const batch of splitIntoBatches(changes, BATCH_SIZE)) {
     const rows = JSON.stringify(batch.flatMap(buildAuditRows));
     await runStatement(database, INSERT_ENTRIES, [operatorId, action, rows]);
   }

@@ -9,18 +9,10 @@ import {runStatement} from './runStatement';
 import type {DatabaseAccess} from './transaction';
 
 /** Bounds the time for which encoding one statement blocks the event loop. */
-const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 1000;
 
 /** An identity column, filled from its sequence when a new record has null. */
 export const NUMBER_COLUMN = 'number';
-
-export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  const batches: Item[][] = [];
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    batches.push(items.slice(start, start + BATCH_SIZE));
-  }
-  return batches;
-}
 
 export function hasNumberColumn(table: RecordTable): boolean {
   return table.columns.some(({name}) => name === NUMBER_COLUMN);

@@ -22,6 +22,7 @@ import {
   type Refusal,
   type Result,
 } from '../../domain/core/result';
+import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
 import type {ImportOptions} from '../../domain/imports/endpoints';
 import type {ImportReport} from '../../domain/imports/reports';
 import type {ServerContext} from '../context';
@@ -29,7 +30,7 @@ import type {ChangeOrigin} from '../database/audit';
 import {matchAny} from '../database/conditions';
 import type {RecordStore} from '../database/recordStore';
 import {runTransaction} from '../database/transaction';
-import {splitIntoBatches} from '../database/writeRows';
+import {BATCH_SIZE} from '../database/writeRows';
 import {
   createProgressReporter,
   deleteProgress,
@@ -75,7 +76,7 @@ async function lockPlannedRecords(
   let isCurrent = true;
   for (const collection of COLLECTION_NAMES) {
     const ownEntries = entries.filter(item => item.collection === collection);
-    for (const batch of splitIntoBatches(ownEntries)) {
+    for (const batch of splitIntoBatches(ownEntries, BATCH_SIZE)) {
       const expected = new Map(batch.map(({record}) => [record.id, record]));
       const lockedRecords = await records.select(collection, {
         where: [matchAny('id', [...expected.keys()])],

@@ -1,10 +1,11 @@
 import {COLLECTION_NAMES} from '../../domain/core/collections';
 import {stampVersion, type RecordChange} from '../../domain/core/recordChanges';
+import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
 import {compareText} from '../../domain/core/text';
 import type {ChangeOrigin} from '../database/audit';
 import {saveChanges} from '../database/saveChanges';
 import type {Transaction} from '../database/transaction';
-import {splitIntoBatches} from '../database/writeRows';
+import {BATCH_SIZE} from '../database/writeRows';
 import type {ReportProgress} from './progress';
 
 type SaveBatch = (batch: RecordChange[]) => Promise<void>;
@@ -57,9 +58,9 @@ export async function saveImport(
       .filter(change => !change.previous)
       .sort((left, right) => compareText(left.record.id, right.record.id));
     // Updates keep their order, because one may free a unique value for the next.
-    for (const batch of splitIntoBatches(updates)) {
+    for (const batch of splitIntoBatches(updates, BATCH_SIZE)) {
       await saveBatch(batch);
     }
-    await saveOverlapped(splitIntoBatches(inserts), saveBatch);
+    await saveOverlapped(splitIntoBatches(inserts, BATCH_SIZE), saveBatch);
   }
 }

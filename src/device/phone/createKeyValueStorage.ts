@@ -1,17 +1,10 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Mutex} from 'async-mutex';
+import {splitIntoBatches} from '../../../domain/core/splitIntoBatches';
 import type {KeyValueStorage} from '../KeyValueStorage';
 
 /** SQLite on Android 11 and older binds at most 999 variables in a query. */
 const MAX_KEYS_PER_QUERY = 500;
-
-function splitIntoBatches(keys: string[]): string[][] {
-  const batches = [];
-  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_QUERY) {
-    batches.push(keys.slice(index, index + MAX_KEYS_PER_QUERY));
-  }
-  return batches;
-}
 
 export function createKeyValueStorage(databaseName: string): KeyValueStorage {
   const database = createAsyncStorage(databaseName);
@@ -22,7 +15,7 @@ export function createKeyValueStorage(databaseName: string): KeyValueStorage {
     getMany: keys =>
       mutex.runExclusive(async () => {
         const entries: Record<string, string | null> = {};
-        for (const batch of splitIntoBatches(keys)) {
+        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_QUERY)) {
           Object.assign(entries, await database.getMany(batch));
         }
         return entries;
@@ -30,7 +23,7 @@ export function createKeyValueStorage(databaseName: string): KeyValueStorage {
     setMany: entries => mutex.runExclusive(() => database.setMany(entries)),
     removeMany: keys =>
       mutex.runExclusive(async () => {
-        for (const batch of splitIntoBatches(keys)) {
+        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_QUERY)) {
           await database.removeMany(batch);
         }
       }),
