@@ -1,11 +1,12 @@
 import {once} from 'node:events';
-import {createServer, type Server} from 'node:http';
+import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {WEB_APP_DIRECTORY} from './config/paths';
 import type {Settings} from './config/settings';
 import {SetupError} from './config/SetupError';
 import type {ServerContext} from './context';
 import {createApp} from './createApp';
+import {createHttpServer} from './createHttpServer';
 import {startJobRunner} from './jobs/startJobRunner';
 import {TASKS} from './routes/areas';
 
@@ -58,13 +59,10 @@ export async function startServer(
   context: ServerContext,
   webAppDirectory = WEB_APP_DIRECTORY,
 ): Promise<RunningServer> {
-  const server = createServer(
-    {
-      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-      requestTimeout: REQUEST_TIMEOUT_MS,
-    },
-    createApp(context, webAppDirectory),
-  );
+  const server = createHttpServer(createApp(context, webAppDirectory), {
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
   const jobRunner = await startJobRunner(context, TASKS);
   try {
     await bindPort(server, context.settings);
