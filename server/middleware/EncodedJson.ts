@@ -1,16 +1,21 @@
 /**
  * A JSON response in parts, of which some are sent to many clients. A shared
  * part is compressed once: deflate streams that end in a sync flush can be
- * joined into one, so a response costs a copy and a checksum.
+ * joined into one, so a response costs little more than a copy.
  */
-import {constants, crc32, deflateRawSync, gzipSync} from 'node:zlib';
+import {constants, deflateRawSync, gzipSync} from 'node:zlib';
 import type {Response} from 'express';
+import {
+  combineChecksums,
+  createPartChecksum,
+  type PartChecksum,
+} from './checksums';
 
 /** The fixed header of RFC 1952. */
 const GZIP_HEADER = gzipSync('').subarray(0, 10);
 const FINAL_DEFLATE_BLOCK = deflateRawSync('');
 
-export interface SharedPart {
+export interface SharedPart extends PartChecksum {
   content: Buffer;
   deflated: Buffer;
 }
@@ -21,18 +26,13 @@ export function createSharedPart(text: string): SharedPart {
     level: constants.Z_BEST_SPEED,
     finishFlush: constants.Z_SYNC_FLUSH,
   });
-  return {content, deflated};
+  return {content, deflated, ...createPartChecksum(content)};
 }
 
 function joinAsGzip(parts: SharedPart[]): Buffer {
-  let checksum = 0;
-  let byteCount = 0;
-  for (const {content} of parts) {
-    checksum = crc32(content, checksum);
-    byteCount += content.length;
-  }
+  const byteCount = parts.reduce((sum, {content}) => sum + content.length, 0);
   const trailer = Buffer.alloc(8);
-  trailer.writeUInt32LE(checksum, 0);
+  trailer.writeUInt32LE(combineChecksums(parts), 0);
   trailer.writeUInt32LE(byteCount, 4);
   return Buffer.concat([
     GZIP_HEADER,
