@@ -15,6 +15,9 @@ export function getParentReadScope(actor: Actor): ReadScope<'parentType'> {
   const values = PARENT_TYPES.filter(type =>
     hasPermission(actor, `${type}.view`),
   );
+  if (values.length === PARENT_TYPES.length) {
+    return 'all';
+  }
   return values.length > 0 ? {field: 'parentType', values} : 'none';
 }
 

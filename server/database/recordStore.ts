@@ -61,6 +61,12 @@ export interface RecordStore extends RecordReader {
     collection: Name,
     ids: readonly string[],
   ): Promise<RecordOf<Name>[]>;
+  /** Whether more than `rowCount` rows match `where`. */
+  hasMoreThan(
+    collection: CollectionName,
+    where: readonly Condition[],
+    rowCount: number,
+  ): Promise<boolean>;
   getCompany(): Promise<Company>;
 }
 
@@ -121,6 +127,13 @@ export function createRecordStore(
       select(collection, {where: [matchAny('id', ids)]}),
     find: selectByField,
     list: collection => select(collection, {}),
+    async hasMoreThan(collection, where, rowCount) {
+      const {rows} = await sql`
+        select from ${RECORD_TABLES[collection].identifier}
+        where ${joinConditions(where, 'and')}
+        offset ${rowCount} limit 1`.execute(executor);
+      return rows.length > 0;
+    },
     async getCompany() {
       const company = await store.get('company', COMPANY_ID);
       if (!company) {

@@ -1,10 +1,15 @@
 import {
   compareRows,
+  getRangeStart,
   type ChangedRow,
   type ChangeRange,
   type RowOrder,
 } from './changedRows';
-import {createVisibilityTest, getLowestNewXid} from './snapshots';
+import {
+  createVisibilityTest,
+  getNextXid,
+  getOldestRunningXid,
+} from './snapshots';
 
 /** Covers a device that misses one of its 30 s rounds. */
 const RETENTION_MS = 70000;
@@ -19,7 +24,11 @@ export class ChangeWindow {
   private readonly rowsById = new Map<string, HeldRow>();
 
   /** Every change from the transaction `lowestXid` on is held. */
-  constructor(private lowestXid: number) {}
+  constructor(public lowestXid: number) {}
+
+  countFreeRows(): number {
+    return MAX_ROWS - this.rows.length;
+  }
 
   mergeRows(newRows: ChangedRow[]): void {
     const expiresAt = Date.now() + RETENTION_MS;
@@ -48,28 +57,28 @@ export class ChangeWindow {
     this.rows.splice(0, evictedCount);
   }
 
-  /** The first `limit` selected rows of a range, or undefined if it is not all held. */
-  findRows(
-    {from, to, after}: ChangeRange,
-    isSelected: (row: ChangedRow) => boolean,
-    limit: number,
-  ): ChangedRow[] | undefined {
-    const start = after ?? {xid: getLowestNewXid(from, to), id: ''};
+  /** The rows of a range, or undefined if it is not all held. */
+  findRows(range: ChangeRange): ChangedRow[] | undefined {
+    const {from, to} = range;
+    const start = getRangeStart(range);
     if (start.xid < this.lowestXid) {
       return undefined;
     }
     const wasVisible = createVisibilityTest(from);
     const isVisible = createVisibilityTest(to);
-    const rows: ChangedRow[] = [];
-    for (const row of this.rows.slice(this.findIndexAfter(start))) {
-      if (rows.length === limit) {
-        break;
-      }
-      if (isVisible(row.xid) && !wasVisible(row.xid) && isSelected(row)) {
-        rows.push(row);
-      }
-    }
-    return rows;
+    const isInRange = ({xid}: ChangedRow) => isVisible(xid) && !wasVisible(xid);
+    // Only the rows at either end need the test. The others began after `from` and ended before `to`.
+    const findIndex = (xid: number) => this.findIndexAfter({xid, id: ''});
+    const startIndex = this.findIndexAfter(start);
+    const innerStart = Math.max(startIndex, findIndex(getNextXid(from)));
+    const innerEnd = Math.max(innerStart, findIndex(getOldestRunningXid(to)));
+    return this.rows
+      .slice(startIndex, innerStart)
+      .filter(isInRange)
+      .concat(
+        this.rows.slice(innerStart, innerEnd),
+        this.rows.slice(innerEnd).filter(isInRange),
+      );
   }
 
   /** The index of the first row that follows `position`, by binary search. */

@@ -3,14 +3,16 @@
  * Every device pulls the same changes, so they are read and encoded only once.
  *
  * Invariant: a row whose version in the snapshot `head` has a transaction id of
- * at least its collection's `lowestXid` is held, in that version or a later one.
+ * at least its collection's `lowestXid` is held, unless it has changed again.
  * The cache is advanced before each use, so it is never staler than a query.
  */
 import {Mutex} from 'async-mutex';
+import {sql} from 'kysely';
 import type {CollectionName} from '../../domain/core/collections';
 import {SYNCED_COLLECTIONS} from '../../domain/sync/workingSet';
 import type {RecordStore} from '../database/recordStore';
 import {
+  getRangeStart,
   matchRangeStart,
   selectChangedRows,
   type ChangedRow,
@@ -21,10 +23,10 @@ import {getLowestNewXid, getNextXid} from './snapshots';
 import {listChangedCollections, type SyncState} from './syncState';
 
 /** A larger change, such as an import, is left to the database. */
-export const MAX_ROWS_PER_ADVANCE = 3000;
+export const MAX_ROWS_PER_ADVANCE = 5000;
 
 /** True when every transaction that is visible in `snapshot` is visible in `state`. */
-function includesSnapshot(
+export function includesSnapshot(
   state: SyncState | undefined,
   epoch: string,
   snapshot: string,
@@ -42,6 +44,11 @@ export class RecentChanges {
   private newestState?: SyncState;
 
   constructor(private readonly records: RecordStore) {}
+
+  /** The state up to which changes are held. */
+  getHead(): SyncState | undefined {
+    return this.head;
+  }
 
   /** Reads the changes up to `state`, unless those of `neededSnapshot` are already held. */
   async advanceTo(state: SyncState, neededSnapshot: string): Promise<void> {
@@ -68,14 +75,42 @@ export class RecentChanges {
     });
   }
 
-  /** The first `limit` selected rows of `range`, or undefined if it is not all held. */
-  findRows(
+  /** The rows of `range`, or undefined if it is too large to hold. */
+  async findRows(
     collection: CollectionName,
     range: ChangeRange,
-    isSelected: (row: ChangedRow) => boolean,
-    limit: number,
-  ): ChangedRow[] | undefined {
-    return this.windows.get(collection)?.findRows(range, isSelected, limit);
+  ): Promise<ChangedRow[] | undefined> {
+    const findHeldRows = () => this.windows.get(collection)?.findRows(range);
+    const rows = findHeldRows();
+    if (rows) {
+      return rows;
+    }
+    await this.mutex.runExclusive(() =>
+      this.extendWindow(collection, getRangeStart(range).xid),
+    );
+    return findHeldRows();
+  }
+
+  /**
+   * Loads the earlier changes from `xid` on, if they fit. After a restart every
+   * cursor precedes the windows, and a query for each device would overload the process.
+   */
+  private async extendWindow(collection: CollectionName, xid: number) {
+    const window = this.windows.get(collection);
+    if (!window || window.lowestXid <= xid) {
+      return;
+    }
+    const where = [
+      sql`sync_xid >= ${xid}`,
+      sql`sync_xid < ${window.lowestXid}`,
+    ];
+    const limit = Math.min(MAX_ROWS_PER_ADVANCE, window.countFreeRows());
+    if (!(await this.records.hasMoreThan(collection, where, limit))) {
+      window.mergeRows(
+        await selectChangedRows(this.records, collection, where),
+      );
+      window.lowestXid = xid;
+    }
   }
 
   private resetWindow(collection: CollectionName, {latestXids}: SyncState) {

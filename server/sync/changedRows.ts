@@ -28,6 +28,11 @@ export function compareRows(left: RowOrder, right: RowOrder): number {
   return left.xid - right.xid || compareText(left.id, right.id);
 }
 
+/** The position that every row of a range follows. */
+export function getRangeStart({from, to, after}: ChangeRange): RowOrder {
+  return after ?? {xid: getLowestNewXid(from, to), id: ''};
+}
+
 /** Also matches the changes that were committed after the snapshot `to`. */
 export function matchRangeStart({from, to, after}: ChangeRange): Condition[] {
   return [
@@ -50,7 +55,7 @@ export async function selectChangedRows(
   records: RecordStore,
   collection: CollectionName,
   where: Condition[],
-  limit: number,
+  limit?: number,
 ): Promise<ChangedRow[]> {
   const rows: AnyRecord[] = await records.select(collection, {
     where,

@@ -26,27 +26,32 @@ export const DELTA_PAGE_ROWS = 2000;
 
 type DeltaContent = Pick<PageContent, 'changed' | 'removed'>;
 
+/** Unlike `canReadRecord`, this computes the scope once for thousands of rows. */
+function selectReadableRows(
+  actor: Actor,
+  collection: CollectionName,
+  rows: ChangedRow[],
+): ChangedRow[] {
+  const scope = getCollection(collection).getReadScope(actor);
+  if (typeof scope === 'string') {
+    return scope === 'all' ? rows : [];
+  }
+  const {field, values} = scope;
+  return rows.filter(({record}) => values.includes(record[field] as string));
+}
+
 async function readRows(
   {context: {records, recentChanges}, actor}: Pull,
   collection: CollectionName,
   range: ChangeRange,
   limit: number,
 ): Promise<ChangedRow[]> {
-  // Unlike `canReadRecord`, this computes the scope once for thousands of rows.
-  const scope = getCollection(collection).getReadScope(actor);
-  const isReadable = ({record}: ChangedRow) =>
-    typeof scope === 'string'
-      ? scope === 'all'
-      : scope.values.includes(record[scope.field] as string);
-  return (
-    recentChanges.findRows(collection, range, isReadable, limit) ??
-    selectChangedRows(
-      records,
-      collection,
-      [matchReadScope(actor, collection), ...matchRange(range)],
-      limit,
-    )
-  );
+  const heldRows = await recentChanges.findRows(collection, range);
+  if (!heldRows) {
+    const where = [matchReadScope(actor, collection), ...matchRange(range)];
+    return selectChangedRows(records, collection, where, limit);
+  }
+  return selectReadableRows(actor, collection, heldRows).slice(0, limit);
 }
 
 /** A record with zero-day retention goes into `removed` once it has left the working set. */
@@ -60,17 +65,19 @@ function addRows(
   const hasHiddenFields = Boolean(listHiddenFields?.(actor).length);
   const removalField =
     typeof retention === 'object' && retention.days === 0 && retention.field;
-  for (const row of rows) {
-    const {id, record} = row;
-    if (removalField && record[removalField] !== null) {
-      (removed[collection] ??= []).push(id);
-    } else {
-      (changed[collection] ??= []).push(
-        hasHiddenFields
-          ? {json: JSON.stringify(omitHiddenFields(actor, collection, record))}
-          : row,
-      );
-    }
+  const isRemoved = ({record}: ChangedRow) =>
+    removalField && record[removalField] !== null;
+  const removedRows = removalField ? rows.filter(isRemoved) : [];
+  const keptRows = removalField ? rows.filter(row => !isRemoved(row)) : rows;
+  if (removedRows.length > 0) {
+    removed[collection] = removedRows.map(({id}) => id);
+  }
+  if (keptRows.length > 0) {
+    changed[collection] = hasHiddenFields
+      ? keptRows.map(({record}) => ({
+          json: JSON.stringify(omitHiddenFields(actor, collection, record)),
+        }))
+      : keptRows;
   }
 }
 

@@ -11,8 +11,9 @@ import type {PageContent, Pull} from './pull';
 import {readDeltaPage} from './readDeltaPage';
 import {readFirstPage} from './readFirstPage';
 import {readFullPage} from './readFullPage';
+import {includesSnapshot} from './RecentChanges';
 import {getNextXid} from './snapshots';
-import {readSyncState} from './syncState';
+import {readSyncState, type SyncState} from './syncState';
 
 function readContent(
   pull: Pull,
@@ -30,13 +31,32 @@ function readContent(
     : readDeltaPage(pull, position);
 }
 
+/**
+ * The later pages of a delta end at the snapshot of its first, so a held state
+ * that includes it saves a query. If the epoch has ended since, the next pull restarts.
+ */
+function findHeldState(
+  {keyring, recentChanges}: ServerContext,
+  actor: Actor,
+  cursor: string | undefined,
+): SyncState | undefined {
+  const head = recentChanges.getHead();
+  if (!head || !cursor) {
+    return undefined;
+  }
+  const {epoch} = head;
+  const position = decodeCursor({keyring, epoch, actor}, cursor);
+  const to = position?.phase === 'delta' && position.after?.to;
+  return to && includesSnapshot(head, epoch, to) ? head : undefined;
+}
+
 /** Returns the `SyncPage` as JSON. */
 export async function readSyncPage(
   context: ServerContext,
   actor: Actor,
   {cursor, pending, format}: z.output<typeof pullChanges.input>,
 ): Promise<EncodedJson> {
-  const state = await readSyncState(context);
+  const state = findHeldState(context, actor, cursor) ?? (await readSyncState(context));
   const now = new Date().toISOString();
   const scope = {keyring: context.keyring, epoch: state.epoch, actor};
   const {position, changed, hasMore, ...content} = await readContent(

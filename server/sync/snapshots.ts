@@ -13,6 +13,12 @@ export function getNextXid(snapshot: string): number {
   return parseSnapshot(snapshot).nextXid;
 }
 
+/** Every transaction with a lower id had ended when `snapshot` was taken. */
+export function getOldestRunningXid(snapshot: string): number {
+  const {nextXid, runningXids} = parseSnapshot(snapshot);
+  return Math.min(nextXid, ...runningXids);
+}
+
 /**
  * The lowest transaction id that can be visible in `to` but not in `from`.
  * A transaction that is still running in `to` does not hold it back.
