@@ -4,17 +4,12 @@ import {
   type AnyRecord,
   type RecordSet,
 } from '../../domain/core/collections';
-import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
 import {RECORD_TABLES} from '../../server/database/recordTables';
 import {
   runTransaction,
   type DatabaseAccess,
 } from '../../server/database/transaction';
-import {
-  hasNumberColumn,
-  insertRows,
-  BATCH_SIZE,
-} from '../../server/database/writeRows';
+import {insertRows} from './insertRows';
 
 /** A load of this many rows is worth fresh planner statistics. */
 const ANALYZE_THRESHOLD = 1000;
@@ -28,10 +23,8 @@ export async function loadRecords(
     for (const collection of COLLECTION_NAMES) {
       const records: AnyRecord[] = recordSet[collection] ?? [];
       const table = RECORD_TABLES[collection];
-      for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
-        await insertRows(transaction, collection, batch);
-      }
-      if (records.length > 0 && hasNumberColumn(table)) {
+      await insertRows(transaction, collection, records);
+      if (records.some(record => 'number' in record)) {
         await sql`
           select setval(pg_get_serial_sequence(${table.name}, 'number'), max(number))
           from ${table.identifier}`.execute(transaction.database);

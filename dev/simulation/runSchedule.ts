@@ -3,7 +3,7 @@ import type {Permission} from '../../domain/core/permissions';
 import type {ServerContext} from '../../server/context';
 import {changeRecords} from '../../server/database/changeRecords';
 import {runTransaction} from '../../server/database/transaction';
-import {insertRows} from '../../server/database/writeRows';
+import {insertRows} from '../server/insertRows';
 import {findSendableChange} from '../../src/sync/outbox/queueTransitions';
 import {getDemoOperatorId} from '../demo/admin';
 import {flushPromises} from '../testHelpers';

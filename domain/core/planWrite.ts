@@ -23,6 +23,8 @@ export interface WriteEnvironment {
   reader: RecordReader;
   company: Company;
   now: string;
+  /** Leaves it to the store to refuse a new record, other than the target, whose id is taken. */
+  skipsIdChecks?: boolean;
 }
 
 export interface WritePlan {
@@ -109,6 +111,7 @@ async function runRule(
     const isUnchecked = !previous && !requestedKeys.has(key);
     if (
       isUnchecked &&
+      !environment.skipsIdChecks &&
       (await environment.reader.get(draft.collection, draft.record.id))
     ) {
       return refuse('id_taken');

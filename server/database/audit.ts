@@ -8,8 +8,8 @@ import {
   type RecordChange,
 } from '../../domain/core/recordChanges';
 import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
-import {runStatement} from './runStatement';
-import type {AuditValues, Database} from './tables';
+import type {ChangeStatement} from './runChangeStatements';
+import type {AuditValues} from './tables';
 import {BATCH_SIZE} from './writeRows';
 
 export const MASKED_VALUE = '********';
@@ -70,14 +70,14 @@ function buildAuditRows(change: RecordChange) {
   ];
 }
 
-/** Adds an audit entry for each record in `changes` whose values differ. */
-export async function insertAuditEntries(
-  database: Database,
+/** Statements that add an audit entry for each record in `changes` whose values differ. */
+export function buildAuditStatements(
   changes: readonly RecordChange[],
   {action, operatorId}: ChangeOrigin,
-): Promise<void> {
-  for (const batch of splitIntoBatches(changes, BATCH_SIZE)) {
-    const rows = JSON.stringify(batch.flatMap(buildAuditRows));
-    await runStatement(database, INSERT_ENTRIES, [operatorId, action, rows]);
-  }
+): ChangeStatement[] {
+  return splitIntoBatches(changes, BATCH_SIZE).map(batch => ({
+    table: 'audit_entries',
+    text: INSERT_ENTRIES,
+    values: [operatorId, action, JSON.stringify(batch.flatMap(buildAuditRows))],
+  }));
 }

@@ -17,6 +17,8 @@ export interface DatabaseAccess {
 export interface Transaction extends DatabaseAccess {
   /** Locks the rows that it returns, unlike `records`. */
   reader: RecordReader;
+  /** True when an earlier attempt lost a race. */
+  isRetry: boolean;
 }
 
 /**
@@ -33,7 +35,8 @@ export async function runTransaction<Value>(
       return await database.transaction().execute(async connection => {
         const records = createRecordStore(connection, keyring);
         const reader = await openLockingReader(records, lockRequests);
-        return work({database: connection, keyring, records, reader});
+        const isRetry = attempt > 1;
+        return work({database: connection, keyring, records, reader, isRetry});
       });
     } catch (error) {
       const isLostRace = isLockFailure(error) || isUniqueViolation(error);

@@ -37,7 +37,7 @@ import {
 } from '../database/transaction';
 import type {UploadedFile} from '../middleware/readRequest';
 import type {WriteEffect} from '../routes/areaModule';
-import {claimIdempotencyKey, storeReceipt} from './receipts';
+import {buildReceiptStatement, claimIdempotencyKey} from './receipts';
 import {checkRestatedFields, splitRestatedFields} from './restatedFields';
 import {storeUpload} from './storeUpload';
 
@@ -132,13 +132,25 @@ export function executeWrite(
       return request;
     }
     const now = new Date().toISOString();
-    const plan = await planWrite(request.value, {reader, company, now});
+    const plan = await planWrite(request.value, {
+      reader,
+      company,
+      now,
+      // A primary key refuses a taken id, and the retry then names the problem.
+      skipsIdChecks: !transaction.isRetry,
+    });
     if (!plan.ok) {
       return plan;
     }
 
     const origin = {action: write.name, operatorId};
-    const changes = await saveChanges(transaction, plan.value.changes, origin);
+    const receipt = createWriteReceipt(request.value, plan.value);
+    const changes = await saveChanges(
+      transaction,
+      plan.value.changes,
+      origin,
+      claim && [buildReceiptStatement(claim, receipt)],
+    );
     const {input} = request.value;
     const resultReader = createResultReader(transaction, changes);
     const target = await resultReader.get(write.collection, input.id);
@@ -150,10 +162,6 @@ export function executeWrite(
       return refusal;
     }
 
-    const receipt = createWriteReceipt(request.value, plan.value);
-    if (claim) {
-      await storeReceipt(database, claim, receipt);
-    }
     return accept(await buildWriteResponse(receipt, actor, resultReader));
   });
 }

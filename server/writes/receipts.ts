@@ -6,6 +6,7 @@ import {
   buildWriteResponse,
   type WriteReceipt,
 } from '../../domain/core/writeReceipt';
+import type {ChangeStatement} from '../database/runChangeStatements';
 import {runStatement} from '../database/runStatement';
 import type {Database} from '../database/tables';
 import type {DatabaseAccess} from '../database/transaction';
@@ -40,17 +41,17 @@ export async function claimIdempotencyKey(
   return row;
 }
 
-export async function storeReceipt(
-  database: Database,
+/** The statement that stores `receipt` under a claimed key. */
+export function buildReceiptStatement(
   {operatorId, idempotencyKey}: KeyClaim,
   receipt: WriteReceipt,
-): Promise<void> {
-  await runStatement(
-    database,
-    `update write_receipts set receipt = $3
-     where operator_id = $1 and idempotency_key = $2`,
-    [operatorId, idempotencyKey, JSON.stringify(receipt)],
-  );
+): ChangeStatement {
+  return {
+    table: 'write_receipts',
+    text: `update write_receipts set receipt = $3
+           where operator_id = $1 and idempotency_key = $2`,
+    values: [operatorId, idempotencyKey, JSON.stringify(receipt)],
+  };
 }
 
 /** The responses of those `idempotencyKeys` whose writes were applied. */
