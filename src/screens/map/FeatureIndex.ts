@@ -18,6 +18,19 @@ export interface Cluster extends Coordinates {
 /** A native map slows down with more markers than this. */
 export const MAX_MARKER_COUNT = 200;
 
+const MAX_SAMPLE_COUNT = 1000;
+const METERS_PER_LATITUDE_DEGREE = 111_000;
+
+function sortByDistance(
+  features: readonly FeatureSummary[],
+  origin: Coordinates,
+): FeatureSummary[] {
+  return features
+    .map(feature => ({feature, distance: getDistanceMeters(origin, feature)}))
+    .sort((left, right) => left.distance - right.distance)
+    .map(({feature}) => feature);
+}
+
 /** Spatial queries over the features that are on the map. */
 export class FeatureIndex {
   readonly features: readonly FeatureSummary[];
@@ -56,27 +69,25 @@ export class FeatureIndex {
     return counts;
   }
 
-  /** The feature nearest to the mean position, which itself may lie between two towns. */
-  readonly findCentralFeature = lruMemoize(() => {
-    const {features} = this;
-    const mean = getCentroid(features);
-    let nearestFeature: FeatureSummary | undefined;
-    let minDistance = Infinity;
-    for (const feature of features) {
-      const distance = getDistanceMeters(mean, feature);
-      if (distance < minDistance) {
-        nearestFeature = feature;
-        minDistance = distance;
-      }
-    }
-    return nearestFeature;
-  });
+  /** A feature near the mean position, which itself may lie between two towns. */
+  findCentralFeature(): FeatureSummary | undefined {
+    const step = Math.ceil(this.features.length / MAX_SAMPLE_COUNT);
+    const samples = this.features.filter((_, index) => index % step === 0);
+    return sortByDistance(samples, getCentroid(samples))[0];
+  }
+
+  hasFeatureWithin(distanceMeters: number, origin: Coordinates): boolean {
+    const margin = distanceMeters / METERS_PER_LATITUDE_DEGREE;
+    return this.listFeaturesIn({
+      west: -180,
+      south: origin.lat - margin,
+      east: 180,
+      north: origin.lat + margin,
+    }).some(feature => getDistanceMeters(origin, feature) < distanceMeters);
+  }
 
   sortByDistance(origin: Coordinates): FeatureSummary[] {
-    return this.features
-      .map(feature => ({feature, distance: getDistanceMeters(origin, feature)}))
-      .sort((left, right) => left.distance - right.distance)
-      .map(({feature}) => feature);
+    return sortByDistance(this.features, origin);
   }
 
   /** Memoized, because the markers and the header's counts ask for the same `bounds`. */

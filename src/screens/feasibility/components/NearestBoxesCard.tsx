@@ -1,6 +1,5 @@
 import type {Coordinates} from '../../../../domain/core/geo';
 import {findNearestBoxes} from '../../../../domain/feasibility/findNearestBoxes';
-import {listUsedPorts} from '../../../../domain/map/ports';
 import {ItemHeader, SectionCard, Text, type Status} from '../../../components';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useTranslation} from '../../../i18n/useTranslation';
@@ -11,16 +10,16 @@ import {
   useSyncStatus,
 } from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
+import {queryNetwork} from '../../map/queryNetwork';
 
 const BOX_COUNT = 3;
 
 async function loadNearestBoxes(reader: LocalReader, position: Coordinates) {
-  const features = await reader.listSummaries('map-features');
-  return Promise.all(
-    findNearestBoxes(features, position, BOX_COUNT).map(async nearbyBox => {
-      const lines = await reader.find('ftth', 'ctoId', nearbyBox.box.id);
-      const usedCount = listUsedPorts(lines).length;
-      return {...nearbyBox, usedCount};
+  const {index, usedPortCounts} = await queryNetwork(reader);
+  return findNearestBoxes(index.features, position, BOX_COUNT).map(
+    nearbyBox => ({
+      ...nearbyBox,
+      usedCount: usedPortCounts.get(nearbyBox.box.id) ?? 0,
     }),
   );
 }

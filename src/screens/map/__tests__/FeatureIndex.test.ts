@@ -59,3 +59,18 @@ test('the list is nearest first and omits removed features', () => {
     'far',
   ]);
 });
+
+test('the central feature is near the middle of the network', () => {
+  expect(grid.findCentralFeature()).toMatchObject({
+    lat: expect.closeTo(0.0075, 3),
+    lng: expect.closeTo(0.0075, 3),
+  });
+});
+
+test.each([
+  ['900 m south', {lat: -0.0081, lng: 0}, true],
+  ['1,100 m south', {lat: -0.0099, lng: 0}, false],
+  ['1,100 m west', {lat: 0, lng: -0.0099}, false],
+])('hasFeatureWithin 1,000 m from %s of the network', (_, origin, expected) => {
+  expect(grid.hasFeatureWithin(1000, origin)).toBe(expected);
+});

@@ -1,5 +1,5 @@
 import {useCallback, useMemo, useState} from 'react';
-import {getDistanceMeters, type Coordinates} from '../../../../domain/core/geo';
+import type {Coordinates} from '../../../../domain/core/geo';
 import {
   MIN_ZOOM,
   STREET_ZOOM,
@@ -15,10 +15,7 @@ const SERVICE_AREA_METERS = 1000;
 
 function findStartPosition(index: FeatureIndex, position: Coordinates | null) {
   const isInServiceArea =
-    position &&
-    index.features.some(
-      feature => getDistanceMeters(position, feature) < SERVICE_AREA_METERS,
-    );
+    position && index.hasFeatureWithin(SERVICE_AREA_METERS, position);
   return isInServiceArea ? position : index.findCentralFeature() ?? position;
 }
 
