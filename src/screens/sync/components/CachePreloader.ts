@@ -1,5 +1,10 @@
 import {useEffect} from 'react';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+} from '../../../../domain/core/collections';
 import {useSyncProgress, useWorkspace} from '../../../store/hooks';
+import type {LocalReader} from '../../../sync/cache/LocalReader';
 import type {RecordQuery} from '../../../sync/observeQuery';
 import {queryInvoicesByCustomer} from '../../invoices/queries';
 import {queryNetwork} from '../../map/queryNetwork';
@@ -7,15 +12,23 @@ import {queryNetwork} from '../../map/queryNetwork';
 /** Lets the first screen's own queries run first. */
 const PRELOAD_DELAY_MS = 500;
 
-/** Any lookup by field loads the collection's index. */
+const MAX_PRELOADED_RECORD_COUNT = 500;
+
+async function loadIfSmall(reader: LocalReader, collection: CollectionName) {
+  if ((await reader.count(collection)) <= MAX_PRELOADED_RECORD_COUNT) {
+    await reader.list(collection);
+  }
+}
+
 const PRELOAD_QUERIES: RecordQuery<unknown>[] = [
-  reader => reader.find('services', 'customerId', ''),
-  reader => reader.find('loans', 'customerId', ''),
+  ...COLLECTION_NAMES.map(
+    collection => (reader: LocalReader) => loadIfSmall(reader, collection),
+  ),
   queryInvoicesByCustomer,
   queryNetwork,
 ];
 
-/** Loads the indexes of the large collections before a screen has to wait for them. */
+/** Reads small collections, balances and the map from storage before a screen has to wait for them. */
 export function CachePreloader() {
   const workspace = useWorkspace();
   const isCacheComplete = useSyncProgress() === null;
