@@ -2,6 +2,7 @@
  * Each invoice is in exactly one bucket, and each list filter is a set of
  * buckets. Totals and lists both follow from that, so their counts are equal.
  */
+import {addToGroup} from '../core/addToGroup';
 import type {SummaryOf} from '../core/collections';
 import {selectFirst} from '../core/selectFirst';
 import {compareText} from '../core/text';
@@ -43,7 +44,8 @@ export interface InvoiceTotal {
 export type InvoiceTotals = Record<InvoiceFilter, InvoiceTotal>;
 
 interface BucketContent {
-  invoices: InvoiceSummary[];
+  invoicesByDueDate: Map<string, InvoiceSummary[]>;
+  count: number;
   amount: number;
 }
 
@@ -71,12 +73,11 @@ function createClassifier(today: string) {
   };
 }
 
-/** Oldest due date first. Invoices that await a number come last in their day. */
-function compareInvoices(left: InvoiceSummary, right: InvoiceSummary): number {
+/** Invoices that await a number come last. */
+function compareNumbers(left: InvoiceSummary, right: InvoiceSummary): number {
   return (
-    compareText(left.dueDate, right.dueDate) ||
     (left.number ?? Number.MAX_SAFE_INTEGER) -
-      (right.number ?? Number.MAX_SAFE_INTEGER)
+    (right.number ?? Number.MAX_SAFE_INTEGER)
   );
 }
 
@@ -92,8 +93,13 @@ export class InvoiceBuckets {
 
   add(invoice: InvoiceSummary): void {
     const bucket = this.getBucket(invoice);
-    const content = (this.contents[bucket] ??= {invoices: [], amount: 0});
-    content.invoices.push(invoice);
+    const content = (this.contents[bucket] ??= {
+      invoicesByDueDate: new Map(),
+      count: 0,
+      amount: 0,
+    });
+    addToGroup(content.invoicesByDueDate, invoice.dueDate, invoice);
+    content.count += 1;
     content.amount += invoice.amount;
   }
 
@@ -101,8 +107,8 @@ export class InvoiceBuckets {
   getTotals(): InvoiceTotals {
     const entries = INVOICE_FILTERS.map(filter => {
       const total = {count: 0, amount: 0};
-      for (const {invoices, amount} of this.listContents(filter)) {
-        total.count += invoices.length;
+      for (const {count, amount} of this.listContents(filter)) {
+        total.count += count;
         total.amount += amount;
       }
       return [filter, total];
@@ -113,15 +119,22 @@ export class InvoiceBuckets {
   /** The invoices that match `filter`: debts oldest first, the rest newest first. */
   listInvoices(filter: InvoiceFilter, limit = Infinity): InvoiceSummary[] {
     const direction = getSegment(filter) === 'unpaid' ? 1 : -1;
-    const selectPage = (invoices: InvoiceSummary[]) =>
-      selectFirst(
-        invoices,
-        limit,
-        (left, right) => direction * compareInvoices(left, right),
-      );
-    return selectPage(
-      this.listContents(filter).flatMap(({invoices}) => selectPage(invoices)),
-    );
+    const days = this.listContents(filter)
+      .flatMap(({invoicesByDueDate}) => [...invoicesByDueDate])
+      .sort(([left], [right]) => direction * compareText(left, right));
+    let page: InvoiceSummary[] = [];
+    for (const [, invoices] of days) {
+      if (page.length < limit) {
+        page = page.concat(
+          selectFirst(
+            invoices,
+            limit - page.length,
+            (left, right) => direction * compareNumbers(left, right),
+          ),
+        );
+      }
+    }
+    return page;
   }
 
   private listContents(filter: InvoiceFilter): BucketContent[] {

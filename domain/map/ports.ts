@@ -1,4 +1,5 @@
 /** Port occupancy, which is always derived from FTTH data. */
+import {addToGroup} from '../core/addToGroup';
 import {hasPermission, type Actor} from '../core/permissions';
 import type {RecordReader} from '../core/RecordReader';
 import {accept, refuse, type Result} from '../core/result';
@@ -37,9 +38,7 @@ export function groupUsedPorts(
   const portsByBox = new Map<string, number[]>();
   for (const {ctoId, port} of lines) {
     if (ctoId !== null && port !== null) {
-      const ports = portsByBox.get(ctoId) ?? [];
-      ports.push(port);
-      portsByBox.set(ctoId, ports);
+      addToGroup(portsByBox, ctoId, port);
     }
   }
   portsByBox.forEach(ports => ports.sort((left, right) => left - right));

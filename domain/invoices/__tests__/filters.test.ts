@@ -51,6 +51,14 @@ describe('invoice filters', () => {
     expect(matches.map(({id}) => id)).toEqual(expectedIds);
   });
 
+  test('invoices of one day are listed by number, unnumbered ones last', () => {
+    const invoices = [null, 2, 1].map(number =>
+      createSummary('id', TODAY, 1, {number}),
+    );
+    const page = new InvoiceBuckets(TODAY, invoices).listInvoices('unpaid');
+    expect(page.map(({number}) => number)).toEqual([1, 2, null]);
+  });
+
   test('a limit keeps the first invoices across buckets', () => {
     expect(buckets.listInvoices('unpaid', 2)).toEqual([december, yesterday]);
   });

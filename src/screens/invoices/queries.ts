@@ -3,6 +3,7 @@
  * is memoized until the collection changes.
  */
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import {addToGroup} from '../../../domain/core/addToGroup';
 import {
   InvoiceBuckets,
   type InvoiceFilter,
@@ -25,21 +26,11 @@ const classifyInvoices = weakMapMemoize(
 const groupByCustomer = weakMapMemoize(
   async (invoices: readonly InvoiceSummary[]) => {
     const invoicesByCustomer = new Map<string, InvoiceSummary[]>();
-    await forEachInSlices(invoices, invoice => {
-      const group = invoicesByCustomer.get(invoice.customerId);
-      if (group) {
-        group.push(invoice);
-      } else {
-        invoicesByCustomer.set(invoice.customerId, [invoice]);
-      }
-    });
+    await forEachInSlices(invoices, invoice =>
+      addToGroup(invoicesByCustomer, invoice.customerId, invoice),
+    );
     return invoicesByCustomer;
   },
-);
-
-const selectPage = weakMapMemoize(
-  (buckets: InvoiceBuckets, filter: InvoiceFilter, limit: number) =>
-    buckets.listInvoices(filter, limit),
 );
 
 export interface InvoiceListQuery {
@@ -113,7 +104,7 @@ export async function queryInvoiceList(
       }
     : await searchInvoices(reader, searchText.trim());
   const buckets = await classifyInvoices(invoices, today);
-  const page = selectPage(buckets, filter, limit);
+  const page = buckets.listInvoices(filter, limit);
   const items: InvoiceListItem[] = customerId
     ? page
     : await addCustomerNames(reader, page);
