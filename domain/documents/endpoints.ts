@@ -1,11 +1,15 @@
 import {z} from 'zod';
 import {defineFileEndpoint} from '../core/defineEndpoint';
 import {idSchema} from '../core/fields';
-import {DOCUMENT_READ_PERMISSIONS} from './records';
+import {
+  DOCUMENT_CONTENT_PERMISSION,
+  DOCUMENT_READ_PERMISSIONS,
+} from './records';
 
 const pdfById = {
   input: z.object({id: idSchema}),
   contentType: 'application/pdf',
+  readPermissions: [DOCUMENT_CONTENT_PERMISSION],
 };
 
 export const getInvoicePdf = defineFileEndpoint({

@@ -21,6 +21,9 @@ export const DOCUMENT_READ_PERMISSIONS: Record<DocumentType, Permission> = {
   visit_report: 'ticket.view',
 };
 
+/** Needed for the PDF itself, because every document prints its customer. */
+export const DOCUMENT_CONTENT_PERMISSION: Permission = 'customer.view';
+
 export const DOCUMENT_SEND_PERMISSIONS: Record<DocumentType, Permission> = {
   invoice: 'invoice.send',
   contract: 'ticket.state',

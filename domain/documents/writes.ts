@@ -3,7 +3,12 @@ import {z} from 'zod';
 import {defineWrite, type WriteContext} from '../core/defineWrite';
 import {emailSchema, idSchema} from '../core/fields';
 import {accept, refuse} from '../core/result';
-import {DOCUMENT_SEND_PERMISSIONS, type DocumentType} from './records';
+import {
+  DOCUMENT_CONTENT_PERMISSION,
+  DOCUMENT_READ_PERMISSIONS,
+  DOCUMENT_SEND_PERMISSIONS,
+  type DocumentType,
+} from './records';
 
 export const emailRequestSchema = z.strictObject({
   id: idSchema,
@@ -15,6 +20,17 @@ const emailAction = {
   requiresConnection: true,
   input: emailRequestSchema,
 } as const;
+
+/** The recipient can be the sender, so sending needs the right to read the PDF. */
+function getEmailAccess(documentType: DocumentType) {
+  return {
+    permission: DOCUMENT_SEND_PERMISSIONS[documentType],
+    readPermissions: [
+      DOCUMENT_READ_PERMISSIONS[documentType],
+      DOCUMENT_CONTENT_PERMISSION,
+    ],
+  };
+}
 
 function requestEmail(
   documentType: DocumentType,
@@ -43,7 +59,7 @@ export const emailInvoice = defineWrite({
   name: 'emailInvoice',
   route: 'POST /invoices/:id/email',
   summary: 'E-mail an invoice as a PDF',
-  permission: DOCUMENT_SEND_PERMISSIONS.invoice,
+  ...getEmailAccess('invoice'),
   collection: 'invoices',
   load: (reader, {id}) => reader.getRequired('invoices', id),
   decide: (_invoice, input, context) => requestEmail('invoice', input, context),
@@ -54,7 +70,7 @@ export const emailContract = defineWrite({
   name: 'emailContract',
   route: 'POST /contracts/:id/email',
   summary: 'E-mail a signed contract as a PDF',
-  permission: DOCUMENT_SEND_PERMISSIONS.contract,
+  ...getEmailAccess('contract'),
   collection: 'attachments',
   load: (reader, {id}) => reader.getRequired('attachments', id),
   decide: (attachment, input, context) =>
@@ -68,7 +84,7 @@ export const emailVisitReport = defineWrite({
   name: 'emailVisitReport',
   route: 'POST /tickets/:id/report/email',
   summary: 'E-mail the visit report of a closed ticket as a PDF',
-  permission: DOCUMENT_SEND_PERMISSIONS.visit_report,
+  ...getEmailAccess('visit_report'),
   collection: 'tickets',
   load: (reader, {id}) => reader.getRequired('tickets', id),
   decide: (ticket, input, context) =>

@@ -10,6 +10,7 @@ import {
   PERMISSIONS,
 } from '../../../domain/core/permissions';
 import {getArchivePage} from '../../../domain/sync/endpoints';
+import {readPdfText} from '../../documents/__tests__/readPdf';
 import {PAST_INSTANT} from '../support/buildRecords';
 import {pullAll} from '../support/pullAll';
 import {findLeaks, type Exchange} from './findLeaks';
@@ -21,6 +22,13 @@ const {server} = matrix;
 const PROTECTED_ROUTES = ROUTES.filter(route => route.permission !== 'public');
 const RESTRICTED_ROUTES = PROTECTED_ROUTES.filter(
   route => route.permission !== 'authenticated',
+);
+
+const REQUIREMENTS = RESTRICTED_ROUTES.flatMap(route =>
+  [route.permission, ...(route.readPermissions ?? [])].map(permission => ({
+    route,
+    permission,
+  })),
 );
 
 function listPermissionsExcept(...excluded: string[]) {
@@ -50,17 +58,20 @@ describe('every route', () => {
     });
   });
 
-  test.each(RESTRICTED_ROUTES)('$route needs $permission', async route => {
-    const client = server.office;
-    await server.context.pool.query(
-      'update permission_groups set perms = $2 where id = $1',
-      [
-        client.operator.groupId,
-        listPermissionsExcept(...[route.permission].flat()),
-      ],
-    );
-    expect(await resendSample(client, route)).toBe(403);
-  });
+  test.each(REQUIREMENTS)(
+    '$route.route needs $permission',
+    async ({route, permission}) => {
+      const client = server.office;
+      await server.context.pool.query(
+        'update permission_groups set perms = $2 where id = $1',
+        [
+          client.operator.groupId,
+          listPermissionsExcept(...[permission].flat()),
+        ],
+      );
+      expect(await resendSample(client, route)).toBe(403);
+    },
+  );
 
   test('is in the OpenAPI document', async () => {
     const {paths} = (await server.anonymous.get('/openapi.json')).body;
@@ -145,7 +156,9 @@ async function callEveryRoute(client, permissions): Promise<Exchange[]> {
       const {status, body} = await sendRequest(client, route, request);
       expect([route.route, status]).not.toEqual([route.route, 500]);
       const sentValues = [request.fields, `${request.file?.content}`];
-      exchanges.push(toExchange(route.route, sentValues, body));
+      const isPdf = status === 200 && route.contentType === 'application/pdf';
+      const content = isPdf ? await readPdfText(body) : body;
+      exchanges.push(toExchange(route.route, sentValues, content));
     }
   }
   return exchanges;

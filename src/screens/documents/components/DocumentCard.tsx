@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {
+  DOCUMENT_CONTENT_PERMISSION,
   DOCUMENT_SEND_PERMISSIONS,
   type DocumentReference,
 } from '../../../../domain/documents/records';
@@ -62,7 +63,8 @@ export function DocumentCard({
   ...reference
 }: DocumentReference & {title: string}) {
   const {data: document} = useDocument(reference);
-  return document ? (
+  const canRead = usePermission(DOCUMENT_CONTENT_PERMISSION);
+  return document && canRead ? (
     <SectionCard icon="picture-as-pdf" title={title}>
       <DocumentActions document={document} />
       <EmailList documentId={document.documentId} />
