@@ -3,6 +3,7 @@ import type {Customer} from '../../../domain/customers/records';
 import {toDocumentKey} from '../../../domain/customers/search';
 import type {FtthData} from '../../../domain/ftth/records';
 import type {Service} from '../../../domain/services/records';
+import {toPppoeUserKey} from '../../../domain/services/toPppoeUserKey';
 import type {RecordStore} from '../../database/recordStore';
 import {MultiMap} from '../MultiMap';
 import {readPages} from '../readPages';
@@ -31,10 +32,6 @@ export interface ServiceEntry extends ServiceRecords {
 
 export function toPortKey(ctoId?: string | null, port?: number | null) {
   return ctoId && port ? `${ctoId}/${port}` : '';
-}
-
-export function toUserKey(pppoeUser = ''): string {
-  return pppoeUser.toLowerCase();
 }
 
 /** The stored customers and services, with the rows accepted so far applied. */
@@ -99,7 +96,7 @@ export class CustomerIndex {
 
   private changeServiceKeys(operation: 'add' | 'remove', entry: ServiceEntry) {
     const {service, ftth} = entry;
-    this.servicesByUser[operation](toUserKey(service.pppoeUser), entry);
+    this.servicesByUser[operation](toPppoeUserKey(service.pppoeUser), entry);
     this.servicesBySerial[operation](ftth.onuSerial, entry);
     this.servicesByPort[operation](toPortKey(ftth.ctoId, ftth.port), entry);
   }

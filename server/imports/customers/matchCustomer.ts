@@ -2,12 +2,9 @@
 import {foldIdentifier, splitWords} from '../../../domain/core/text';
 import {toDocumentKey} from '../../../domain/customers/search';
 import {MAX_RELATED_ROWS} from '../../../domain/imports/limits';
+import {toPppoeUserKey} from '../../../domain/services/toPppoeUserKey';
 import {RowRefusedError} from '../RowRefusedError';
-import {
-  toUserKey,
-  type CustomerEntry,
-  type CustomerIndex,
-} from './CustomerIndex';
+import {type CustomerEntry, type CustomerIndex} from './CustomerIndex';
 import type {CustomerRow} from './parseRow';
 
 const CONTACT_FIELDS = ['phone', 'email', 'address'] as const;
@@ -30,7 +27,7 @@ function hasCommonName({name}: CustomerRow, {customer}: CustomerEntry) {
 
 function listServiceOwners(index: CustomerIndex, row: CustomerRow) {
   return [
-    ...index.servicesByUser.get(toUserKey(row.pppoeUser)),
+    ...index.servicesByUser.get(toPppoeUserKey(row.pppoeUser)),
     ...index.servicesBySerial.get(row.onuSerial ?? ''),
   ].map(({owner}) => owner);
 }

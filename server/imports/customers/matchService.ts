@@ -1,10 +1,7 @@
 /** Decides which of a customer's services a row describes. */
 import {foldText} from '../../../domain/core/text';
-import {
-  toUserKey,
-  type CustomerEntry,
-  type ServiceEntry,
-} from './CustomerIndex';
+import {toPppoeUserKey} from '../../../domain/services/toPppoeUserKey';
+import {type CustomerEntry, type ServiceEntry} from './CustomerIndex';
 import type {CustomerRow} from './parseRow';
 
 /** What the whole file refers to, so that a row does not claim a later row's service. */
@@ -15,7 +12,7 @@ export class FileReferences {
   addRow(row: CustomerRow): void {
     for (const key of [
       row.serviceId,
-      toUserKey(row.pppoeUser),
+      toPppoeUserKey(row.pppoeUser),
       row.onuSerial,
     ]) {
       if (key) {
@@ -31,7 +28,7 @@ export class FileReferences {
   }
 
   hasService({service, ftth}: ServiceEntry): boolean {
-    return [service.id, toUserKey(service.pppoeUser), ftth.onuSerial].some(
+    return [service.id, toPppoeUserKey(service.pppoeUser), ftth.onuSerial].some(
       key => this.serviceKeys.has(key),
     );
   }
@@ -41,11 +38,11 @@ function findByIdentifier(
   services: ServiceEntry[],
   {serviceId, pppoeUser, onuSerial}: CustomerRow,
 ) {
-  const userKey = toUserKey(pppoeUser);
+  const userKey = toPppoeUserKey(pppoeUser);
   return (
     services.find(({service}) => service.id === serviceId) ??
     services.find(
-      ({service}) => userKey && toUserKey(service.pppoeUser) === userKey,
+      ({service}) => userKey && toPppoeUserKey(service.pppoeUser) === userKey,
     ) ??
     services.find(({ftth}) => ftth.onuSerial === onuSerial)
   );

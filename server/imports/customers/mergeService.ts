@@ -4,10 +4,10 @@ import {resetOutdatedProvisioning} from '../../../domain/ftth/equipmentChange';
 import {createEmptyFtth, type FtthData} from '../../../domain/ftth/records';
 import type {MapFeature} from '../../../domain/map/records';
 import type {Service} from '../../../domain/services/records';
+import {toPppoeUserKey} from '../../../domain/services/toPppoeUserKey';
 import {RowRefusedError} from '../RowRefusedError';
 import {
   toPortKey,
-  toUserKey,
   type CustomerIndex,
   type ServiceEntry,
   type ServiceRecords,
@@ -87,7 +87,7 @@ export function checkService(
       : holders[0]?.owner.customer;
 
   const userHolder = findHolder(
-    index.servicesByUser.get(toUserKey(service.pppoeUser)),
+    index.servicesByUser.get(toPppoeUserKey(service.pppoeUser)),
   );
   if (userHolder) {
     const params = {customerName: userHolder.name};

@@ -1,5 +1,6 @@
-import {foldIdentifier, foldText} from '../../../../domain/core/text';
+import {foldIdentifier} from '../../../../domain/core/text';
 import type {Service} from '../../../../domain/services/records';
+import {toPppoeUserKey} from '../../../../domain/services/toPppoeUserKey';
 import {useConfirm} from '../../../components';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useWorkspace} from '../../../store/hooks';
@@ -17,7 +18,7 @@ async function findPppoeUserHolder(reader: LocalReader, pppoeUser: string) {
   const service = candidates.find(
     candidate =>
       candidate.status !== 'cancelled' &&
-      foldText(candidate.pppoeUser) === foldText(pppoeUser),
+      toPppoeUserKey(candidate.pppoeUser) === toPppoeUserKey(pppoeUser),
   );
   return service && reader.get('customers', service.customerId);
 }
@@ -29,11 +30,8 @@ export function useConfirmPppoeUser(service: Service | undefined) {
   const confirm = useConfirm();
 
   return async ({pppoeUser}: {pppoeUser: string}): Promise<boolean> => {
-    const foldedUser = foldText(pppoeUser);
-    if (
-      foldedUser === '' ||
-      foldedUser === foldText(service?.pppoeUser ?? '')
-    ) {
+    const userKey = toPppoeUserKey(pppoeUser);
+    if (userKey === '' || userKey === toPppoeUserKey(service?.pppoeUser)) {
       return true;
     }
     const holder = await workspace.runQuery(reader =>
