@@ -15,6 +15,7 @@ import {
   joinConditions,
   matchAny,
   matchReadScope,
+  toColumn,
   type Condition,
 } from './conditions';
 import {decodeRow, RECORD_TABLES, toSqlName} from './recordTables';
@@ -61,6 +62,12 @@ export interface RecordStore extends RecordReader {
     collection: Name,
     ids: readonly string[],
   ): Promise<RecordOf<Name>[]>;
+  /** The distinct values of the text or id `field` in the rows that match `where`. */
+  selectDistinct(
+    collection: CollectionName,
+    field: string,
+    where: readonly Condition[],
+  ): Promise<string[]>;
   /** Whether more than `rowCount` rows match `where`. */
   hasMoreThan(
     collection: CollectionName,
@@ -127,6 +134,13 @@ export function createRecordStore(
       select(collection, {where: [matchAny('id', ids)]}),
     find: selectByField,
     list: collection => select(collection, {}),
+    async selectDistinct(collection, field, where) {
+      const {rows} = await sql<{value: string}>`
+        select distinct ${toColumn(field)} as value
+        from ${RECORD_TABLES[collection].identifier}
+        where ${joinConditions(where, 'and')}`.execute(executor);
+      return rows.map(({value}) => value);
+    },
     async hasMoreThan(collection, where, rowCount) {
       const {rows} = await sql`
         select from ${RECORD_TABLES[collection].identifier}

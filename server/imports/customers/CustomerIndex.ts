@@ -4,9 +4,7 @@ import {toDocumentKey} from '../../../domain/customers/search';
 import type {FtthData} from '../../../domain/ftth/records';
 import type {Service} from '../../../domain/services/records';
 import {toPppoeUserKey} from '../../../domain/services/toPppoeUserKey';
-import type {RecordStore} from '../../database/recordStore';
 import {MultiMap} from '../MultiMap';
-import {readPages} from '../readPages';
 import type {CustomerRow} from './parseRow';
 
 export interface CustomerEntry {
@@ -34,7 +32,7 @@ export function toPortKey(ctoId?: string | null, port?: number | null) {
   return ctoId && port ? `${ctoId}/${port}` : '';
 }
 
-/** The stored customers and services, with the rows accepted so far applied. */
+/** The stored customers and services that a file concerns, with the rows accepted so far applied. */
 export class CustomerIndex {
   readonly customersById = new Map<string, CustomerEntry>();
   readonly customersByDocument = new MultiMap<CustomerEntry>();
@@ -45,30 +43,10 @@ export class CustomerIndex {
   readonly servicesBySerial = new MultiMap<ServiceEntry>();
   readonly servicesByPort = new MultiMap<ServiceEntry>();
 
-  static async load(records: RecordStore): Promise<CustomerIndex> {
-    const index = new CustomerIndex();
-    for await (const customers of readPages(records, 'customers')) {
-      for (const customer of customers) {
-        index.addCustomer({stored: customer, customer, services: [], rows: []});
-      }
-    }
-    for await (const services of readPages(records, 'services')) {
-      const lines = await records.getMany(
-        'ftth',
-        services.map(({id}) => id),
-      );
-      const linesById = new Map(lines.map(line => [line.id, line]));
-      for (const service of services) {
-        const ftth = linesById.get(service.id);
-        // A customer that was created after its page was read is absent.
-        const owner = index.customersById.get(service.customerId);
-        if (ftth && owner) {
-          const stored = {service, ftth};
-          index.addService({service, ftth, stored, owner, rowNumber: null});
-        }
-      }
-    }
-    return index;
+  /** The splitter boxes that the services use. */
+  listBoxIds(): string[] {
+    const ids = [...this.servicesById.values()].map(({ftth}) => ftth.ctoId);
+    return [...new Set(ids)].filter(id => id !== null);
   }
 
   /** Adding an entry again makes it known under its new name and document too. */

@@ -1,8 +1,10 @@
+import {sql} from 'kysely';
 import {getDistanceMeters} from '../../../domain/core/geo';
 import type {MapFeature} from '../../../domain/map/records';
 import type {RecordStore} from '../../database/recordStore';
+import {matchLookupKeys} from '../lookupKeys';
 import {MultiMap} from '../MultiMap';
-import {readPages} from '../readPages';
+import {readInBatches} from '../readInBatches';
 import {RowRefusedError} from '../RowRefusedError';
 import {toLabelKey} from '../toLabelKey';
 import type {CustomerEntry} from './CustomerIndex';
@@ -17,20 +19,38 @@ export class NetworkIndex {
   private readonly boxesByLabel = new MultiMap<MapFeature>();
   private readonly oltIdsByName = new Map<string, string>();
 
-  static async load(records: RecordStore): Promise<NetworkIndex> {
+  /** Loads the OLTs, and the boxes that `rows` may name. */
+  static async load(
+    records: RecordStore,
+    rows: readonly CustomerRow[],
+  ): Promise<NetworkIndex> {
     const index = new NetworkIndex();
-    for await (const features of readPages(records, 'map-features')) {
-      for (const feature of features) {
-        if (feature.kind === 'cto' && feature.removedAt === null) {
-          index.boxesById.set(feature.id, feature);
-          index.boxesByLabel.add(toLabelKey(feature.label), feature);
-        }
-      }
-    }
+    const labels = rows.map(({box}) => box).filter(box => box !== undefined);
+    const where = [sql`kind = 'cto'`, matchLookupKeys('label', labels)];
+    await index.loadBoxes(
+      records,
+      await records.selectDistinct('map-features', 'id', where),
+    );
     for (const {id, name} of await records.list('olts')) {
       index.oltIdsByName.set(toLabelKey(name), id);
     }
     return index;
+  }
+
+  async loadBoxes(records: RecordStore, ids: readonly string[]): Promise<void> {
+    const newIds = ids.filter(id => !this.boxesById.has(id));
+    for await (const features of readInBatches(
+      records,
+      'map-features',
+      newIds,
+    )) {
+      for (const feature of features) {
+        if (feature.kind === 'cto' && feature.removedAt === null) {
+          this.boxesById.set(feature.id, feature);
+          this.boxesByLabel.add(toLabelKey(feature.label), feature);
+        }
+      }
+    }
   }
 
   /** Among boxes with one label, takes the one that `owner` uses or the only one nearby. */

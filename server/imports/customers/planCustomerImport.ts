@@ -7,13 +7,13 @@ import type {ImportPlan} from '../runImport';
 import type {SheetRow} from '../runWorker';
 import {getImportText} from '../texts';
 import {collectChanges} from './collectChanges';
-import {CustomerIndex} from './CustomerIndex';
 import {
   CustomerPlanner,
   getFinalResult,
   type AppliedRow,
 } from './CustomerPlanner';
 import {isDataRow} from './isDataRow';
+import {loadCustomerIndex} from './loadCustomerIndex';
 import {FileReferences} from './matchService';
 import {NetworkIndex} from './NetworkIndex';
 import {parseRow, type CustomerRow} from './parseRow';
@@ -45,7 +45,7 @@ export async function planCustomerImport(
 ): Promise<ImportPlan<Omit<CustomerReport, 'dryRun'>>> {
   const headers = layout.columns.map(({header}) => header);
   const columnIndexes = new Map<string | null, number>(
-    layout.columns.map(({field}, index) => [field, index]),
+    layout.columns.map(({field}, columnIndex) => [field, columnIndex]),
   );
   const log = new RowLog();
   const references = new FileReferences();
@@ -93,9 +93,14 @@ export async function planCustomerImport(
   );
 
   const {language} = await records.getCompany();
-  const network = await NetworkIndex.load(records);
+  const validRows = parsedRows.map(({row}) => row);
+  const network = await NetworkIndex.load(records, validRows);
+  const index = await loadCustomerIndex(records, validRows, [
+    ...network.boxesById.keys(),
+  ]);
+  await network.loadBoxes(records, index.listBoxIds());
   const planner = new CustomerPlanner(
-    await CustomerIndex.load(records),
+    index,
     network,
     references,
     getImportText(language)('defaultPlan'),

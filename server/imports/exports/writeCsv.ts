@@ -8,10 +8,6 @@ export type CsvRow<Column extends string> = Partial<
   Record<Column, string | number | null>
 >;
 
-export function indexById<Item extends {id: string}>(items: Item[]) {
-  return new Map(items.map(item => [item.id, item]));
-}
-
 /**
  * Streams `pages` as CSV that Excel opens in the company's locale. Text that
  * starts like a formula gets an apostrophe, and all text is quoted, so that

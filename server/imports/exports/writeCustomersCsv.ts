@@ -3,10 +3,11 @@ import type {Company} from '../../../domain/admin/records';
 import type {Customer} from '../../../domain/customers/records';
 import {matchAny} from '../../database/conditions';
 import type {RecordStore} from '../../database/recordStore';
+import {indexById} from '../indexById';
 import {MultiMap} from '../MultiMap';
 import {readPages} from '../readPages';
 import {getImportText} from '../texts';
-import {indexById, writeCsv, type CsvRow} from './writeCsv';
+import {writeCsv, type CsvRow} from './writeCsv';
 
 /** PPPoE passwords are left out: they are never written to a file in clear text. */
 const COLUMNS = [

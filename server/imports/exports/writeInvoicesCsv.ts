@@ -5,9 +5,10 @@ import {formatMoneyInput} from '../../../domain/invoices/money';
 import {getInvoiceStatus} from '../../../domain/invoices/status';
 import type {RecordStore} from '../../database/recordStore';
 import {forEachInSlices} from '../forEachInSlices';
+import {indexById} from '../indexById';
 import {readPages} from '../readPages';
 import {getImportText} from '../texts';
-import {indexById, writeCsv, type CsvRow} from './writeCsv';
+import {writeCsv, type CsvRow} from './writeCsv';
 
 const COLUMNS = [
   'number',

@@ -8,6 +8,19 @@ function toCellIndex(degrees: number): number {
   return Math.floor(degrees / CELL_DEGREES);
 }
 
+/** A square, in degrees, that contains the circle around a position. */
+export function getBounds({lat, lng}: Coordinates, radiusMeters: number) {
+  const latRadius = radiusMeters / METERS_PER_DEGREE;
+  const scale = Math.cos((lat * Math.PI) / 180);
+  const lngRadius = latRadius / Math.max(scale, MIN_LONGITUDE_SCALE);
+  return {
+    south: lat - latRadius,
+    west: lng - lngRadius,
+    north: lat + latRadius,
+    east: lng + lngRadius,
+  };
+}
+
 /** Finds the items within a short distance of a position. */
 export class SpatialGrid<Item extends Coordinates> {
   private readonly cells = new Map<string, Item[]>();
@@ -38,14 +51,12 @@ export class SpatialGrid<Item extends Coordinates> {
     return nearest;
   }
 
-  private *listCells({lat, lng}: Coordinates, radiusMeters: number) {
-    const latRadius = radiusMeters / METERS_PER_DEGREE;
-    const scale = Math.cos((lat * Math.PI) / 180);
-    const lngRadius = latRadius / Math.max(scale, MIN_LONGITUDE_SCALE);
-    const lastRow = toCellIndex(lat + latRadius);
-    const firstColumn = toCellIndex(lng - lngRadius);
-    const lastColumn = toCellIndex(lng + lngRadius);
-    for (let row = toCellIndex(lat - latRadius); row <= lastRow; row++) {
+  private *listCells(center: Coordinates, radiusMeters: number) {
+    const {south, west, north, east} = getBounds(center, radiusMeters);
+    const lastRow = toCellIndex(north);
+    const firstColumn = toCellIndex(west);
+    const lastColumn = toCellIndex(east);
+    for (let row = toCellIndex(south); row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
         yield this.cells.get(`${row} ${column}`) ?? [];
       }

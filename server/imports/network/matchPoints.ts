@@ -1,8 +1,9 @@
 import type {MapFeature} from '../../../domain/map/records';
 import type {RecordStore} from '../../database/recordStore';
 import {forEachInSlices} from '../forEachInSlices';
-import {readPages} from '../readPages';
+import {readInBatches} from '../readInBatches';
 import {toLabelKey} from '../toLabelKey';
+import {findNearbyFeatureIds} from './findNearbyFeatureIds';
 import type {Point} from './parsePoint';
 import {SpatialGrid} from './SpatialGrid';
 
@@ -48,13 +49,12 @@ export async function matchPoints(points: Point[], records: RecordStore) {
   const grid = new SpatialGrid<
     Identity & {lat: number; lng: number; feature: MapFeature}
   >();
-  const storedLabelKeys = new Set<string>();
-  for await (const features of readPages(records, 'map-features')) {
+  const ids = await findNearbyFeatureIds(records, points, SAME_LABEL_METERS);
+  for await (const features of readInBatches(records, 'map-features', ids)) {
     for (const feature of features) {
       const {kind, lat, lng} = feature;
       const labelKey = toLabelKey(feature.label);
       grid.add({kind, labelKey, lat, lng, feature});
-      storedLabelKeys.add(labelKey);
     }
   }
 
@@ -79,5 +79,5 @@ export async function matchPoints(points: Point[], records: RecordStore) {
       });
     }
   }
-  return {matches, storedLabelKeys};
+  return matches;
 }

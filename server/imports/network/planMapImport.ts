@@ -37,6 +37,18 @@ function createLabelGenerator(
   };
 }
 
+/** The labels of `points` and, only if one of them needs a label, those of the stored features. */
+async function loadUsedLabelKeys(points: Point[], records: RecordStore) {
+  const labelKeys = new Set(points.map(({labelKey}) => labelKey));
+  if (points.some(({label}) => !label)) {
+    await forEachInSlices(
+      await records.selectDistinct('map-features', 'label', []),
+      label => labelKeys.add(toLabelKey(label)),
+    );
+  }
+  return labelKeys;
+}
+
 /** The highest used port of each box whose port count the file lowers. */
 async function loadHighestPorts(
   matches: Map<Point, MapFeature>,
@@ -123,12 +135,12 @@ export async function planMapImport(
 ): Promise<ImportPlan<Omit<MapReport, 'dryRun'>>> {
   const log = new RowLog();
   const {points, folders} = await collectPoints(placemarks, mapping, log);
-  const {matches, storedLabelKeys} = await matchPoints(points, records);
+  const matches = await matchPoints(points, records);
   const highestPorts = await loadHighestPorts(matches, records);
   const {language} = await records.getCompany();
   const generateLabel = createLabelGenerator(
     getImportText(language),
-    new Set([...storedLabelKeys, ...points.map(({labelKey}) => labelKey)]),
+    await loadUsedLabelKeys(points, records),
   );
   const changes: RecordChange[] = [];
   const features = {
