@@ -51,13 +51,13 @@ export const importsModule: AreaModule = {
     ),
     implementEndpoint(exportCustomers, async ({context}) =>
       accept({
-        content: await writeCustomersCsv(context.records),
+        content: await writeCustomersCsv(context),
         fileName: 'customers.csv',
       }),
     ),
     implementEndpoint(exportInvoices, async ({context}) =>
       accept({
-        content: await writeInvoicesCsv(context.records),
+        content: await writeInvoicesCsv(context),
         fileName: 'invoices.csv',
       }),
     ),

@@ -1,4 +1,5 @@
 import {parse} from 'csv-parse/sync';
+import {NIL} from 'uuid';
 import {
   buildCustomer,
   buildFtth,
@@ -66,6 +67,16 @@ test('text that starts like a formula gets an apostrophe, and numbers do not', a
       'Splitter box': 'CTO-01',
       Port: '3',
     }),
+  );
+});
+
+test('the customer export has each row once, from the lowest id on', async () => {
+  await server.insert({customers: [buildCustomer({id: NIL})]});
+
+  const rows = await readExport('/exports/customers');
+
+  expect(rows.map(row => row['Lastspan customer ID'])).toEqual(
+    [NIL, customer.id, secondAccount.id].sort(),
   );
 });
 

@@ -1,100 +1,60 @@
 import type {Readable} from 'node:stream';
+import {NIL} from 'uuid';
 import type {Company} from '../../../domain/admin/records';
-import type {Customer} from '../../../domain/customers/records';
-import {matchAny} from '../../database/conditions';
-import type {RecordStore} from '../../database/recordStore';
-import {indexById} from '../indexById';
-import {MultiMap} from '../MultiMap';
-import {readPages} from '../readPages';
+import type {CustomerStatus} from '../../../domain/customers/records';
+import {EXPORT_FIELDS, type ExportField} from '../../../domain/imports/columns';
+import type {ServiceStatus} from '../../../domain/services/records';
+import type {Database} from '../../database/tables';
+import type {DatabaseAccess} from '../../database/transaction';
 import {getImportText} from '../texts';
+import {memoize} from './memoize';
+import {readPages} from './readPages';
 import {writeCsv, type CsvRow} from './writeCsv';
 
-/** PPPoE passwords are left out: they are never written to a file in clear text. */
-const COLUMNS = [
-  'name',
-  'document',
-  'phone',
-  'email',
-  'address',
-  'lat',
-  'lng',
-  'status',
-  'plan',
-  'serviceStatus',
-  'pppoeUser',
-  'serviceLat',
-  'serviceLng',
-  'onuSerial',
-  'olt',
-  'box',
-  'port',
-  'vlan',
-  'customerId',
-  'serviceId',
-] as const;
+/** A plain join of `services` would scan that whole table for each page. */
+const SELECT_PAGE = `
+  select customer.name, document, phone, email, address,
+    customer.lat, customer.lng, customer.status,
+    plan, service.status as "serviceStatus", pppoe_user as "pppoeUser",
+    service.lat as "serviceLat", service.lng as "serviceLng",
+    onu_serial as "onuSerial", coalesce(olts.name, ftth.olt) as olt,
+    (select label from map_features where id = cto_id) as box, ftth.port, vlan,
+    customer.id as "customerId", service.id as "serviceId"
+  from (
+    select * from customers
+    where id >= coalesce($1::uuid, '${NIL}') and id is distinct from $1
+    order by id limit 1000
+  ) as customer
+  left join lateral (
+    select * from services where customer_id = customer.id order by id
+  ) as service on true
+  left join ftth on ftth.id = service.id
+  left join olts on olts.id::text = ftth.olt
+  order by customer.id, service.id`;
 
-type Row = CsvRow<(typeof COLUMNS)[number]>;
+type StoredRow = CsvRow<ExportField> & {
+  customerId: string;
+  status: CustomerStatus;
+  serviceStatus: ServiceStatus | null;
+};
 
-async function* readRows(records: RecordStore, {language}: Company) {
-  const translate = getImportText(language);
-  const olts = indexById(await records.list('olts'));
-  const boxes = indexById(await records.find('map-features', 'kind', 'cto'));
-
-  async function loadServiceRows(customers: Customer[]) {
-    const services = await records.select('services', {
-      where: [
-        matchAny(
-          'customerId',
-          customers.map(({id}) => id),
-        ),
-      ],
-    });
-    const lines = indexById(
-      await records.getMany(
-        'ftth',
-        services.map(({id}) => id),
-      ),
-    );
-    const rowsByCustomerId = new MultiMap<Row>();
-    for (const service of services) {
-      const line = lines.get(service.id);
-      rowsByCustomerId.add(service.customerId, {
-        plan: service.plan,
-        serviceStatus: translate(service.status),
-        pppoeUser: service.pppoeUser,
-        serviceLat: service.lat,
-        serviceLng: service.lng,
-        onuSerial: line?.onuSerial,
-        olt: olts.get(line?.olt ?? '')?.name ?? line?.olt,
-        box: boxes.get(line?.ctoId ?? '')?.label,
-        port: line?.port,
-        vlan: line?.vlan,
-        serviceId: service.id,
-      });
-    }
-    return rowsByCustomerId;
-  }
-
-  for await (const customers of readPages(records, 'customers')) {
-    const rowsByCustomerId = await loadServiceRows(customers);
-    yield customers.flatMap(({id, status, ...details}): Row[] => {
-      const customerRow = {
-        ...details,
-        status: translate(status),
-        customerId: id,
-      };
-      const serviceRows = rowsByCustomerId.get(id);
-      return serviceRows.length > 0
-        ? serviceRows.map(serviceRow => ({...customerRow, ...serviceRow}))
-        : [customerRow];
-    });
+async function* readRows(database: Database, {language}: Company) {
+  const translate = memoize(getImportText(language));
+  const getKey = (row: StoredRow) => row.customerId;
+  for await (const rows of readPages(database, SELECT_PAGE, getKey)) {
+    yield rows.map(row => ({
+      ...row,
+      status: translate(row.status),
+      serviceStatus: row.serviceStatus && translate(row.serviceStatus),
+    }));
   }
 }
 
 /** One row per service, and one for each customer that has none. */
-export async function writeCustomersCsv(
-  records: RecordStore,
-): Promise<Readable> {
+export async function writeCustomersCsv({
+  database,
+  records,
+}: DatabaseAccess): Promise<Readable> {
   const company = await records.getCompany();
-  return writeCsv(company, COLUMNS, readRows(records, company));
+  return writeCsv(company, EXPORT_FIELDS, readRows(database, company));
 }

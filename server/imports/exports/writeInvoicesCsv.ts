@@ -2,13 +2,14 @@ import type {Readable} from 'node:stream';
 import {formatInTimeZone} from 'date-fns-tz';
 import type {Company} from '../../../domain/admin/records';
 import {formatMoneyInput} from '../../../domain/invoices/money';
+import type {Invoice} from '../../../domain/invoices/records';
 import {getInvoiceStatus} from '../../../domain/invoices/status';
-import type {RecordStore} from '../../database/recordStore';
-import {forEachInSlices} from '../forEachInSlices';
-import {indexById} from '../indexById';
-import {readPages} from '../readPages';
+import type {Database} from '../../database/tables';
+import type {DatabaseAccess} from '../../database/transaction';
 import {getImportText} from '../texts';
-import {writeCsv, type CsvRow} from './writeCsv';
+import {memoize} from './memoize';
+import {readPages} from './readPages';
+import {writeCsv} from './writeCsv';
 
 const COLUMNS = [
   'number',
@@ -26,67 +27,64 @@ const COLUMNS = [
   'customerId',
 ] as const;
 
+const SELECT_PAGE = `
+  select number, name as customer, document, description, amount,
+    created_at as "createdAt", due_date as "dueDate", paid, voided,
+    paid_at as "paidAt", payment_method as "paymentMethod",
+    payment_reference as "paymentReference", customer_id as "customerId"
+  from invoices
+  join customers on customers.id = customer_id
+  where number > coalesce($1, 0)
+  order by number limit 1000`;
+
+type StoredRow = Omit<
+  Invoice,
+  'id' | 'updatedAt' | 'reversalReason' | 'finishedAt'
+> & {number: number; customer: string; document: string};
+
 /** Every time zone's offset is a multiple of this, so no such interval spans two days. */
 const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
-/** Formatting through Intl is slow, and invoices share few amounts and dates. */
-function memoizeByNumber(formatValue: (value: number) => string) {
-  const cache = new Map<number, string>();
-  return (value: number) => {
-    const text = cache.get(value) ?? formatValue(value);
-    cache.set(value, text);
-    return text;
-  };
-}
-
 function createDateFormatter(timeZone: string) {
-  const formatInterval = memoizeByNumber(index =>
+  const formatInterval = memoize((index: number) =>
     formatInTimeZone(index * QUARTER_HOUR_MS, timeZone, 'yyyy-MM-dd'),
   );
   return (instant: string) =>
     formatInterval(Math.floor(Date.parse(instant) / QUARTER_HOUR_MS));
 }
 
-async function* readRows(records: RecordStore, company: Company) {
-  const translate = getImportText(company.language);
+async function* readRows(database: Database, company: Company) {
+  const translate = memoize(getImportText(company.language));
   const formatDate = createDateFormatter(company.timeZone);
   const today = formatDate(new Date().toISOString());
-  const formatAmount = memoizeByNumber(amount =>
+  const formatAmount = memoize((amount: number) =>
     formatMoneyInput(amount, company),
   );
 
-  for await (const invoices of readPages(records, 'invoices', 'number')) {
-    const customerIds = invoices.map(({customerId}) => customerId);
-    const customers = indexById(
-      await records.getMany('customers', customerIds),
-    );
-    const rows: CsvRow<(typeof COLUMNS)[number]>[] = [];
-    await forEachInSlices(invoices, invoice => {
-      const customer = customers.get(invoice.customerId);
-      rows.push({
-        number: invoice.number,
-        customer: customer?.name,
-        document: customer?.document,
-        description: invoice.description,
-        amount: formatAmount(invoice.amount),
-        currency: company.currency,
-        issueDate: formatDate(invoice.createdAt),
-        dueDate: invoice.dueDate,
-        status: translate(getInvoiceStatus(invoice, today)),
-        paymentDate: invoice.paidAt && formatDate(invoice.paidAt),
-        paymentMethod:
-          invoice.paymentMethod && translate(invoice.paymentMethod),
-        paymentReference: invoice.paymentReference,
-        customerId: invoice.customerId,
-      });
-    });
-    yield rows;
+  const getKey = (row: StoredRow) => row.number;
+  for await (const rows of readPages(database, SELECT_PAGE, getKey)) {
+    yield rows.map(row => ({
+      number: row.number,
+      customer: row.customer,
+      document: row.document,
+      description: row.description,
+      amount: formatAmount(row.amount),
+      currency: company.currency,
+      issueDate: formatDate(row.createdAt),
+      dueDate: row.dueDate,
+      status: translate(getInvoiceStatus(row, today)),
+      paymentDate: row.paidAt && formatDate(row.paidAt),
+      paymentMethod: row.paymentMethod && translate(row.paymentMethod),
+      paymentReference: row.paymentReference,
+      customerId: row.customerId,
+    }));
   }
 }
 
-export async function writeInvoicesCsv(
-  records: RecordStore,
-): Promise<Readable> {
+export async function writeInvoicesCsv({
+  database,
+  records,
+}: DatabaseAccess): Promise<Readable> {
   const company = await records.getCompany();
-  return writeCsv(company, COLUMNS, readRows(records, company));
+  return writeCsv(company, COLUMNS, readRows(database, company));
 }
