@@ -6,6 +6,7 @@ import {
   updateCompany,
 } from '../../domain/admin/companyWrites';
 import {refuse} from '../../domain/core/result';
+import {createInvoice} from '../../domain/invoices/createInvoice';
 import {exceedsPixelLimit, prepareLogo} from '../documents/pdf/images';
 import {defineEffect, type WriteEvent} from '../routes/areaModule';
 import {isCurrency} from './regionalOptions';
@@ -30,6 +31,18 @@ async function checkCurrencyChange({
     .limit(1)
     .executeTakeFirst();
   return invoice && refuse('currency_in_use', {field: 'currency'});
+}
+
+/**
+ * The rule saw the company as it was before the transaction. The insert has
+ * since waited for any currency change that held the table lock, so this read is final.
+ */
+async function checkInvoiceCurrency({company, transaction}: WriteEvent) {
+  const {currency} = await transaction.database
+    .selectFrom('company')
+    .select('currency')
+    .executeTakeFirstOrThrow();
+  return currency === company.currency ? undefined : refuse('currency_changed');
 }
 
 /** Refuses a logo that PDFs would leave out, or that would make each of them large. */
@@ -60,6 +73,7 @@ async function deletePreviousLogo({
 
 export const companyEffects = [
   defineEffect(updateCompany, checkCurrencyChange),
+  defineEffect(createInvoice, checkInvoiceCurrency),
   defineEffect(setCompanyLogo, checkLogo),
   defineEffect(setCompanyLogo, deletePreviousLogo),
   defineEffect(removeCompanyLogo, deletePreviousLogo),

@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import type {Company} from '../../domain/admin/records';
 import type {
   AnyRecord,
   CollectionName,
@@ -25,6 +26,8 @@ export interface AreaModule {
 export interface WriteEvent<Input = unknown> {
   input: Input;
   actor: Actor;
+  /** The company as the rule saw it. */
+  company: Company;
   changes: readonly RecordChange[];
   file?: UploadedFile;
   transaction: Transaction;

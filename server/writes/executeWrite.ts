@@ -87,14 +87,14 @@ interface SavedWrite {
 async function runEffects(
   context: ServerContext,
   transaction: Transaction,
-  {write, effects, actor, file}: WriteCall,
+  {write, effects, actor, company, file}: WriteCall,
   {input, changes, target}: SavedWrite,
 ): Promise<Refusal | void> {
   let refusal: Refusal | void | undefined;
   if (write.hasFile) {
     refusal = await storeUpload(transaction.database, target, file?.content);
   }
-  const event = {input, actor, changes, file, transaction, context};
+  const event = {input, actor, company, changes, file, transaction, context};
   for (const effect of effects) {
     refusal ??= await effect.run(event);
   }

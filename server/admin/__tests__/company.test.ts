@@ -5,6 +5,10 @@ import {
   buildInvoice,
   PNG_BYTES,
 } from '../../__tests__/support/buildRecords';
+import {
+  openTransaction,
+  waitForBlockedQueries,
+} from '../../__tests__/support/locks';
 import {setUpTestServer} from '../../__tests__/support/setUpTestServer';
 
 const COMPANY_PATH = `/company/${COMPANY_ID}`;
@@ -35,6 +39,27 @@ describe('the profile', () => {
     const {status, body} = await patchCompany({[field]: value});
     expect(status).toBe(422);
     expect(Object.keys(body.errors)).toEqual([field]);
+  });
+
+  test('a first invoice is refused if the currency changes while it is saved', async () => {
+    const customer = buildCustomer();
+    await server.insert({customers: [customer]});
+    const blocker = await openTransaction(
+      server.databaseUrl,
+      'select from customers for update',
+    );
+    const invoice = server.office.post('/invoices', {
+      customerId: customer.id,
+      amount: 4990,
+      currency: 'USD',
+      dueDate: new Date().toISOString().slice(0, 10),
+    });
+    await waitForBlockedQueries(server.databaseUrl, 1);
+
+    await patchCompany({currency: 'JPY'});
+    await blocker.commit();
+
+    expect((await invoice).body.code).toBe('currency_changed');
   });
 
   test('the currency can change only until the first invoice', async () => {
