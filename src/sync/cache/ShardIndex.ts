@@ -7,7 +7,7 @@ import {DelimitedText} from './DelimitedText';
 export type AnySummary = {id: string; [field: string]: unknown};
 
 /** Mapping every id of a shard costs about as much as this many scans of them. */
-const MAX_ID_SCANS = 16;
+const MAX_ID_SCANS = 100;
 
 /** Reads the `index` text of a shard, parsing each column on first use. */
 export class ShardIndex {
@@ -16,8 +16,8 @@ export class ShardIndex {
   readonly ids: DelimitedText;
   private readonly columnTexts: string[];
   private readonly columns: unknown[][] = [];
-  private rowIndexesById: Map<string, number> | undefined;
-  private idScanCount = 0;
+  private readonly rowIndexesById = new Map<string, number>();
+  private isEveryIdMapped = false;
   private summaries: AnySummary[] | undefined;
 
   constructor(text: string, rowCount: number) {
@@ -31,15 +31,18 @@ export class ShardIndex {
 
   /** The row that holds `id`, or -1. */
   findRowIndex(id: string): number {
-    if (this.idScanCount < MAX_ID_SCANS) {
-      this.idScanCount++;
-      const rowIndex = this.ids.findIndex(id);
-      return rowIndex >= 0 && this.ids.get(rowIndex) === id ? rowIndex : -1;
+    const {ids, rowIndexesById} = this;
+    if (!this.isEveryIdMapped && rowIndexesById.size === MAX_ID_SCANS) {
+      ids.listItems().forEach((rowId, row) => rowIndexesById.set(rowId, row));
+      this.isEveryIdMapped = true;
     }
-    this.rowIndexesById ??= new Map(
-      this.ids.listItems().map((rowId, rowIndex) => [rowId, rowIndex]),
-    );
-    return this.rowIndexesById.get(id) ?? -1;
+    let rowIndex = rowIndexesById.get(id);
+    if (rowIndex === undefined && !this.isEveryIdMapped) {
+      const candidate = ids.findIndex(id);
+      rowIndex = candidate >= 0 && ids.get(candidate) === id ? candidate : -1;
+      rowIndexesById.set(id, rowIndex);
+    }
+    return rowIndex ?? -1;
   }
 
   /** The value of summary field `field` in each row. */
