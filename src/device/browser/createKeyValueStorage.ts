@@ -7,10 +7,10 @@ import type {KeyValueStorage} from '../KeyValueStorage';
 import {commitWrite, openObjectStore} from './objectStores';
 
 /**
- * Chromium moves a value of over 64 KB into a blob, which triples the
- * main-thread time of `put`. A UTF-16 code unit takes up to two bytes.
+ * Chromium moves a value of over 64 KiB into a blob, which triples the
+ * main-thread time of `put`. Latin-1 text takes one byte per code unit.
  */
-const MAX_PART_LENGTH = 32_000;
+const MAX_PART_LENGTH = 64_000;
 
 function getPartRange(key: string): IDBKeyRange {
   return IDBKeyRange.bound([key, 0], [key, Infinity]);

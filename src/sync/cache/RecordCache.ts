@@ -1,8 +1,8 @@
 /**
  * The device's copy of the server's records.
  *
- * Stored values are immutable, and count only once the manifest names them. The
- * manifest also holds the cursor, so the records always match the cursor,
+ * Stored values are immutable. A commit writes new values together with the
+ * manifest in one storage transaction, so the records always match the cursor,
  * wherever the app is killed. Opening the cache reads the manifest alone.
  */
 import {weakMapMemoize} from '@reduxjs/toolkit';
@@ -22,7 +22,6 @@ import type {JournalEntry} from './JournalSegment';
 import type {LocalReader} from './LocalReader';
 import {parseManifest, serializeManifest, type Manifest} from './manifest';
 import {StoredCollection} from './StoredCollection';
-import {StoredShard} from './StoredShard';
 import {ValueStore, type CacheOptions} from './ValueStore';
 
 export interface CacheUpdate {
@@ -134,14 +133,31 @@ export class RecordCache {
     extraEntries: Record<string, string> = {},
   ): Promise<CollectionName[]> {
     return this.writeLock.runExclusive(async () => {
-      const changedCollections = await this.storeUpdate(
-        update,
-        extraEntries,
-      ).catch(async error => {
-        // On a full disk, the shards of a failed update would take the room of saves.
-        await this.removeUnreferencedValues();
-        throw error;
-      });
+      if (update.shards?.length) {
+        // Parsing a page and storing it would together block input for too long.
+        await this.store.yieldToInput();
+      }
+      const batch = {...extraEntries};
+      const state: CacheState = update.reset
+        ? {cursor: null, generation: createId(), collections: new Map()}
+        : {...this.state, collections: new Map(this.state.collections)};
+      state.cursor = update.cursor ?? state.cursor;
+
+      const changedCollections: CollectionName[] = [];
+      for (const name of SYNCED_COLLECTIONS) {
+        const shards =
+          update.shards?.filter(shard => shard.collection === name) ?? [];
+        const entries = listJournalEntries(update, name);
+        if (update.reset || shards.length + entries.length > 0) {
+          state.collections.set(
+            name,
+            this.getCollection(state, name).append(batch, shards, entries),
+          );
+          changedCollections.push(name);
+        }
+      }
+
+      await this.saveState(state, batch);
       if (changedCollections.length > 0) {
         this.listeners.forEach(listener => listener(changedCollections));
       }
@@ -213,36 +229,6 @@ export class RecordCache {
     );
   }
 
-  private async storeUpdate(
-    update: CacheUpdate,
-    extraEntries: Record<string, string>,
-  ): Promise<CollectionName[]> {
-    const batch = {...extraEntries};
-    const state: CacheState = update.reset
-      ? {cursor: null, generation: createId(), collections: new Map()}
-      : {...this.state, collections: new Map(this.state.collections)};
-    state.cursor = update.cursor ?? state.cursor;
-
-    const changedCollections: CollectionName[] = [];
-    for (const name of SYNCED_COLLECTIONS) {
-      const shards = await StoredShard.writeAll(
-        this.store,
-        update.shards?.filter(shard => shard.collection === name) ?? [],
-      );
-      const entries = listJournalEntries(update, name);
-      if (update.reset || shards.length + entries.length > 0) {
-        state.collections.set(
-          name,
-          this.getCollection(state, name).append(batch, shards, entries),
-        );
-        changedCollections.push(name);
-      }
-    }
-
-    await this.saveState(state, batch);
-    return changedCollections;
-  }
-
   private async saveState(
     state: CacheState,
     batch: Record<string, string>,
@@ -268,7 +254,7 @@ export class RecordCache {
     const valueIds = [...this.state.collections.values()].flatMap(collection =>
       collection.listValueIds(),
     );
-    // After a failure, the next cleanup removes the leftovers.
+    // The commit has succeeded either way, and the next cleanup removes leftovers.
     await this.store.removeAllExcept(valueIds).catch(() => undefined);
   }
 }

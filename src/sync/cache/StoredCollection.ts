@@ -5,7 +5,6 @@ import {
   encodeShards,
 } from '../../../domain/sync/encodeShards';
 import type {Shard} from '../../../domain/sync/endpoints';
-import {createTimeSlicer} from './createTimeSlicer';
 import {
   JournalSegment,
   type JournalEntry,
@@ -89,17 +88,20 @@ export class StoredCollection {
     return entriesByShard;
   }
 
-  /** The state after `shards` and `entries`. The values of `entries` are added to `batch`. */
+  /** The state after `shards` and `entries`, whose values are added to `batch`. */
   append(
     batch: Record<string, string>,
-    shards: StoredShard[],
+    shards: Shard[],
     entries: JournalEntry[],
   ): StoredCollection {
     const {store, name} = this;
     return new StoredCollection(
       store,
       name,
-      [...this.shards, ...shards],
+      [
+        ...this.shards,
+        ...shards.map(shard => StoredShard.create(store, batch, shard)),
+      ],
       [
         ...this.segments,
         ...JournalSegment.createAll(store, batch, name, entries),
@@ -153,7 +155,6 @@ export class StoredCollection {
 
   private async rewriteShards(): Promise<StoredCollection> {
     const entriesByShard = this.groupByShard(await this.loadJournal());
-    const yieldIfDue = createTimeSlicer();
     const shards: StoredShard[] = [];
     for (const [shard, entries] of entriesByShard) {
       if (shard && entries.length === 0) {
@@ -161,8 +162,14 @@ export class StoredCollection {
         continue;
       }
       const mergedShards = await this.mergeEntries(shard, entries);
-      await yieldIfDue();
-      shards.push(...(await StoredShard.writeAll(this.store, mergedShards)));
+      await this.store.yieldToInput();
+      const batch = {};
+      shards.push(
+        ...mergedShards.map(encoded =>
+          StoredShard.create(this.store, batch, encoded),
+        ),
+      );
+      await this.store.write(batch);
     }
     return new StoredCollection(this.store, this.name, shards);
   }

@@ -41,24 +41,13 @@ export class StoredShard {
     readonly descriptor: ShardDescriptor,
   ) {}
 
-  /** Stores each shard in a transaction of its own, and so in a task of its own. */
-  static async writeAll(
+  /** Adds the values of `shard` to `batch`, which the caller writes. */
+  static create(
     store: ValueStore,
-    shards: Shard[],
-  ): Promise<StoredShard[]> {
-    const storedShards = [];
-    for (const shard of shards) {
-      storedShards.push(await StoredShard.write(store, shard));
-    }
-    return storedShards;
-  }
-
-  private static async write(
-    store: ValueStore,
+    batch: Record<string, string>,
     shard: Shard,
-  ): Promise<StoredShard> {
-    const batch = {};
-    const descriptor = {
+  ): StoredShard {
+    return new StoredShard(store, {
       lastId: shard.lastId,
       rowCount: shard.rowCount,
       indexValueId: store.add(batch, shard.index),
@@ -68,9 +57,7 @@ export class StoredShard {
           ? null
           : store.add(batch, shard.secrets, {isSecret: true}),
       fingerprintsValueId: store.add(batch, encodeFingerprints(shard)),
-    };
-    await store.write(batch);
-    return new StoredShard(store, descriptor);
+    });
   }
 
   listValueIds(): number[] {

@@ -62,6 +62,11 @@ export class ValueStore {
     return this.options.storage.setMany(batch);
   }
 
+  /** Ends the current task. It awaits a read, since timers stall in the background. */
+  async yieldToInput(): Promise<void> {
+    await this.options.storage.getMany([this.valuePrefix]);
+  }
+
   async removeAllExcept(valueIds: readonly number[]): Promise<void> {
     const {storage} = this.options;
     const retainedKeys = new Set(valueIds.map(id => this.valuePrefix + id));
