@@ -51,7 +51,11 @@ export class RowCells {
   }
 
   readText(field: ImportField): string | undefined {
-    const text = removeInvisibleCharacters(this.readCell(field) ?? '')
+    const cell = this.readCell(field);
+    if (cell === undefined) {
+      return undefined;
+    }
+    const text = removeInvisibleCharacters(cell)
       .replace(TEXT_FORMULA, '$1')
       .replace(TEXT_PREFIX, '')
       .trim();
