@@ -26,13 +26,19 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-async function applySqlMigrations(database: Database, logger: Logger) {
-  const {error, results = []} = await new Migrator({
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({
     db: database.withoutPlugins(),
     provider: {getMigrations},
     migrationTableName: MIGRATION_TABLE,
     migrationLockTableName: `${MIGRATION_TABLE}_lock`,
-  }).migrateToLatest();
+  });
+}
+
+async function applySqlMigrations(database: Database, logger: Logger) {
+  const {error, results = []} = await createMigrator(
+    database,
+  ).migrateToLatest();
   if (error) {
     throw error;
   }
