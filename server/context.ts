@@ -26,6 +26,8 @@ export interface ServerContext extends DatabaseAccess {
   pool: Pool;
   mailer: Mailer;
   recentChanges: RecentChanges;
+  /** The API handlers that have not ended. One can outlast its client's connection. */
+  runningHandlers: Set<Promise<unknown>>;
   /** The company, read again only when a session's `companyVersion` is new. */
   getCachedCompany(version: string): Promise<Company>;
   close(): Promise<void>;
@@ -68,6 +70,7 @@ export async function openContext(
     keyring,
     records,
     recentChanges: new RecentChanges(records),
+    runningHandlers: new Set(),
     getCachedCompany: createCompanyCache(records),
     mailer: createMailer(settings),
     close: () => pool.end(),

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {WEB_APP_DIRECTORY} from './config/paths';
 import type {Settings} from './config/settings';
 import {SetupError} from './config/SetupError';
@@ -39,19 +40,24 @@ async function bindPort(server: Server, {port, listenAddress}: Settings) {
   }
 }
 
-async function drainConnections(server: Server): Promise<void> {
+/** Waits for the connections and then the handlers to end, until the shutdown timeout. */
+async function drainRequests(
+  server: Server,
+  {runningHandlers}: ServerContext,
+): Promise<void> {
   // close() ends only the connections that are idle when it is called.
   const idleTimer = setInterval(
     () => server.closeIdleConnections(),
     SHUTDOWN_POLL_INTERVAL_MS,
   );
-  const deadlineTimer = setTimeout(
-    () => server.closeAllConnections(),
-    SHUTDOWN_TIMEOUT_MS,
-  );
-  await once(server.close(), 'close');
+  await Promise.race([
+    once(server.close(), 'close').then(() =>
+      Promise.allSettled(runningHandlers),
+    ),
+    sleep(SHUTDOWN_TIMEOUT_MS, undefined, {ref: false}),
+  ]);
   clearInterval(idleTimer);
-  clearTimeout(deadlineTimer);
+  server.closeAllConnections();
 }
 
 /** Starts the job runner and the HTTP server. */
@@ -73,7 +79,7 @@ export async function startServer(
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
-      await Promise.all([drainConnections(server), jobRunner.stop()]);
+      await Promise.all([drainRequests(server, context), jobRunner.stop()]);
     },
   };
 }

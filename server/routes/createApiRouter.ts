@@ -26,7 +26,18 @@ export function createApiRouter(context: ServerContext): Router {
 
   function addRoute(route: HttpRoute, handler: RequestHandler) {
     const {method, path} = parseHttpRoute(route);
-    router[method.toLowerCase() as Lowercase<HttpMethod>](path, handler);
+    router[method.toLowerCase() as Lowercase<HttpMethod>](
+      path,
+      async (request, response, next) => {
+        const running = Promise.resolve(handler(request, response, next));
+        context.runningHandlers.add(running);
+        try {
+          await running;
+        } finally {
+          context.runningHandlers.delete(running);
+        }
+      },
+    );
   }
 
   for (const {endpoint, handle} of handlers) {
