@@ -69,10 +69,11 @@ export class CollectionView {
       return this.pendingRecords.get(id) ?? journal.get(id) ?? undefined;
     }
     const shard = this.collection.findShard(id);
-    const rowIndex = shard ? (await shard.loadIndex()).findRowIndex(id) : -1;
-    return rowIndex >= 0
-      ? (await shard?.loadRecords([rowIndex]))?.[0]
-      : undefined;
+    if (!shard) {
+      return undefined;
+    }
+    const rowIndex = (await shard.loadIndex()).findRowIndex(id);
+    return rowIndex < 0 ? undefined : (await shard.loadRecords([rowIndex]))[0];
   }
 
   async find(field: string, value: unknown): Promise<AnyRecord[]> {

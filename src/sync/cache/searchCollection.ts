@@ -72,7 +72,7 @@ export async function searchCollection(
       }
       if (
         matcher.matches(searchKey) &&
-        (overrides.size === 0 || !overrides.has(index.ids.get(row))) &&
+        !overrides.has(index.ids.get(row)) &&
         (!filter || filter(index.createSummary(row)))
       ) {
         topHits.insert({
