@@ -1,3 +1,4 @@
+import type {ReadScope} from '../../domain/core/defineCollection';
 import {
   compareRows,
   getRangeStart,
@@ -5,6 +6,7 @@ import {
   type ChangeRange,
   type RowOrder,
 } from './changedRows';
+import {FieldIndex} from './FieldIndex';
 import {
   createVisibilityTest,
   getNextXid,
@@ -22,6 +24,8 @@ export class ChangeWindow {
   /** In `compareRows` order. */
   private readonly rows: HeldRow[] = [];
   private readonly rowsById = new Map<string, HeldRow>();
+  /** By the field of a read scope, so that a device's own rows are found without a scan. */
+  private readonly indexes = new Map<string, FieldIndex>();
 
   /** Every change from the transaction `lowestXid` on is held. */
   constructor(public lowestXid: number) {}
@@ -36,37 +40,50 @@ export class ChangeWindow {
       const previous = this.rowsById.get(id);
       if (previous) {
         this.rows.splice(this.findIndexAfter(previous) - 1, 1);
+        this.indexes.forEach(index => index.removeRow(previous));
       }
       const row = {xid, id, record, json, expiresAt};
       this.rows.splice(this.findIndexAfter(row), 0, row);
       this.rowsById.set(id, row);
+      this.indexes.forEach(index => index.addRow(row));
     }
   }
 
   evictRows(): void {
     const now = Date.now();
     let evictedCount = 0;
-    for (const {xid, id, expiresAt} of this.rows) {
+    for (const row of this.rows) {
+      const {xid, id, expiresAt} = row;
       if (this.rows.length - evictedCount <= MAX_ROWS && expiresAt > now) {
         break;
       }
       this.lowestXid = Math.max(this.lowestXid, xid + 1);
       this.rowsById.delete(id);
+      this.indexes.forEach(index => index.removeRow(row));
       evictedCount++;
     }
     this.rows.splice(0, evictedCount);
   }
 
-  /** The rows of a range, or undefined if it is not all held. */
-  findRows(range: ChangeRange): ChangedRow[] | undefined {
+  /** The rows of `range` in `scope`, or undefined if the range is not all held. */
+  findRows(range: ChangeRange, scope: ReadScope): ChangedRow[] | undefined {
     const {from, to} = range;
     const start = getRangeStart(range);
     if (start.xid < this.lowestXid) {
       return undefined;
     }
+    if (scope === 'none') {
+      return [];
+    }
     const wasVisible = createVisibilityTest(from);
     const isVisible = createVisibilityTest(to);
     const isInRange = ({xid}: ChangedRow) => isVisible(xid) && !wasVisible(xid);
+    if (scope !== 'all') {
+      return this.getFieldIndex(scope.field)
+        .findRows(scope.values)
+        .filter(row => isInRange(row) && compareRows(row, start) > 0)
+        .sort(compareRows);
+    }
     // Only the rows at either end need the test. The others began after `from` and ended before `to`.
     const findIndex = (xid: number) => this.findIndexAfter({xid, id: ''});
     const startIndex = this.findIndexAfter(start);
@@ -79,6 +96,12 @@ export class ChangeWindow {
         this.rows.slice(innerStart, innerEnd),
         this.rows.slice(innerEnd).filter(isInRange),
       );
+  }
+
+  private getFieldIndex(field: string): FieldIndex {
+    const index = this.indexes.get(field) ?? new FieldIndex(field, this.rows);
+    this.indexes.set(field, index);
+    return index;
   }
 
   /** The index of the first row that follows `position`, by binary search. */

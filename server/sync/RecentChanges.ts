@@ -9,6 +9,7 @@
 import {Mutex} from 'async-mutex';
 import {sql} from 'kysely';
 import type {CollectionName} from '../../domain/core/collections';
+import type {ReadScope} from '../../domain/core/defineCollection';
 import {SYNCED_COLLECTIONS} from '../../domain/sync/workingSet';
 import type {RecordStore} from '../database/recordStore';
 import {
@@ -75,12 +76,14 @@ export class RecentChanges {
     });
   }
 
-  /** The rows of `range`, or undefined if it is too large to hold. */
+  /** The rows of `range` in `scope`, or undefined if the range is too large to hold. */
   async findRows(
     collection: CollectionName,
     range: ChangeRange,
+    scope: ReadScope,
   ): Promise<ChangedRow[] | undefined> {
-    const findHeldRows = () => this.windows.get(collection)?.findRows(range);
+    const findHeldRows = () =>
+      this.windows.get(collection)?.findRows(range, scope);
     const rows = findHeldRows();
     if (rows) {
       return rows;

@@ -26,32 +26,19 @@ export const DELTA_PAGE_ROWS = 2000;
 
 type DeltaContent = Pick<PageContent, 'changed' | 'removed'>;
 
-/** Unlike `canReadRecord`, this computes the scope once for thousands of rows. */
-function selectReadableRows(
-  actor: Actor,
-  collection: CollectionName,
-  rows: ChangedRow[],
-): ChangedRow[] {
-  const scope = getCollection(collection).getReadScope(actor);
-  if (typeof scope === 'string') {
-    return scope === 'all' ? rows : [];
-  }
-  const {field, values} = scope;
-  return rows.filter(({record}) => values.includes(record[field] as string));
-}
-
 async function readRows(
   {context: {records, recentChanges}, actor}: Pull,
   collection: CollectionName,
   range: ChangeRange,
   limit: number,
 ): Promise<ChangedRow[]> {
-  const heldRows = await recentChanges.findRows(collection, range);
+  const scope = getCollection(collection).getReadScope(actor);
+  const heldRows = await recentChanges.findRows(collection, range, scope);
   if (!heldRows) {
     const where = [matchReadScope(actor, collection), ...matchRange(range)];
     return selectChangedRows(records, collection, where, limit);
   }
-  return selectReadableRows(actor, collection, heldRows).slice(0, limit);
+  return heldRows.slice(0, limit);
 }
 
 /** A record with zero-day retention goes into `removed` once it has left the working set. */

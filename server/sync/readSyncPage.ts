@@ -32,22 +32,29 @@ function readContent(
 }
 
 /**
- * The later pages of a delta end at the snapshot of its first, so a held state
- * that includes it saves a query. If the epoch has ended since, the next pull restarts.
+ * The current state, and the position of `cursor` if it is valid in it. The
+ * later pages of a delta end at the snapshot of its first, so a held state that
+ * includes it saves the query. If its epoch has ended, the next pull restarts.
  */
-function findHeldState(
-  {keyring, recentChanges}: ServerContext,
+async function resolveCursor(
+  context: ServerContext,
   actor: Actor,
   cursor: string | undefined,
-): SyncState | undefined {
+): Promise<{state: SyncState; position?: SyncPosition}> {
+  const {keyring, recentChanges} = context;
+  const decodeIn = ({epoch}: SyncState) =>
+    cursor ? decodeCursor({keyring, epoch, actor}, cursor) : undefined;
   const head = recentChanges.getHead();
-  if (!head || !cursor) {
-    return undefined;
-  }
-  const {epoch} = head;
-  const position = decodeCursor({keyring, epoch, actor}, cursor);
+  const position = head && decodeIn(head);
   const to = position?.phase === 'delta' && position.after?.to;
-  return to && includesSnapshot(head, epoch, to) ? head : undefined;
+  if (head && to && includesSnapshot(head, head.epoch, to)) {
+    return {state: head, position};
+  }
+  const state = await readSyncState(context);
+  return {
+    state,
+    position: state.epoch === head?.epoch ? position : decodeIn(state),
+  };
 }
 
 /** Returns the `SyncPage` as JSON. */
@@ -56,12 +63,12 @@ export async function readSyncPage(
   actor: Actor,
   {cursor, pending, format}: z.output<typeof pullChanges.input>,
 ): Promise<EncodedJson> {
-  const state = findHeldState(context, actor, cursor) ?? (await readSyncState(context));
+  const {state, position: start} = await resolveCursor(context, actor, cursor);
   const now = new Date().toISOString();
   const scope = {keyring: context.keyring, epoch: state.epoch, actor};
   const {position, changed, hasMore, ...content} = await readContent(
     {context, actor, state, format, now},
-    cursor ? decodeCursor(scope, cursor) : undefined,
+    start,
   );
   // After the rows: a page that holds a write's records must also settle that write.
   const settled = pending
