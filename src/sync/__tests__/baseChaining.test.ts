@@ -122,6 +122,18 @@ describe("another operator's edit still conflicts", () => {
     expect(app.queue).toMatchObject([{status: 'conflict'}]);
   });
 
+  test('when a later edit of this device was accepted on top of it', async () => {
+    const {app, editOnServer} = await createScenario();
+    await editOnServer('customers', customer.id, {name: 'Office name'});
+    await app.sync();
+    await app.save(updateCustomer, addressEdit);
+    await app.sync();
+    await app.save(updateCustomer, nameEdit, {base: customer.updatedAt});
+    await app.sync();
+
+    expect(app.queue).toMatchObject([{status: 'conflict'}]);
+  });
+
   test('when it came between a lost reply and the repeat', async () => {
     const {app, editOnServer} = await createScenario();
     await app.save(updateCustomer, nameEdit);
