@@ -27,6 +27,22 @@ const PUNCTUATION = /[^a-z0-9 \u00c0-\u02af\u0370-\u1fff\u2c00-\uffff]/g;
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
+/** Leaves out the single space, so that most text needs no replacement. */
+const IRREGULAR_WHITE_SPACE = /\s{2,}|[^\S ]/g;
+
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+
+function collapseWhiteSpace(text: string): string {
+  return text.replace(IRREGULAR_WHITE_SPACE, ' ').trim();
+}
+
+function removeAccents(lowerCaseText: string): string {
+  return lowerCaseText
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
 /** Text that is copied from a contact, a chat or a web page often carries these. */
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '');
@@ -34,18 +50,17 @@ export function removeInvisibleCharacters(text: string): string {
 
 /** Removes the invisible characters of `text` and collapses its white space. */
 export function normalizeLine(text: string): string {
-  return removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim();
+  return collapseWhiteSpace(removeInvisibleCharacters(text));
 }
 
 /** Lower-cases `text`, removes its accents and collapses its white space. */
 export function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+  const lowerCaseText = text.toLowerCase();
+  return collapseWhiteSpace(
+    NON_ASCII_CHARACTER.test(text)
+      ? removeAccents(lowerCaseText)
+      : lowerCaseText,
+  );
 }
 
 /** Folds `text` and drops its punctuation: "O'Brien, José" gives "obrien jose". */

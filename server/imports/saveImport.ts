@@ -1,7 +1,6 @@
 import {COLLECTION_NAMES} from '../../domain/core/collections';
 import {stampVersion, type RecordChange} from '../../domain/core/recordChanges';
 import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
-import {compareText} from '../../domain/core/text';
 import type {ChangeOrigin} from '../database/audit';
 import {saveChanges} from '../database/saveChanges';
 import type {Transaction} from '../database/transaction';
@@ -9,6 +8,17 @@ import {BATCH_SIZE} from '../database/writeRows';
 import type {ReportProgress} from './progress';
 
 type SaveBatch = (batch: RecordChange[]) => Promise<void>;
+
+/** PostgreSQL fills its indexes faster in id order, and numbers sort faster than text. */
+function sortByIdPrefix(changes: RecordChange[]): RecordChange[] {
+  return changes
+    .map(change => ({
+      change,
+      prefix: parseInt(change.record.id.slice(0, 6), 16),
+    }))
+    .sort((left, right) => left.prefix - right.prefix)
+    .map(({change}) => change);
+}
 
 /**
  * Keeps two batches in flight, so that one is encoded while PostgreSQL stores
@@ -53,10 +63,9 @@ export async function saveImport(
   for (const collection of COLLECTION_NAMES) {
     const ownChanges = changes.filter(item => item.collection === collection);
     const updates = ownChanges.filter(change => change.previous);
-    // PostgreSQL fills its indexes faster in id order.
-    const inserts = ownChanges
-      .filter(change => !change.previous)
-      .sort((left, right) => compareText(left.record.id, right.record.id));
+    const inserts = sortByIdPrefix(
+      ownChanges.filter(change => !change.previous),
+    );
     // Updates keep their order, because one may free a unique value for the next.
     for (const batch of splitIntoBatches(updates, BATCH_SIZE)) {
       await saveBatch(batch);
