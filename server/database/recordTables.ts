@@ -53,7 +53,7 @@ export const RECORD_TABLES = Object.fromEntries(
   COLLECTION_NAMES.map(collection => [collection, describeTable(collection)]),
 ) as Record<CollectionName, RecordTable>;
 
-/** The column values of `record`, with its secrets encrypted. */
+/** The column values of `record`, with its secrets encrypted. A null is left out, so PostgreSQL parses less. */
 export function encodeRow(
   {columns, secretFields}: RecordTable,
   record: AnyRecord,
@@ -65,7 +65,7 @@ export function encodeRow(
     row[name] =
       typeof value === 'string' && secretFields.includes(field)
         ? keyring.encrypt(value)
-        : value;
+        : value ?? undefined;
   }
   return row;
 }

@@ -18,7 +18,6 @@ export function matchLookupKeys(
   texts: readonly string[],
 ): Condition {
   const keys = [...new Set(texts.map(toLookupKey))];
-  return sql`to_lookup_key(${toColumn(
-    field,
-  )}) in (select unnest(${keys}::text[]))`;
+  return sql`to_lookup_key(${toColumn(field)}) collate "C"
+    in (select unnest(${keys}::text[]))`;
 }

@@ -4,12 +4,27 @@ import {foldIdentifier} from '../../../domain/core/text';
 import {customerFields} from '../../../domain/customers/fields';
 import {toDocumentKey} from '../../../domain/customers/search';
 import {onuSerialSchema, vlanSchema} from '../../../domain/ftth/fields';
-import type {ImportField} from '../../../domain/imports/columns';
 import {serviceFields} from '../../../domain/services/fields';
 import {parseRowValue} from '../RowRefusedError';
 import type {RowCells} from './RowCells';
 
-const oltSchema = createLineSchema();
+/** Compiled, because they run for each cell of a large file. */
+const TEXT_SCHEMAS = {
+  name: z.compile(customerFields.name),
+  document: z.compile(customerFields.document),
+  phone: z.compile(customerFields.phone),
+  email: z.compile(customerFields.email),
+  address: z.compile(customerFields.address),
+  plan: z.compile(serviceFields.plan),
+  pppoeUser: z.compile(serviceFields.pppoeUser),
+  pppoePass: z.compile(serviceFields.pppoePass),
+  onuSerial: z.compile(onuSerialSchema),
+  olt: z.compile(createLineSchema()),
+  customerId: z.compile(idSchema),
+  serviceId: z.compile(idSchema),
+};
+type TextField = keyof typeof TEXT_SCHEMAS;
+
 const portSchema = z.int().min(1);
 
 /** A document of zeros stands for an unknown one. */
@@ -52,57 +67,40 @@ function readAddress(cells: RowCells) {
 
 /** Throws `RowRefusedError` at the first invalid cell. */
 export function parseRow(number: number, cells: RowCells) {
-  const validate = (
-    field: ImportField,
-    schema: z.ZodType<string>,
-    text: string | undefined,
-  ) => (text === undefined ? undefined : parseRowValue(field, schema, text));
-  const parseText = (field: ImportField, schema: z.ZodType<string>) =>
-    validate(field, schema, cells.readText(field));
+  const validate = (field: TextField, text: string | undefined) =>
+    text === undefined
+      ? undefined
+      : parseRowValue(field, TEXT_SCHEMAS[field], text);
+  const parseText = (field: TextField) =>
+    validate(field, cells.readText(field));
 
-  const name = validate('name', customerFields.name, readName(cells));
-  const document = validate(
-    'document',
-    customerFields.document,
-    readDocument(cells),
-  );
+  const name = validate('name', readName(cells));
+  const document = validate('document', readDocument(cells));
   return {
     number,
     name,
     nameKey: foldIdentifier(name ?? ''),
     document,
     documentKey: toDocumentKey(document ?? ''),
-    phone: validate('phone', customerFields.phone, readPhones(cells)),
-    email: parseText('email', customerFields.email),
-    address: validate('address', customerFields.address, readAddress(cells)),
+    phone: validate('phone', readPhones(cells)),
+    email: parseText('email'),
+    address: validate('address', readAddress(cells)),
     hasStreet: cells.readText('address') !== undefined,
     position:
       cells.readPosition('lat', 'lng') ?? cells.readPosition('coordinates'),
     status: cells.readStatus('status'),
-    plan: parseText('plan', serviceFields.plan),
+    plan: parseText('plan'),
     serviceStatus: cells.readStatus('serviceStatus'),
-    pppoeUser: validate(
-      'pppoeUser',
-      serviceFields.pppoeUser,
-      cells.readIdentifier('pppoeUser'),
-    ),
-    pppoePass: validate(
-      'pppoePass',
-      serviceFields.pppoePass,
-      cells.readPassword('pppoePass'),
-    ),
+    pppoeUser: validate('pppoeUser', cells.readIdentifier('pppoeUser')),
+    pppoePass: validate('pppoePass', cells.readPassword('pppoePass')),
     servicePosition: cells.readPosition('serviceLat', 'serviceLng'),
-    onuSerial: validate(
-      'onuSerial',
-      onuSerialSchema,
-      cells.readIdentifier('onuSerial'),
-    ),
-    olt: parseText('olt', oltSchema),
+    onuSerial: validate('onuSerial', cells.readIdentifier('onuSerial')),
+    olt: parseText('olt'),
     box: cells.readIdentifier('box'),
     port: cells.readInteger('port', portSchema),
     vlan: cells.readInteger('vlan', vlanSchema),
-    customerId: parseText('customerId', idSchema),
-    serviceId: parseText('serviceId', idSchema),
+    customerId: parseText('customerId'),
+    serviceId: parseText('serviceId'),
   };
 }
 
