@@ -146,6 +146,7 @@ export class StoredCollection {
     }
     const changedIds = new Set(entries.map(([id]) => id));
     const storedRows = await shard.loadEncodedRows();
+    await this.store.yieldToInput();
     const {layout} = await shard.loadIndex();
     return buildShards(this.name, layout, [
       ...storedRows.filter(row => !changedIds.has(row.id)),
