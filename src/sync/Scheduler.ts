@@ -52,13 +52,13 @@ export class Scheduler {
     return this.nextRound;
   }
 
-  /** Starts a round soon, unless the device is offline or backing off from a failing server. */
-  requestSync(): void {
+  /** Starts a round after `delayMs`, unless the device is offline or backing off from a failing server. */
+  requestSync(delayMs = 0): void {
     this.isRoundRequested = true;
     const isBackingOff =
       this.lastFailure !== null && this.lastFailure.code !== 'network_error';
     if (!isBackingOff && !this.isRoundRunning) {
-      this.scheduleRound(0);
+      this.scheduleRound(delayMs);
     }
   }
 

@@ -15,6 +15,9 @@ import {getConflictRecords, isTransientFailure} from './push';
 import type {SyncContext} from './SyncContext';
 import type {SyncRounds} from './SyncRounds';
 
+/** The screen paints a save before its round takes the thread and storage. */
+const SAVE_SYNC_DELAY_MS = 150;
+
 /** A create may leave out `id`. */
 export type SubmitInput<Write extends AnyWrite> = Omit<
   WriteInput<Write>,
@@ -157,7 +160,7 @@ export function createWriteActions(context: SyncContext, rounds: SyncRounds) {
     if (!outcome.ok) {
       return outcome;
     }
-    rounds.scheduler.requestSync();
+    rounds.scheduler.requestSync(SAVE_SYNC_DELAY_MS);
     return accept({ids: outcome.value});
   }
 

@@ -63,6 +63,14 @@ test('runs one round for several writes in a row', async () => {
   expect(roundSeconds).toEqual([0, 1]);
 });
 
+test('starts a requested round after the given delay', async () => {
+  const {scheduler, clock, roundSeconds} = await startScheduler();
+  scheduler.requestSync(500);
+  await clock.advance(1000);
+
+  expect(roundSeconds).toEqual([0, 0.5]);
+});
+
 test('runs another round for a write that was saved during one', async () => {
   const {scheduler, clock, roundSeconds, runRound} = await startScheduler();
   runRound.mockImplementationOnce(async () => {
