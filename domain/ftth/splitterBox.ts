@@ -1,5 +1,6 @@
 import type {RecordReader} from '../core/RecordReader';
 import {compareText} from '../core/text';
+import type {Service} from '../services/records';
 import type {Ticket} from '../tickets/records';
 import type {FtthData} from './records';
 
@@ -26,8 +27,12 @@ export async function findOtherHolderName(
   return holder ? findCustomerName(reader, holder.id) : null;
 }
 
-async function findServiceTickets(reader: Reader, serviceId: string) {
-  const service = await reader.get('services', serviceId);
+interface BoxReader extends Pick<RecordReader, 'find'> {
+  getService(id: string): Promise<Pick<Service, 'customerId'> | undefined>;
+}
+
+async function findServiceTickets(reader: BoxReader, serviceId: string) {
+  const service = await reader.getService(serviceId);
   const tickets = service
     ? await reader.find('tickets', 'customerId', service.customerId)
     : [];
@@ -39,7 +44,7 @@ async function findServiceTickets(reader: Reader, serviceId: string) {
 
 /** Lists the unfinished tickets of the services on a splitter box, oldest first. */
 export async function findOpenTicketsOnBox(
-  reader: Reader,
+  reader: BoxReader,
   ctoId: string,
   excludedTicketId: string | null,
 ): Promise<Ticket[]> {

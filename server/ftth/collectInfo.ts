@@ -147,7 +147,11 @@ export async function collectInfo({
     ),
     loadBaselines(records, ftth),
     ftth.ctoId && hasPermission(actor, 'ticket.view')
-      ? findOpenTicketsOnBox(records, ftth.ctoId, ticketId)
+      ? findOpenTicketsOnBox(
+          {find: records.find, getService: id => records.get('services', id)},
+          ftth.ctoId,
+          ticketId,
+        )
       : [],
   ]);
   if (!status.ok) {

@@ -28,6 +28,7 @@ function trackCollections(
   }
   return {
     get: (name, id) => reader.get(track(name), id),
+    getSummary: (name, id) => reader.getSummary(track(name), id),
     getMany: (name, ids) => reader.getMany(track(name), ids),
     find: (name, field, value) => reader.find(track(name), field, value),
     list: name => reader.list(track(name)),

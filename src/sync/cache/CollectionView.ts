@@ -63,17 +63,17 @@ export class CollectionView {
       ]),
   );
 
-  async get(id: string): Promise<AnyRecord | undefined> {
-    const journal = await this.collection.loadJournal();
-    if (this.pendingRecords.has(id) || journal.has(id)) {
-      return this.pendingRecords.get(id) ?? journal.get(id) ?? undefined;
-    }
-    const shard = this.collection.findShard(id);
-    if (!shard) {
-      return undefined;
-    }
-    const rowIndex = (await shard.loadIndex()).findRowIndex(id);
-    return rowIndex < 0 ? undefined : (await shard.loadRecords([rowIndex]))[0];
+  get(id: string): Promise<AnyRecord | undefined> {
+    return this.getRow(
+      id,
+      async (shard, rowIndex) => (await shard.loadRecords([rowIndex]))[0],
+    );
+  }
+
+  getSummary(id: string): Promise<AnySummary | undefined> {
+    return this.getRow(id, async (shard, rowIndex) =>
+      (await shard.loadIndex()).createSummary(rowIndex),
+    );
   }
 
   async find(field: string, value: unknown): Promise<AnyRecord[]> {
@@ -128,6 +128,23 @@ export class CollectionView {
       await this.loadOverrides(),
       options,
     );
+  }
+
+  /** `readRow` runs only for a row that no pending or journal record replaces. */
+  private async getRow<Row extends AnySummary>(
+    id: string,
+    readRow: (shard: StoredShard, rowIndex: number) => Promise<Row | undefined>,
+  ): Promise<Row | AnyRecord | undefined> {
+    const journal = await this.collection.loadJournal();
+    if (this.pendingRecords.has(id) || journal.has(id)) {
+      return this.pendingRecords.get(id) ?? journal.get(id) ?? undefined;
+    }
+    const shard = this.collection.findShard(id);
+    if (!shard) {
+      return undefined;
+    }
+    const rowIndex = (await shard.loadIndex()).findRowIndex(id);
+    return rowIndex < 0 ? undefined : readRow(shard, rowIndex);
   }
 
   /** `listRows` yields every row of a shard, in row order. */

@@ -14,6 +14,11 @@ export interface SearchOptions<Summary> {
 
 /** Reads the records on the device. Returned records must not be mutated. */
 export interface LocalReader extends RecordReader {
+  /** Cheaper than `get`, which reads and decrypts the other fields of the whole shard. */
+  getSummary<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<SummaryOf<Name> | undefined>;
   /** The records that exist among `ids`, in the order of `ids`. */
   getMany<Name extends CollectionName>(
     collection: Name,

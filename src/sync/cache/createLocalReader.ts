@@ -13,6 +13,8 @@ export function createLocalReader(readView: ReadView): LocalReader {
   const reader = {
     get: (collection: CollectionName, id: string) =>
       readView(collection, view => view.get(id)),
+    getSummary: (collection: CollectionName, id: string) =>
+      readView(collection, view => view.getSummary(id)),
     getMany: (collection: CollectionName, ids: readonly string[]) =>
       readView(collection, async view => {
         const records = await Promise.all(ids.map(id => view.get(id)));

@@ -19,7 +19,10 @@ export function BoxTickets({ctoId, ticketId}: BoxTicketsProps) {
   const {data: rows = []} = useRecordQuery(
     async reader => {
       const tickets = await findOpenTicketsOnBox(
-        reader,
+        {
+          find: reader.find,
+          getService: id => reader.getSummary('services', id),
+        },
         ctoId,
         ticketId ?? null,
       );

@@ -122,6 +122,11 @@ test('every query agrees with a reference map after commits and restarts', async
           expected.map(({id, status}) => ({id, status})),
         );
         expect(await reader.count('customers')).toBe(expected.length);
+        for (const {id} of createCustomers(31)) {
+          expect((await reader.getSummary('customers', id))?.status).toBe(
+            expectedById.get(id)?.status,
+          );
+        }
         expect(
           sortById(
             await reader.getMany(
