@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {View, type ViewProps} from 'react-native';
 import {useTranslation} from '../../i18n/useTranslation';
-import {useIsOnline, useSyncNow, useSyncProgress} from '../../store/hooks';
+import {useIsCacheComplete, useIsOnline, useSyncNow} from '../../store/hooks';
 import {Column} from '../basics/layout';
 import {Button} from '../controls/Button';
 import {
@@ -62,7 +62,7 @@ function EmptyList({
   ...emptyProps
 }: EmptyStateProps & {isLoading?: boolean}) {
   const isOnline = useIsOnline();
-  const isFirstSync = useSyncProgress() !== null;
+  const isFirstSync = !useIsCacheComplete();
   return isLoading || (isFirstSync && isOnline) ? (
     <LoadingState />
   ) : (

@@ -43,6 +43,11 @@ export function useSyncProgress(): number | null {
   return useAppSelector(state => state.sync.progress);
 }
 
+/** False until a full pull has ended. */
+export function useIsCacheComplete(): boolean {
+  return useAppSelector(state => state.sync.progress === null);
+}
+
 export function useSyncNow() {
   return useWorkspace().syncNow;
 }

@@ -12,9 +12,9 @@ import {
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useRecordQuery} from '../../../store/hooks';
 import {STATUS_TONES} from '../../customers/describeStatus';
 import {useStyles} from '../HomeScreen.styles';
+import {useFigures} from '../hooks/useFigures';
 import {DonutChart} from './charts';
 import {LegendPill} from './LegendPill';
 
@@ -25,10 +25,8 @@ export function CustomersPanel() {
   const styles = useStyles();
   const {formatNumber} = useFormatter();
   const navigation = useAppNavigation();
-  const {data: counts} = useRecordQuery(
-    async reader => selectCounts(await reader.listSummaries('customers')),
-    [],
-    {storageKey: 'home.customers'},
+  const counts = useFigures('home.customers', async reader =>
+    selectCounts(await reader.listSummaries('customers')),
   );
 
   return (

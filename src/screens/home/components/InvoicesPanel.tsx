@@ -12,9 +12,10 @@ import {joinFacts} from '../../../i18n/joinFacts';
 import {useFormatter} from '../../../i18n/useFormatter';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useCompany, useRecordQuery} from '../../../store/hooks';
+import {useCompany} from '../../../store/hooks';
 import {queryInvoiceTotals} from '../../invoices/queries';
 import {useStyles} from '../HomeScreen.styles';
+import {useFigures} from '../hooks/useFigures';
 import {StackedBar} from './charts';
 import {LegendPill} from './LegendPill';
 
@@ -36,13 +37,13 @@ export function InvoicesPanel({today}: {today: string}) {
   const {formatNumber, formatDatePattern} = useFormatter();
   const navigation = useAppNavigation();
   const company = useCompany();
-  const {data: figures} = useRecordQuery(
+  const figures = useFigures(
+    'home.invoices',
     async reader => ({
       date: today,
       totals: await queryInvoiceTotals(reader, today),
     }),
     [today],
-    {storageKey: 'home.invoices'},
   );
   // Stored figures of an earlier day split due and overdue at the wrong date.
   const totals = figures?.date === today ? figures.totals : undefined;

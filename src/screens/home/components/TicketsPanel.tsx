@@ -15,9 +15,9 @@ import {useFormatter} from '../../../i18n/useFormatter';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useIsDesk} from '../../../navigation/LayoutProvider';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useRecordQuery} from '../../../store/hooks';
 import {STATE_TONES} from '../../workOrders/describeState';
 import {COLUMN_CHART_HEIGHTS, useStyles} from '../HomeScreen.styles';
+import {useFigures} from '../hooks/useFigures';
 import {ColumnChart, getColumnHeight} from './charts';
 
 const selectCounts = weakMapMemoize(countOpenTickets);
@@ -28,10 +28,8 @@ export function TicketsPanel() {
   const {formatNumber} = useFormatter();
   const navigation = useAppNavigation();
   const height = COLUMN_CHART_HEIGHTS[useIsDesk() ? 'desk' : 'phone'];
-  const {data: counts} = useRecordQuery(
-    async reader => selectCounts(await reader.listSummaries('tickets')),
-    [],
-    {storageKey: 'home.tickets'},
+  const counts = useFigures('home.tickets', async reader =>
+    selectCounts(await reader.listSummaries('tickets')),
   );
   const values = OPEN_TICKET_STATES.map(state => ({
     state,

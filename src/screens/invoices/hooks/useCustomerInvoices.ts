@@ -2,7 +2,7 @@ import type {InvoiceSummary} from '../../../../domain/invoices/filters';
 import {
   usePermission,
   useRecordQuery,
-  useSyncProgress,
+  useIsCacheComplete,
 } from '../../../store/hooks';
 import {queryInvoicesByCustomer} from '../queries';
 
@@ -14,7 +14,7 @@ const NO_INVOICES: readonly InvoiceSummary[] = [];
  */
 export function useCustomerInvoices() {
   const canView = usePermission('invoice.view');
-  const isKnown = useSyncProgress() === null && canView;
+  const isKnown = useIsCacheComplete() && canView;
   const {data: invoicesByCustomer} = useRecordQuery(
     async reader => (isKnown ? queryInvoicesByCustomer(reader) : undefined),
     [isKnown],

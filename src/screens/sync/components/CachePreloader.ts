@@ -3,7 +3,7 @@ import {
   COLLECTION_NAMES,
   type CollectionName,
 } from '../../../../domain/core/collections';
-import {useSyncProgress, useWorkspace} from '../../../store/hooks';
+import {useIsCacheComplete, useWorkspace} from '../../../store/hooks';
 import type {LocalReader} from '../../../sync/cache/LocalReader';
 import type {RecordQuery} from '../../../sync/observeQuery';
 import {queryInvoicesByCustomer} from '../../invoices/queries';
@@ -31,7 +31,7 @@ const PRELOAD_QUERIES: RecordQuery<unknown>[] = [
 /** Reads small collections, balances and the map from storage before a screen has to wait for them. */
 export function CachePreloader() {
   const workspace = useWorkspace();
-  const isCacheComplete = useSyncProgress() === null;
+  const isCacheComplete = useIsCacheComplete();
 
   useEffect(() => {
     if (!isCacheComplete) {
