@@ -44,6 +44,32 @@ test('Acceptance check 11: Map ports', async ({
   );
 });
 
+/** The animation frames that the app requests in half a second. */
+function countAnimationFrames(page: Page): Promise<number> {
+  return page.evaluate(async () => {
+    const requestFrame = window.requestAnimationFrame;
+    let frameCount = 0;
+    window.requestAnimationFrame = callback => {
+      frameCount++;
+      return requestFrame(callback);
+    };
+    await new Promise(resolve => setTimeout(resolve, 500));
+    window.requestAnimationFrame = requestFrame;
+    return frameCount;
+  });
+}
+
+test('no animation keeps running after the ports of a box have loaded', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('technician');
+  await (await openMap(page)).click();
+  await expect(getButton(page, /^Port \d+ · Used/).first()).toBeVisible();
+
+  await expect.poll(() => countAnimationFrames(page)).toBe(0);
+});
+
 test('offline, features are listed nearest first and a box shows its last known ports', async ({
   page,
   signIn,

@@ -7,8 +7,11 @@ import {useStyles} from './ProgressBar.styles';
 interface ProgressBarProps {
   /** Read by screen readers. */
   label: string;
-  /** From 0 to 1. The bar is indeterminate without it. */
-  fraction?: number;
+  /**
+   * From 0 to 1. Without one, use `Spinner`: Paper's indeterminate bar keeps
+   * animating forever if it unmounts before its first layout.
+   */
+  fraction: number;
   tone?: Tone;
 }
 
@@ -25,7 +28,6 @@ export function ProgressBar({
       <PaperProgressBar
         aria-label={label}
         progress={fraction}
-        indeterminate={fraction === undefined}
         color={tones[tone].accent}
         style={styles.bar}
       />

@@ -26,7 +26,7 @@ export function ImportProgressBar({
       </Text>
       <ProgressBar
         label={label}
-        fraction={phase === 'reading' ? undefined : fraction}
+        fraction={phase === 'reading' ? 0 : fraction}
       />
     </Card>
   );

@@ -3,7 +3,9 @@ import {
   FactList,
   FactRow,
   Notice,
-  ProgressBar,
+  Row,
+  Spinner,
+  Text,
 } from '../../../components';
 import {describeProblem} from '../../../i18n/describe';
 import {useFormatter} from '../../../i18n/useFormatter';
@@ -29,7 +31,12 @@ export function BoxPortList({
       {ports && (
         <PortGrid portCount={ports.ports} usedPorts={ports.usedPorts} />
       )}
-      {isLoading && <ProgressBar label={t('map.ports.loading')} />}
+      {isLoading && (
+        <Row role="status">
+          <Spinner size={20} />
+          <Text variant="secondary">{t('map.ports.loading')}</Text>
+        </Row>
+      )}
       {problem && (
         <Notice
           tone="amber"
