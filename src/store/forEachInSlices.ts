@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '../../domain/core/splitIntoBatches';
 import {createTimeSlicer} from '../sync/cache/createTimeSlicer';
 
 /** Reading the clock for every item would cost more than most visits. */
@@ -9,8 +10,8 @@ export async function forEachInSlices<Item>(
   visit: (item: Item) => void,
 ): Promise<void> {
   const yieldIfDue = createTimeSlicer();
-  for (let start = 0; start < items.length; start += ITEMS_PER_CLOCK_CHECK) {
-    items.slice(start, start + ITEMS_PER_CLOCK_CHECK).forEach(visit);
+  for (const batch of splitIntoBatches(items, ITEMS_PER_CLOCK_CHECK)) {
+    batch.forEach(visit);
     await yieldIfDue();
   }
 }

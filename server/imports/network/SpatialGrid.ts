@@ -1,3 +1,4 @@
+import {addToGroup} from '../../../domain/core/addToGroup';
 import {getDistanceMeters, type Coordinates} from '../../../domain/core/geo';
 
 const CELL_DEGREES = 0.001;
@@ -27,9 +28,7 @@ export class SpatialGrid<Item extends Coordinates> {
 
   add(item: Item): void {
     const key = `${toCellIndex(item.lat)} ${toCellIndex(item.lng)}`;
-    const items = this.cells.get(key) ?? [];
-    items.push(item);
-    this.cells.set(key, items);
+    addToGroup(this.cells, key, item);
   }
 
   findNearest(

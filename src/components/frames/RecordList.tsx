@@ -24,7 +24,7 @@ import {BottomPaddingContext} from './ScreenBody';
 /** How far beyond the viewport rows are mounted: FlashList's default on a phone, half of its browser default. */
 export const DRAW_DISTANCE = 250;
 
-/** A phone's screenful of cards, so that one layout pass measures them all. */
+/** A phone's screenful of cards, which saves a layout pass over FlashList's default of 2. */
 const FIRST_RENDER_OPTIONS = {initialDrawBatchSize: 5};
 
 interface ListItem {

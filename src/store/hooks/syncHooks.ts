@@ -1,5 +1,6 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import {
   parseRecordKey,
   toRecordKey,
@@ -17,14 +18,6 @@ import {
 import {useAppSelector, useWorkspace} from './engineHooks';
 import {useRecordQuery} from './recordHooks';
 import {useVisibleSelector} from './useVisibleSelector';
-
-function useLatest<Value>(value: Value) {
-  const ref = useRef(value);
-  useEffect(() => {
-    ref.current = value;
-  });
-  return ref;
-}
 
 export function useIsOnline(): boolean {
   return useAppSelector(state => state.sync.isOnline);
@@ -55,8 +48,8 @@ export function useSyncNow() {
 /** Runs `task` in every sync round while the component is mounted. */
 export function useSyncTask(task: SyncTask): void {
   const {addSyncTask} = useWorkspace();
-  const taskRef = useLatest(task);
-  useEffect(() => addSyncTask(() => taskRef.current()), [addSyncTask, taskRef]);
+  const runTask = useLatestCallback(task);
+  useEffect(() => addSyncTask(runTask), [addSyncTask, runTask]);
 }
 
 /** The whole queue in order: pending changes, errors and conflicts. */
@@ -94,12 +87,12 @@ export function useDroppedChangeListener(
 ): void {
   const dispatch = useDispatch();
   const change = useAppSelector(state => state.outbox.droppedChanges[0]);
-  const listenerRef = useLatest(listener);
+  const callListener = useLatestCallback(listener);
 
   useEffect(() => {
     if (change) {
-      listenerRef.current(change);
+      callListener(change);
       dispatch(droppedChangeShown(change.id));
     }
-  }, [change, dispatch, listenerRef]);
+  }, [change, dispatch, callListener]);
 }

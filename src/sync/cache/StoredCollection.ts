@@ -1,3 +1,4 @@
+import {addToGroup} from '../../../domain/core/addToGroup';
 import type {CollectionName} from '../../../domain/core/collections';
 import {
   buildShards,
@@ -81,9 +82,7 @@ export class StoredCollection {
     );
     for (const entry of entries) {
       const shard = this.findShard(entry[0]);
-      const shardEntries = entriesByShard.get(shard) ?? [];
-      shardEntries.push(entry);
-      entriesByShard.set(shard, shardEntries);
+      addToGroup(entriesByShard, shard, entry);
     }
     return entriesByShard;
   }
